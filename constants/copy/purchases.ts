@@ -1,0 +1,50 @@
+import { counted } from './common';
+
+export const purchasesCopy = {
+  title: 'Purchases',
+  search: 'Search purchases',
+  all: 'All',
+  filter: 'Filter by rating',
+  emptyTitle: 'No purchases yet',
+  emptyBody: 'Everything you add or import shows up here.',
+  noMatchTitle: 'Nothing matches',
+  noMatchBody: 'Try fewer words, or another rating.',
+  rating: 'Rating',
+  tags: 'Mood and trigger',
+  noTags: 'Not set',
+  editDetails: 'Edit purchase',
+  deletePurchase: 'Delete purchase',
+  deleted: (merchant: string): string => `Deleted ${merchant}`,
+  added: (amount: string, merchant: string): string => `Added ${amount} at ${merchant}`,
+  bankText: (text: string): string => `On your statement: ${text}`,
+  repeats: (count: number): string =>
+    `Your bank listed this ${count === 2 ? 'twice' : `${count} times`} that day.`,
+  countRepeats: (count: number): string => (count === 2 ? 'Count both' : `Count all ${count}`),
+  countedRepeats: (count: number): string => `${counted(count, 'equal charge')} together`,
+  goneTitle: 'This purchase is gone',
+  goneBody: 'It may have been deleted on another device.',
+};
+
+export const purchaseFormCopy = {
+  addTitle: 'Add purchase',
+  editTitle: 'Edit purchase',
+  amount: (currency: string): string => `Amount (${currency})`,
+  merchant: 'Merchant',
+  merchantExample: 'Where did you buy it?',
+  recent: 'Recent merchants',
+  category: 'Category',
+  moreCategories: 'More',
+  when: 'When',
+  date: 'Date',
+  time: 'Time',
+  timeHint: 'Optional. It places the purchase in your time-of-day chart.',
+  setTime: 'Add a time',
+  clearTime: 'Clear time',
+  note: 'Note',
+};
+
+export const regretCopy = {
+  title: 'What was going on?',
+  mood: 'Mood',
+  trigger: 'Trigger',
+};

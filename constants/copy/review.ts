@@ -1,0 +1,27 @@
+import { counted } from './common';
+
+export const reviewCopy = {
+  title: 'Rate your purchases',
+  position: (position: number, total: number): string => `${position} of ${total}`,
+  later: 'Later',
+  cardHint: 'Rate it with the actions, or with the buttons below.',
+  gestures: { regret: 'Swipe left', neutral: 'Tap the card', worth_it: 'Swipe right' },
+  keys: { regret: '← key', neutral: '↓ key', worth_it: '→ key' },
+  rated: (merchant: string, rating: string): string => `${merchant}: ${rating}.`,
+  postponed: (merchant: string): string => `${merchant} put off until later.`,
+  undone: (merchant: string): string => `Undone. ${merchant} is back.`,
+  nextUp: (description: string): string => `Next: ${description}`,
+  gone: 'That purchase was deleted on another device.',
+  tip: 'A tip',
+  tipNext: 'Continue',
+  doneTitle: 'All caught up',
+  doneForNowTitle: 'Done for now',
+  nothingBody: 'New purchases will wait here for your swipe.',
+  ratedBody: (count: number): string => `You rated ${counted(count, 'purchase')}.`,
+  regretted: 'Regretted',
+  streak: 'Streak',
+  days: (count: number): string => counted(count, 'day'),
+  rateLater: (count: number): string => `Rate the ${count} you put off`,
+  seeInsights: 'See Insights',
+  loadFailed: 'The cards could not be loaded.',
+};

@@ -1,0 +1,34 @@
+import type { SubscriptionRow } from '@/rules/subscriptions/rows';
+import type { Cadence } from '@/types/vocabulary';
+
+export const subscriptionsCopy = {
+  title: 'Subscriptions',
+  emptyTitle: 'No subscriptions found',
+  emptyBody:
+    'One shows up after three similar charges from a merchant, a week, a month or a year apart.',
+  stale: 'No recent charge',
+  showDismissed: (count: number): string => `Show ${count} dismissed`,
+  dismissed: 'Dismissed',
+  cadences: { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' } satisfies Record<
+    Cadence,
+    string
+  >,
+  statuses: {
+    detected: 'Detected',
+    kept: 'Kept',
+    cancel_pending: 'Cancelling',
+    cancelled: 'Cancelled',
+    dismissed: 'Dismissed',
+  } satisfies Record<SubscriptionRow['status'], string>,
+  last: (day: string): string => `Last charged ${day}`,
+  next: (day: string): string => `Next expected ${day}`,
+  chargedAgain: 'Charged again after you cancelled',
+  priceRose: (before: string): string => `The price went up from ${before}`,
+  keep: 'Keep',
+  cancel: 'Cancel',
+  markCancelled: 'Mark cancelled',
+  dismiss: 'Dismiss',
+  howTo: (merchant: string): string => `How to cancel ${merchant}`,
+  openPage: 'Open their cancel page',
+  openFailed: 'The page could not be opened.',
+};

@@ -1,0 +1,93 @@
+import type { Day, Purchase, PurchaseData } from '@/types/records';
+import type { Category, Rating } from '@/types/vocabulary';
+import { fold } from './text';
+
+/** By day, then time. A purchase without a time follows the timed ones of its day. */
+export function newestFirst(a: Purchase, b: Purchase): number {
+  if (a.date !== b.date) return a.date < b.date ? 1 : -1;
+  const timeA = a.time ?? '';
+  const timeB = b.time ?? '';
+  if (timeA !== timeB) return timeA < timeB ? 1 : -1;
+  return a.id < b.id ? 1 : -1;
+}
+
+export type RatingFields = Pick<PurchaseData, 'rating' | 'mood' | 'trigger' | 'ratedAt'>;
+
+/** Only a regret has a mood and a trigger, so any other rating clears them. */
+export function ratingFields(purchase: PurchaseData, rating: Rating, now: number): RatingFields {
+  const keepsTags = rating === 'regret';
+  return {
+    rating,
+    mood: keepsTags ? (purchase.mood ?? null) : null,
+    trigger: keepsTags ? (purchase.trigger ?? null) : null,
+    ratedAt: rating === 'unrated' ? null : new Date(now).toISOString(),
+  };
+}
+
+export function lacksTags({ rating, mood, trigger }: PurchaseData): boolean {
+  return rating === 'regret' && !(mood && trigger);
+}
+
+export function hasUncountedRepeats({ repeats, countedRepeats }: PurchaseData): boolean {
+  return (repeats ?? 1) > (countedRepeats ?? 1);
+}
+
+export function countingAllRepeats(purchase: PurchaseData): Partial<PurchaseData> {
+  const each = purchase.amountMinor / (purchase.countedRepeats ?? 1);
+  return {
+    amountMinor: Math.round(each * (purchase.repeats ?? 1)),
+    countedRepeats: purchase.repeats,
+  };
+}
+
+export interface KnownMerchant {
+  merchant: string;
+  category: Category;
+}
+
+/** Each merchant once, the most recent first, with the category it had last. */
+export function knownMerchants(purchases: readonly Purchase[]): KnownMerchant[] {
+  const latest = new Map<string, Purchase>();
+  for (const purchase of purchases) {
+    const known = latest.get(purchase.merchant);
+    if (!known || newestFirst(purchase, known) < 0) latest.set(purchase.merchant, purchase);
+  }
+  const bySpelling = new Map<string, KnownMerchant>();
+  for (const { merchant, category } of [...latest.values()].sort(newestFirst)) {
+    const spelling = fold(merchant);
+    if (!bySpelling.has(spelling)) bySpelling.set(spelling, { merchant, category });
+  }
+  return [...bySpelling.values()];
+}
+
+const searchTexts = new WeakMap<Purchase, string>();
+
+/** A test for purchases that hold every word of the query, in any case and without accents. */
+export function matcherFor(
+  query: string,
+  describe: (purchase: Purchase) => string,
+): (purchase: Purchase) => boolean {
+  const words = fold(query).split(' ').filter(Boolean);
+  return (purchase) =>
+    words.every((word) => {
+      let text = searchTexts.get(purchase);
+      if (text === undefined) searchTexts.set(purchase, (text = fold(describe(purchase))));
+      return text.includes(word);
+    });
+}
+
+export interface DayOfPurchases {
+  day: Day;
+  purchases: Purchase[];
+}
+
+/** Newest day first. Each day is left for the caller to sort, since few of them are ever shown. */
+export function groupByDay(purchases: readonly Purchase[]): DayOfPurchases[] {
+  const days = new Map<Day, DayOfPurchases>();
+  for (const purchase of purchases) {
+    const group = days.get(purchase.date);
+    if (group) group.purchases.push(purchase);
+    else days.set(purchase.date, { day: purchase.date, purchases: [purchase] });
+  }
+  return [...days.values()].sort((a, b) => (a.day < b.day ? 1 : -1));
+}

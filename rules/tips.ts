@@ -1,0 +1,35 @@
+import type { Tip } from '@/types/content';
+import type { Purchase } from '@/types/records';
+import type { Trigger } from '@/types/vocabulary';
+
+const RECENT_REGRETS = 10;
+
+/** The triggers of the regrets rated last. Keeps a short list as it goes, instead of sorting all. */
+export function recentTriggers(purchases: readonly Purchase[]): Trigger[] {
+  const recent: { ratedAt: string; trigger: Trigger }[] = [];
+  for (const { trigger, ratedAt, date } of purchases) {
+    const when = ratedAt ?? date;
+    if (!trigger || when <= (recent[RECENT_REGRETS - 1]?.ratedAt ?? '')) continue;
+    recent.push({ ratedAt: when, trigger });
+    recent.sort((a, b) => (a.ratedAt < b.ratedAt ? 1 : -1)).splice(RECENT_REGRETS);
+  }
+  return recent.map(({ trigger }) => trigger);
+}
+
+/** The unseen tip that answers most of the recent triggers. `seen` never holds every tip. */
+export function chooseTip(
+  tips: readonly Tip[],
+  seen: readonly string[],
+  recentTriggers: readonly Trigger[],
+): Tip | undefined {
+  // A general tip beats one about a trigger that the user has not named.
+  const fit = ({ triggers }: Tip): number =>
+    triggers.length === 0 ? 0.5 : recentTriggers.filter((it) => triggers.includes(it)).length;
+  return tips.filter(({ id }) => !seen.includes(id)).sort((a, b) => fit(b) - fit(a))[0];
+}
+
+/** Once all were seen a new round starts, remembering the last so it does not come twice running. */
+export function withTipSeen(tips: readonly Tip[], seen: readonly string[], id: string): string[] {
+  const all = [...seen, id];
+  return tips.every((tip) => all.includes(tip.id)) ? [id] : all;
+}

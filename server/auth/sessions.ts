@@ -1,0 +1,59 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { DAY_MS } from '@/rules/days';
+import type { SignInAnswer } from '@/types/wire';
+import type { Database } from '../db/tables';
+import { digest } from '../digest';
+import { ApiError } from '../errors';
+
+/** Counted from a token's last use, so someone who opens the app stays signed in. */
+const SESSION_MS = 90 * DAY_MS;
+
+export function accountDeleted(): ApiError {
+  return new ApiError(401, 'account_deleted', 'This account was deleted.');
+}
+
+export async function startSession(
+  db: Database,
+  email: string,
+  now: number,
+): Promise<SignInAnswer> {
+  const newId = randomUUID();
+  const { id: userId } = await db
+    .insertInto('users')
+    .values({ id: newId, email, created_at: now, last_position: 0, record_count: 0 })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ token_hash: digest(token), user_id: userId, expires_at: now + SESSION_MS })
+    .execute();
+  return { token, isNew: userId === newId, userId };
+}
+
+export async function userOfToken(db: Database, token: string, now: number): Promise<string> {
+  const tokenHash = digest(token);
+  const session = await db
+    .selectFrom('sessions')
+    .select(['user_id', 'expires_at'])
+    .where('token_hash', '=', tokenHash)
+    .executeTakeFirst();
+  if (session?.user_id === null) throw accountDeleted();
+  if (!session || session.expires_at <= now) {
+    throw new ApiError(401, 'unauthorized', 'Sign in to continue.');
+  }
+  // Renewed at most daily, so that reading does not cost a write.
+  if (session.expires_at < now + SESSION_MS - DAY_MS) {
+    await db
+      .updateTable('sessions')
+      .set({ expires_at: now + SESSION_MS })
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+  return session.user_id;
+}
+
+export async function endSession(db: Database, token: string): Promise<void> {
+  await db.deleteFrom('sessions').where('token_hash', '=', digest(token)).execute();
+}

@@ -1,0 +1,48 @@
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { ValidationError } from 'yup';
+import type { ErrorAnswer } from '@/types/wire';
+
+/** A refusal with a fixed code for programs and a message for a person. */
+export class ApiError extends Error {
+  constructor(
+    readonly statusCode: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Names a failure for the log. Messages are left out, since they can quote what a user wrote. */
+export function describeFailure(error: unknown): string {
+  const { name = 'Error', code = '', stack = '' } = error as Partial<FastifyError>;
+  const frames = stack.split('\n').filter((line) => /^\s+at .*:\d+\)?$/.test(line));
+  return [`${name} ${code}`.trim(), ...frames.slice(0, 5)].join('\n');
+}
+
+function asRefusal(error: FastifyError): ApiError | undefined {
+  if (error instanceof ApiError) return error;
+  if (error instanceof ValidationError) return new ApiError(400, 'invalid_request', error.message);
+  if (error.statusCode === 413) return new ApiError(413, 'too_large', 'That request is too large.');
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new ApiError(
+      error.statusCode,
+      'invalid_request',
+      'That request could not be read. Send JSON.',
+    );
+  }
+  return undefined;
+}
+
+export function answerErrors(app: FastifyInstance, log: (line: string) => void): void {
+  app.setErrorHandler((error: FastifyError, request, reply) => {
+    const refusal = asRefusal(error);
+    if (!refusal)
+      log(`${request.method} ${request.routeOptions.url} failed: ${describeFailure(error)}`);
+    const answer: ErrorAnswer = {
+      error: refusal?.code ?? 'server_error',
+      message: refusal?.message ?? 'Something went wrong on the server. Try again in a moment.',
+    };
+    return reply.code(refusal?.statusCode ?? 500).send(answer);
+  });
+}

@@ -1,0 +1,90 @@
+import type { Day } from '@/types/records';
+import type * as wire from '@/types/wire';
+
+export const TIMEOUT_MS = 15_000;
+
+/** `code` is the server's own, or `offline` when no answer came in time. */
+export class ApiFailure extends Error {
+  constructor(
+    readonly code: string,
+    readonly status: number,
+    message: string,
+  ) {
+    super(message);
+  }
+
+  get isOffline(): boolean {
+    return this.code === 'offline';
+  }
+}
+
+export interface Connection {
+  baseUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+}
+
+export interface Api {
+  requestCode(email: string): Promise<wire.CodeAnswer>;
+  verifyCode(email: string, code: string): Promise<wire.SignInAnswer>;
+  logOut(): Promise<unknown>;
+  push(writes: wire.Write[]): Promise<wire.PushAnswer>;
+  pull(since: string): Promise<wire.PullAnswer>;
+  institutions(): Promise<{ institutions: wire.Institution[] }>;
+  link(institutionId: string): Promise<wire.AccountsAnswer>;
+  refresh(accountId: string): Promise<wire.AccountsAnswer>;
+  unlink(accountId: string): Promise<unknown>;
+  removeDemoData(): Promise<unknown>;
+  exportAll(today: Day): Promise<unknown>;
+  deleteAccount(): Promise<unknown>;
+}
+
+export function createApi(
+  { baseUrl, fetch }: Connection,
+  signedIn?: { token: string; onUnauthorized: (failure: ApiFailure) => void },
+): Api {
+  async function call<Answer>(method: string, path: string, body?: object): Promise<Answer> {
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+    let response: Response;
+    let answer: unknown;
+    try {
+      response = await fetch(baseUrl + path, {
+        method,
+        signal: abort.signal,
+        body: body && JSON.stringify(body),
+        headers: {
+          ...(body && { 'Content-Type': 'application/json' }),
+          ...(signedIn && { Authorization: `Bearer ${signedIn.token}` }),
+        },
+      });
+      // A page instead of JSON is a proxy or a hotspot's login: the server was not reached.
+      answer = await response.json();
+    } catch {
+      throw new ApiFailure('offline', 0, 'No answer from the server');
+    } finally {
+      clearTimeout(timer);
+    }
+    if (response.ok) return answer as Answer;
+
+    const { error = 'refused', message = '' } = (answer ?? {}) as Partial<wire.ErrorAnswer>;
+    const failure = new ApiFailure(error, response.status, message);
+    if (response.status === 401) signedIn?.onUnauthorized(failure);
+    throw failure;
+  }
+
+  const account = (id: string): string => `/accounts/${encodeURIComponent(id)}`;
+  return {
+    requestCode: (email) => call('POST', '/auth/otp/request', { email }),
+    verifyCode: (email, code) => call('POST', '/auth/otp/verify', { email, code }),
+    logOut: () => call('POST', '/auth/logout'),
+    push: (writes) => call('POST', '/sync', { writes }),
+    pull: (since) => call('GET', `/sync?since=${encodeURIComponent(since)}`),
+    institutions: () => call('GET', '/accounts/institutions'),
+    link: (institutionId) => call('POST', '/accounts/link', { institutionId }),
+    refresh: (id) => call('POST', `${account(id)}/refresh`),
+    unlink: (id) => call('DELETE', account(id)),
+    removeDemoData: () => call('DELETE', '/accounts/demo-data'),
+    exportAll: (today) => call('GET', `/me/export?today=${today}`),
+    deleteAccount: () => call('DELETE', '/me'),
+  };
+}

@@ -1,0 +1,13 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+const DEFAULT_PORT = 4000;
+
+/** The setting if there is one; otherwise the page's own origin, or on a phone the dev machine. */
+export function apiAddress(): string {
+  const configured = process.env.EXPO_PUBLIC_API_URL;
+  if (configured) return configured.replace(/\/+$/, '');
+  if (Platform.OS === 'web') return '';
+  const devMachine = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
+  return `http://${devMachine}:${process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_PORT}`;
+}

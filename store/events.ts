@@ -1,0 +1,20 @@
+import { createAction } from '@reduxjs/toolkit';
+import type { Preferences, QueuedWrite } from '@/types/device';
+import type { Change, PullAnswer, Rejection } from '@/types/wire';
+
+// Everything that changes what a device saves.
+
+/** The user changed records. One event updates the records and the queue together. */
+export const written = createAction<{ writes: QueuedWrite[]; now: number }>('written');
+/** Writes turned up in storage: at launch, or from another tab. */
+export const writesFound = createAction<readonly QueuedWrite[]>('writesFound');
+/** A write is taken back, and its record is put as given. */
+export const writeWithdrawn = createAction<{
+  writeId: string;
+  restore: Change;
+  pullAgain?: boolean;
+}>('writeWithdrawn');
+export const rejectionsRetried = createAction('rejectionsRetried');
+export const pushed = createAction<{ writeIds: string[]; rejected: Rejection[] }>('pushed');
+export const pulled = createAction<PullAnswer & { since: string }>('pulled');
+export const preferencesChanged = createAction<Partial<Preferences>>('preferencesChanged');

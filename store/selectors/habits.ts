@@ -1,0 +1,71 @@
+import { LESSONS } from '@/data/lessons';
+import { standingOf, type ChallengeStanding } from '@/rules/challenges';
+import { currentResult, type GoalResult } from '@/rules/goals';
+import type { Totals } from '@/rules/money';
+import { outcomeAt, savedTotals } from '@/rules/pauses';
+import { streakOf, type Streak } from '@/rules/streak';
+import type { Lesson } from '@/types/content';
+import type { Challenge, Day, Goal, LessonProgress, PauseSession } from '@/types/records';
+import { findEntity } from '../tables';
+import type { RootState } from '../types';
+import { selectPurchases } from './purchases';
+import { allOf, memoised, selectNow, selectToday, type Selector } from './records';
+
+const NO_DAYS: Day[] = [];
+
+export const selectActiveDays: Selector<Day[]> = (state) =>
+  state.saved.tables.streak[0]?.[0]?.activeDays ?? NO_DAYS;
+export const selectStreak: Selector<Streak> = memoised([selectActiveDays, selectToday], streakOf);
+
+const selectPauses = allOf('pauseSession');
+export const selectSaved: Selector<Totals> = memoised([selectPauses, selectNow], savedTotals);
+
+/** The soonest reminder first. */
+export const selectWaitingPauses: Selector<PauseSession[]> = memoised(
+  [selectPauses, selectNow],
+  (pauses, now) =>
+    pauses
+      .filter((pause) => outcomeAt(pause, now) === 'waiting')
+      .sort((a, b) => ((a.remindAt ?? '') < (b.remindAt ?? '') ? -1 : 1)),
+);
+
+/** Newest first. */
+export const selectGoals: Selector<Goal[]> = memoised([allOf('goal')], (goals) =>
+  [...goals].sort((a, b) => ((a.createdAt ?? a.startDate) < (b.createdAt ?? b.startDate) ? 1 : -1)),
+);
+
+export const selectNewestGoal: Selector<{ goal: Goal; result: GoalResult } | undefined> = memoised(
+  [(state) => selectGoals(state)[0], selectPurchases, selectToday],
+  (goal, purchases, today) => goal && { goal, result: currentResult(goal, purchases, today) },
+);
+
+export interface ChallengeWithStanding {
+  challenge: Challenge;
+  standing: ChallengeStanding;
+}
+
+/** Newest first. */
+export const selectChallenges: Selector<ChallengeWithStanding[]> = memoised(
+  [allOf('challenge'), selectToday],
+  (challenges, today) =>
+    [...challenges]
+      .sort((a, b) => (a.startDate + a.id < b.startDate + b.id ? 1 : -1))
+      .map((challenge) => ({ challenge, standing: standingOf(challenge, today) })),
+);
+
+export function selectLessonProgress(
+  state: RootState,
+  lessonId: string,
+): LessonProgress | undefined {
+  return findEntity(state.saved.tables, 'lessonProgress', lessonId);
+}
+
+/** One that was left half read, else the next unread, else a different one to revisit each day. */
+export const selectSuggestedLesson: Selector<Lesson | undefined> = (state) => {
+  const unfinished = LESSONS.filter(({ id }) => !selectLessonProgress(state, id)?.completedAt);
+  return (
+    unfinished.find(({ id }) => selectLessonProgress(state, id)) ??
+    unfinished[0] ??
+    LESSONS[Number(selectToday(state).slice(8)) % LESSONS.length]
+  );
+};

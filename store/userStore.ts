@@ -1,0 +1,116 @@
+import { combineReducers, configureStore, isAnyOf, type Middleware } from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type Persistor } from 'redux-persist';
+import type { Api } from '@/services/api';
+import type { Device } from '@/services/device';
+import { userPrefix } from '@/services/storage/keyValue';
+import { readQueuedWrite } from '@/services/storage/layout';
+import { Saver } from '@/services/storage/saver';
+import type { SavedState } from '@/types/device';
+import { refreshDeck } from './actions/review';
+import { pulled, pushed, rejectionsRetried, writesFound, writeWithdrawn, written } from './events';
+import { isHeld } from './queue';
+import { savedReducer } from './savedReducer';
+import { saveEnded, statusAt, statusReducer } from './status';
+import { Syncer } from './syncer';
+import type { AppStore, RootState, Tools } from './types';
+import { visitReducer } from './visitReducer';
+
+/** One user's store. Another user gets another, so a late answer can never reach the wrong one. */
+export interface UserStore {
+  store: AppStore;
+  /** Stops syncing, and resolves once the last change is in storage. Nothing is written after. */
+  close(): Promise<void>;
+}
+
+const rootReducer = combineReducers({
+  saved: savedReducer,
+  status: statusReducer,
+  visit: visitReducer,
+});
+const needsSending = isAnyOf(written, writesFound, writeWithdrawn, rejectionsRetried);
+const comesFromElsewhere = isAnyOf(pulled, writesFound);
+
+/** Takes a state that has loaded: after a failed read there is no store, so nothing can overwrite. */
+export async function openUserStore(
+  device: Device,
+  api: Api,
+  userId: string,
+  loaded: SavedState,
+): Promise<UserStore> {
+  const saver = new Saver(device.storage, userId, loaded);
+  const engine = {
+    getItem: async () => ({ saved: loaded }),
+    removeItem: async () => undefined,
+    async setItem(_key: string, { saved = loaded }: Partial<RootState>): Promise<void> {
+      const hasFailed = await saver.save(saved).then(
+        () => false,
+        () => true,
+      );
+      if (hasFailed !== store.getState().status.isSavingBroken)
+        store.dispatch(saveEnded({ hasFailed }));
+    },
+  };
+
+  const followUp: Middleware<object, RootState> =
+    ({ getState }) =>
+    (next) =>
+    (action) => {
+      const before = getState().saved;
+      const result = next(action);
+      const after = getState().saved;
+      if (comesFromElsewhere(action) && after.tables.purchase !== before.tables.purchase) {
+        store.dispatch(refreshDeck({ holdTop: true }));
+      }
+      if (needsSending(action)) syncer.soon();
+      // Left alone, redux-persist would wait for a timer, and a kill in between would lose the write.
+      if (needsSending(action) || pushed.match(action)) void persistor.flush();
+      return result;
+    };
+
+  const tools: Tools = { device, api, sync: () => syncer.now() };
+  // Unserialized, the engine is handed the state itself and can write only what changed.
+  const asObjects = { serialize: false, deserialize: false };
+  const reduxStore = configureStore({
+    reducer: persistReducer<RootState>(
+      { key: userId, storage: engine, whitelist: ['saved'], timeout: 0, ...asObjects },
+      rootReducer,
+    ),
+    preloadedState: { status: statusAt(device.now()) } as never,
+    devTools: false,
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: tools },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(followUp),
+  });
+  const store: AppStore = reduxStore;
+  const syncer = new Syncer(store, api, device);
+  let persistor!: Persistor;
+  await new Promise<void>((resolve) => (persistor = persistStore(reduxStore, null, resolve)));
+
+  // A kill may have come between storing a write and storing its record.
+  if (loaded.queue.length > 0) store.dispatch(writesFound(loaded.queue));
+
+  const stopListening = [
+    device.events.onWake(() => void syncer.now()),
+    device.events.onStorageChange((key, text) => {
+      const write = key.startsWith(`${userPrefix(userId)}queue/`)
+        ? readQueuedWrite(text)
+        : undefined;
+      // A held delete is left to the tab that can still undo it.
+      if (write && !isHeld(write, device.now())) store.dispatch(writesFound([write]));
+    }),
+  ];
+  void syncer.now();
+
+  return {
+    store,
+    async close() {
+      syncer.stop();
+      for (const stop of stopListening) stop();
+      persistor.pause();
+      await persistor.flush();
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type { Entity, Kind } from './records';
+import type { Write } from './wire';
+
+/** A kind's records, split into parts that are stored under one key each. */
+export type Table<K extends Kind = Kind> = readonly (readonly Entity<K>[])[];
+export type Tables = { [K in Kind]: Table<K> };
+
+export interface QueuedWrite extends Write {
+  /** Sorts the queue after loading. */
+  order: number;
+  /** A delete is held until then, so that it can be undone. */
+  heldUntil?: number;
+  /** Why the server refused it. It is kept aside until the user deals with it. */
+  rejection?: string;
+}
+
+/** What belongs to this device alone and is not synced. */
+export interface Preferences {
+  seenTips: string[];
+  gesturesExplained: boolean;
+}
+
+/** Everything a device keeps for one user. */
+export interface SavedState {
+  tables: Tables;
+  queue: readonly QueuedWrite[];
+  cursor: string;
+  /** Whether a pull has ever reached the end, so that a missing record is really missing. */
+  hasPulled: boolean;
+  preferences: Preferences;
+}
+
+export interface Session {
+  userId: string;
+  email: string;
+  token: string;
+}

@@ -1,0 +1,56 @@
+import type { Account, DataByKind, Kind, WritableKind } from './records';
+
+/** One version of a record. `data` is null once the record is deleted. */
+export interface Change<K extends Kind = Kind> {
+  kind: K;
+  id: string;
+  /** Epoch milliseconds. */
+  updatedAt: number;
+  data: DataByKind[K] | null;
+}
+
+export interface Write<K extends WritableKind = WritableKind> extends Change<K> {
+  writeId: string;
+}
+
+export interface Rejection {
+  writeId: string;
+  reason: string;
+}
+
+export interface PushAnswer {
+  rejected: Rejection[];
+}
+
+export interface PullAnswer {
+  changes: Change[];
+  cursor: string;
+  hasMore: boolean;
+  /** How many changes follow this page, for showing progress. */
+  remaining: number;
+}
+
+export interface CodeAnswer {
+  delivery: 'email' | 'console';
+}
+
+export interface SignInAnswer {
+  token: string;
+  isNew: boolean;
+  userId: string;
+}
+
+export interface Institution {
+  id: string;
+  name: string;
+  demo: boolean;
+}
+
+export interface AccountsAnswer {
+  accounts: Account[];
+}
+
+export interface ErrorAnswer {
+  error: string;
+  message: string;
+}

@@ -1,0 +1,32 @@
+import { CATEGORY_NAMES } from '@/constants/copy/common';
+import { goalsCopy } from '@/constants/copy/goals';
+import type { GoalResult } from '@/rules/goals';
+import { regretPercent } from '@/rules/insights/tally';
+import type { GoalData } from '@/types/records';
+import { priceText, roundPriceText } from './format';
+
+export function goalTitle({ type, target, period, category, currency }: GoalData): string {
+  if (type === 'no_spend_days') return goalsCopy.noSpend(target, period);
+  if (type === 'regret_rate_below') return goalsCopy.regretBelow(target, period);
+  const cap = roundPriceText({ amountMinor: target, currency: currency ?? '' });
+  return goalsCopy.cap(cap, CATEGORY_NAMES[category ?? 'other'], period);
+}
+
+export function goalCounts(
+  { type, currency }: GoalData,
+  { value, target, rated }: GoalResult,
+): string {
+  if (type === 'no_spend_days') return goalsCopy.daysFree(value, target);
+  if (type === 'regret_rate_below') return goalsCopy.regretted(value, rated);
+  const money = (amountMinor: number) => ({ amountMinor, currency: currency ?? '' });
+  return goalsCopy.spent(priceText(money(value)), roundPriceText(money(target)));
+}
+
+/** For a regret goal the rate itself, since a percentage of a percentage would mislead. */
+export function goalPercent({ type }: GoalData, { share, value, rated }: GoalResult): string {
+  const percent =
+    type === 'regret_rate_below'
+      ? regretPercent({ rated, regrets: value })
+      : Math.round(share * 100);
+  return percent === null ? '–' : `${percent}%`;
+}
