@@ -38,17 +38,23 @@ export async function openUserStore(
   loaded: SavedState,
 ): Promise<UserStore> {
   const saver = new Saver(device.storage, userId, loaded);
+  async function save(saved: SavedState): Promise<void> {
+    const hasFailed = await saver.save(saved).then(
+      () => false,
+      () => true,
+    );
+    if (hasFailed !== store.getState().status.isSavingBroken)
+      store.dispatch(saveEnded({ hasFailed }));
+  }
+  /** redux-persist offers each state once, and the user may have freed space since. */
+  async function retryFailedSave(): Promise<void> {
+    const { saved, status } = store.getState();
+    if (status.isSavingBroken) await save(saved);
+  }
   const engine = {
     getItem: async () => ({ saved: loaded }),
     removeItem: async () => undefined,
-    async setItem(_key: string, { saved = loaded }: Partial<RootState>): Promise<void> {
-      const hasFailed = await saver.save(saved).then(
-        () => false,
-        () => true,
-      );
-      if (hasFailed !== store.getState().status.isSavingBroken)
-        store.dispatch(saveEnded({ hasFailed }));
-    },
+    setItem: (_key: string, { saved = loaded }: Partial<RootState>) => save(saved),
   };
 
   const followUp: Middleware<object, RootState> =
@@ -93,7 +99,10 @@ export async function openUserStore(
   if (loaded.queue.length > 0) store.dispatch(writesFound(loaded.queue));
 
   const stopListening = [
-    device.events.onWake(() => void syncer.now()),
+    device.events.onWake(() => {
+      void retryFailedSave();
+      void syncer.now();
+    }),
     device.events.onStorageChange((key, text) => {
       const write = key.startsWith(`${userPrefix(userId)}queue/`)
         ? readQueuedWrite(text)
@@ -111,6 +120,7 @@ export async function openUserStore(
       for (const stop of stopListening) stop();
       persistor.pause();
       await persistor.flush();
+      await retryFailedSave();
     },
   };
 }
