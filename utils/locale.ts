@@ -1,6 +1,7 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import type { DecimalMark } from '@/rules/amountText';
 import { currencyOfRegion, isCurrency } from '@/rules/currencies';
+import { readRegionHabits } from './region';
 
 // The device's regional habits. Each is read once, when first needed, since asking is slow.
 
@@ -10,11 +11,11 @@ function once<Value>(read: () => Value): () => Value {
 }
 
 const locale = once(() => getLocales()[0]);
-const calendar = once(() => getCalendars()[0]);
+const habits = once(() => readRegionHabits(locale().languageTag));
 
 export const languageTag = (): string => locale().languageTag;
 export const decimalMark = (): DecimalMark => (locale().decimalSeparator === ',' ? ',' : '.');
-export const uses24HourClock = (): boolean => calendar().uses24hourClock ?? false;
+export const uses24HourClock = (): boolean => habits().uses24HourClock;
 
 export function deviceCurrency(): string {
   const { currencyCode, regionCode } = locale();
@@ -22,7 +23,4 @@ export function deviceCurrency(): string {
 }
 
 /** Monday is 1 and Sunday is 7. */
-export function firstWeekday(): number {
-  // The library counts from Sunday as 1.
-  return (((calendar().firstWeekday ?? 2) + 5) % 7) + 1;
-}
+export const firstWeekday = (): number => habits().firstWeekday;

@@ -25,7 +25,9 @@ export const insightsCopy = {
   monthEmpty: 'No ratings this month yet',
   regretted: 'Regretted',
   lastMonth: 'Last month',
-  trend: 'Last six months',
+  trend: 'Regret rate by month',
+  trendNote: 'The last six months. A dash is a month without ratings.',
+  includesDemo: 'Includes demo data',
   noRatings: 'no ratings',
   dash: '–',
 

@@ -1,0 +1,35 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { Institutions } from '@/components/accounts/Institutions';
+import { FirstGoal } from '@/components/goals/GoalEditor';
+import { barsCode } from '@/components/insights/barsCode';
+import { Onboarding } from '@/components/onboarding/Onboarding';
+import { deckCode } from '@/components/review/deckCode';
+import { CurrencyRow } from '@/components/settings/CurrencyRow';
+import { AppFrame } from '@/components/shell/AppFrame';
+import { Gate } from '@/components/shell/Gate';
+import { Navigator } from '@/components/shell/Navigator';
+import { SignInScreen } from '@/components/signIn/SignInScreen';
+import { startCrashReports } from '@/services/crashReports';
+import type { SignedOutReason } from '@/store/sessionKeeper';
+
+export { Recovery as ErrorBoundary } from '@/components/shell/Trouble';
+
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+void preventAutoHideAsync();
+
+const PRELOAD = [deckCode, barsCode];
+
+// Wrapped, so that their code is run only for someone who needs them.
+const SignIn = (props: { reason?: SignedOutReason }): ReactElement => <SignInScreen {...props} />;
+const FirstRun = (): ReactElement => <Onboarding {...{ FirstGoal, Institutions, CurrencyRow }} />;
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppFrame>
+      <Gate SignIn={SignIn} onboarding={<FirstRun />}>
+        <Navigator preload={PRELOAD} />
+      </Gate>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,1 @@
+export { GoalEditor as default } from '@/components/goals/GoalEditor';

@@ -1,0 +1,1 @@
+export { EditPurchaseScreen as default } from '@/components/purchases/PurchaseForm';

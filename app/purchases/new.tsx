@@ -1,0 +1,1 @@
+export { PurchaseForm as default } from '@/components/purchases/PurchaseForm';

@@ -1,0 +1,3 @@
+import { lazyCode } from '@/utils/lazyCode';
+
+export const barsCode = lazyCode(() => import('./Bars'));

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { common } from '@/constants/copy/common';
+import { pauseCopy as copy } from '@/constants/copy/pause';
+import { minutesOfWork } from '@/rules/pauses';
+import { notificationPermission } from '@/services/notificationPermission';
+import { decidePause } from '@/store/actions/habits';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectHourlyPay, selectSettings } from '@/store/selectors/settings';
+import type { Money } from '@/types/records';
+import { dotted, priceText } from '@/utils/format';
+import { goBack } from '@/utils/navigation';
+import { showToast } from '@/utils/toast';
+import { Breathing } from './Breathing';
+
+export interface StartedPause {
+  id: string;
+  item: string;
+  price: Money;
+  at: number;
+}
+
+export function PauseSteps({ pause }: { pause: StartedPause }): ReactElement {
+  const dispatch = useAppDispatch();
+  const minutes = minutesOfWork(pause.price, useAppSelector(selectHourlyPay));
+  const { pauseReminders } = useAppSelector(selectSettings);
+  const [hasBreathed, setHasBreathed] = useState(false);
+  const [answers, setAnswers] = useState<string[]>([]);
+  const work =
+    minutes === null
+      ? []
+      : [{ ...copy.work, question: copy.work.question(copy.duration(minutes)) }];
+  const prompt = [copy.need, ...work, copy.week][answers.length];
+
+  const finish = async (outcome: 'skipped' | 'bought' | 'waiting'): Promise<void> => {
+    dispatch(decidePause(pause.id, outcome));
+    goBack();
+    if (outcome !== 'waiting')
+      return showToast(outcome === 'skipped' ? copy.skipped(priceText(pause.price)) : copy.bought);
+    const reminds =
+      pauseReminders !== false && (await notificationPermission.request()) !== 'denied';
+    showToast(reminds ? copy.waiting : copy.waitingQuietly);
+  };
+
+  return (
+    <Screen kind="modal" title={copy.title}>
+      <Text variant="strong" color="textMuted">
+        {dotted(pause.item, priceText(pause.price))}
+      </Text>
+      {!hasBreathed && <Breathing since={pause.at} onDone={() => setHasBreathed(true)} />}
+      {hasBreathed && (
+        <Text variant="title" role="heading" aria-level={2} aria-live="polite">
+          {prompt?.question ?? copy.choose}
+        </Text>
+      )}
+      {hasBreathed && <Text color="textMuted">{prompt?.body ?? copy.youSaid(answers)}</Text>}
+      {hasBreathed &&
+        prompt?.answers.map((answer) => (
+          <Button
+            key={answer}
+            kind="secondary"
+            label={answer}
+            onPress={() => setAnswers([...answers, answer])}
+          />
+        ))}
+      {!prompt && (
+        <>
+          <Button label={common.skip} onPress={() => void finish('skipped')} />
+          <Button kind="secondary" label={copy.wait} onPress={() => void finish('waiting')} />
+          <Button kind="secondary" label={copy.buy} onPress={() => void finish('bought')} />
+        </>
+      )}
+    </Screen>
+  );
+}

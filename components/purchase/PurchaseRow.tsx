@@ -1,0 +1,73 @@
+import { memo, type ReactElement } from 'react';
+import { CategoryTile } from '@/components/ui/CategoryTile';
+import { Column } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import {
+  CATEGORY_NAMES,
+  common,
+  MOOD_NAMES,
+  RATING_NAMES,
+  TRIGGER_NAMES,
+} from '@/constants/copy/common';
+import { CORNERS, SPACE } from '@/constants/theme';
+import type { Purchase } from '@/types/records';
+import { dotted, priceText, timeText } from '@/utils/format';
+import { themed } from '@/utils/theme';
+import { VERDICT_LOOKS } from './verdicts';
+
+export function tagsText({ mood, trigger }: Purchase): string {
+  return dotted(mood && MOOD_NAMES[mood], trigger && TRIGGER_NAMES[trigger]);
+}
+
+export const PurchaseRow = memo(function PurchaseRow({
+  purchase,
+  onOpen,
+}: {
+  purchase: Purchase;
+  onOpen: (purchase: Purchase) => void;
+}): ReactElement {
+  const styles = useStyles();
+  const { category, merchant, rating, time, demo } = purchase;
+  return (
+    <Tappable testID="purchase-row" onPress={() => onOpen(purchase)} style={styles.row}>
+      <CategoryTile category={category} />
+      <Column gap={0} grow>
+        <Text variant="strong" numberOfLines={2}>
+          {merchant}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {dotted(
+            time && timeText(time),
+            tagsText(purchase) || CATEGORY_NAMES[category],
+            demo && common.demo,
+          )}
+        </Text>
+      </Column>
+      <Column gap={0} style={styles.end}>
+        <Text variant="amount">{priceText(purchase)}</Text>
+        <Text
+          variant="label"
+          color={rating === 'unrated' ? 'textMuted' : VERDICT_LOOKS[rating].tone}
+        >
+          {RATING_NAMES[rating]}
+        </Text>
+      </Column>
+    </Tappable>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gap,
+    padding: SPACE.gap,
+    marginBottom: 6,
+    borderRadius: CORNERS.row,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  end: { alignItems: 'flex-end' },
+}));

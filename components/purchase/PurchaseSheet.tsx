@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Switcher } from '@/components/ui/Switcher';
+import { Text } from '@/components/ui/Text';
+import { common, RATING_NAMES } from '@/constants/copy/common';
+import { purchasesCopy as copy } from '@/constants/copy/purchases';
+import { ratePurchase } from '@/store/actions/purchases';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectAccountName, selectPurchase } from '@/store/selectors/purchases';
+import { selectToday } from '@/store/selectors/records';
+import type { Purchase } from '@/types/records';
+import type { Rating } from '@/types/vocabulary';
+import { dotted, priceText, whenText } from '@/utils/format';
+import { openPurchaseEditor } from '@/utils/navigation';
+import { deletePurchase } from './deletePurchase';
+import { tagsText } from './PurchaseRow';
+import { RegretSheet } from './RegretSheet';
+import { Repeats } from './Repeats';
+import { VERDICTS } from './verdicts';
+
+/** One purchase from a list: re-rate it, tag it, edit it or delete it. */
+export function PurchaseSheet({
+  purchase: opened,
+  onClosed,
+}: {
+  purchase: Purchase;
+  onClosed: () => void;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const purchase = useAppSelector((state) => selectPurchase(state, opened.id)) ?? opened;
+  const account = useAppSelector((state) => selectAccountName(state, purchase.accountId));
+  const [isTagging, setIsTagging] = useState(false);
+  if (isTagging) return <RegretSheet purchase={purchase} onClosed={onClosed} />;
+
+  const tag = (): void => setIsTagging(true);
+  const leaveTo = (next: () => void) => (): void => {
+    onClosed();
+    next();
+  };
+  return (
+    <Sheet
+      title={purchase.merchant}
+      subtitle={dotted(
+        priceText(purchase),
+        whenText(purchase.date, purchase.time, today),
+        account,
+        purchase.demo && common.demo,
+      )}
+      onClosed={onClosed}
+      action={(close) => <Button kind="plain" label={common.done} onPress={() => close()} />}
+    >
+      {(close) => (
+        <>
+          {Boolean(purchase.note) && <Text>{purchase.note}</Text>}
+          {purchase.bankText && (
+            <Text variant="caption" color="textMuted">
+              {copy.bankText(purchase.bankText)}
+            </Text>
+          )}
+          <Repeats purchase={purchase} />
+          <Switcher<Rating>
+            label={copy.rating}
+            values={VERDICTS}
+            names={RATING_NAMES}
+            chosen={purchase.rating}
+            onChoose={(rating) => {
+              if (rating !== purchase.rating) dispatch(ratePurchase(purchase.id, rating));
+              if (rating === 'regret') close(tag);
+            }}
+          />
+          {purchase.rating === 'regret' && (
+            <ListRow
+              label={copy.tags}
+              note={tagsText(purchase) || copy.noTags}
+              onPress={() => close(tag)}
+            />
+          )}
+          <Row wrap>
+            <Button
+              grow
+              kind="secondary"
+              icon="Pencil"
+              label={common.edit}
+              onPress={() => close(leaveTo(() => openPurchaseEditor(purchase.id)))}
+            />
+            <Button
+              grow
+              kind="danger"
+              label={common.delete}
+              onPress={() => close(leaveTo(() => dispatch(deletePurchase(purchase))))}
+            />
+          </Row>
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { deletePurchase } from '@/components/purchase/deletePurchase';
+import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { Field } from '@/components/ui/Field';
+import { Message } from '@/components/ui/Message';
+import { Screen } from '@/components/ui/Screen';
+import { common } from '@/constants/copy/common';
+import { purchaseFormCopy as copy, purchasesCopy } from '@/constants/copy/purchases';
+import { useAppDispatch, useAppStore } from '@/store/hooks';
+import { selectPurchase } from '@/store/selectors/purchases';
+import type { Purchase } from '@/types/records';
+import { bindField } from '@/utils/formFields';
+import { CategoryChoice } from './CategoryChoice';
+import { MerchantField } from './MerchantField';
+import { usePurchaseForm } from './usePurchaseForm';
+import { WhenFields } from './WhenFields';
+
+export function PurchaseForm({ purchase }: { purchase?: Purchase }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { form, currency, isSaved } = usePurchaseForm(purchase);
+  const [isDeleted, setIsDeleted] = useState(false);
+  const merchantInput = useRef<TextInput>(null);
+  const save = (): void => void form.submitForm();
+  return (
+    <Screen
+      kind="modal"
+      title={purchase ? copy.editTitle : copy.addTitle}
+      action={<Button testID="save-purchase" label={common.save} onPress={save} />}
+    >
+      <Field
+        testID="amount"
+        label={copy.amount(currency)}
+        isAmount
+        autoFocus={!purchase}
+        onSubmitEditing={() => merchantInput.current?.focus()}
+        {...bindField(form, 'amount')}
+      />
+      <MerchantField ref={merchantInput} form={form} bringsCategory={!purchase} onSubmit={save} />
+      <CategoryChoice form={form} />
+      <WhenFields form={form} isNew={!purchase} />
+      <Field label={copy.note} multiline {...bindField(form, 'note')} />
+      {purchase && (
+        <Button
+          kind="danger"
+          label={purchasesCopy.deletePurchase}
+          onPress={() => {
+            dispatch(deletePurchase(purchase));
+            setIsDeleted(true);
+          }}
+        />
+      )}
+      <DiscardGuard hasChanges={form.dirty} isDone={isSaved || isDeleted} />
+    </Screen>
+  );
+}
+
+export function EditPurchaseScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const store = useAppStore();
+  const [purchase] = useState(() => selectPurchase(store.getState(), id));
+  if (purchase) return <PurchaseForm purchase={purchase} />;
+  return (
+    <Screen kind="modal" title={copy.editTitle}>
+      <Message icon="Receipt" title={purchasesCopy.goneTitle} body={purchasesCopy.goneBody} />
+    </Screen>
+  );
+}

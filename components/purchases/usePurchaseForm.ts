@@ -1,0 +1,123 @@
+import { useFormik, validateYupSchema, yupToFormErrors, type FormikProps } from 'formik';
+import { useMemo, useRef, useState } from 'react';
+import { object } from 'yup';
+import { purchasesCopy } from '@/constants/copy/purchases';
+import { amountToText } from '@/rules/amountText';
+import { localDay, localTime } from '@/rules/days';
+import * as field from '@/rules/fields';
+import { addPurchase, editPurchase, type PurchaseDetails } from '@/store/actions/purchases';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectSettings } from '@/store/selectors/settings';
+import type { Purchase } from '@/types/records';
+import type { Category } from '@/types/vocabulary';
+import { priceText } from '@/utils/format';
+import { amountText, CHECK_ON_SAVE, minorUnitsOf } from '@/utils/formFields';
+import { decimalMark } from '@/utils/locale';
+import { showToast } from '@/utils/toast';
+
+export interface PurchaseValues {
+  amount: string;
+  merchant: string;
+  category: Category;
+  date: string;
+  time: string;
+  note: string;
+}
+export type PurchaseFormState = FormikProps<PurchaseValues>;
+
+function valuesOf(purchase: Purchase | undefined, category: Category): PurchaseValues {
+  const now = Date.now();
+  if (!purchase)
+    return {
+      amount: '',
+      merchant: '',
+      category,
+      date: localDay(now),
+      time: localTime(now),
+      note: '',
+    };
+  const { merchant, date, time, note } = purchase;
+  return {
+    amount: amountToText(purchase, decimalMark()),
+    merchant,
+    category: purchase.category,
+    date,
+    time: time ?? '',
+    note: note ?? '',
+  };
+}
+
+function detailsOf(
+  { amount, merchant, category, date, time, note }: PurchaseValues,
+  currency: string,
+): PurchaseDetails {
+  return {
+    amountMinor: minorUnitsOf(amount, currency),
+    currency,
+    merchant: merchant.trim(),
+    category,
+    date,
+    time: time || null,
+    note: note.trim() || null,
+  };
+}
+
+export function usePurchaseForm(purchase: Purchase | undefined): {
+  form: PurchaseFormState;
+  currency: string;
+  isSaved: boolean;
+} {
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  const currency = purchase?.currency ?? settings.currency;
+  const [initialValues] = useState(() =>
+    valuesOf(purchase, settings.focusCategories[0] ?? 'other'),
+  );
+  const [isSaved, setIsSaved] = useState(false);
+  // Checking is asynchronous, so two quick taps on Save both get this far.
+  const wasSubmitted = useRef(false);
+  const isBankRow = Boolean(purchase?.bankText);
+
+  const schema = useMemo(
+    () =>
+      object({
+        // A bank's amount may be past the limit on typed ones, and is fine as long as it is left alone.
+        amount: amountText(currency).transform((typed: string) =>
+          isBankRow && typed === initialValues.amount ? '1' : typed,
+        ),
+        merchant: field.merchant,
+        date: field.pastDay,
+        time: field.clockTime,
+        note: field.note,
+      }),
+    [currency, initialValues, isBankRow],
+  );
+
+  const form = useFormik<PurchaseValues>({
+    ...CHECK_ON_SAVE,
+    initialValues,
+    validate: (values) =>
+      validateYupSchema(values, schema, false, { latestDay: localDay(Date.now()) }).then(
+        () => ({}),
+        yupToFormErrors,
+      ),
+    onSubmit(values) {
+      if (wasSubmitted.current) return;
+      wasSubmitted.current = true;
+      const details = detailsOf(values, currency);
+      if (purchase) {
+        // Only what was edited, so that a change synced in meanwhile is kept.
+        const before = detailsOf(initialValues, currency);
+        const edited = Object.entries(details).filter(
+          ([name, value]) => value !== Reflect.get(before, name),
+        );
+        dispatch(editPurchase(purchase.id, Object.fromEntries(edited)));
+      } else {
+        dispatch(addPurchase(details));
+        showToast(purchasesCopy.added(priceText(details), details.merchant));
+      }
+      setIsSaved(true);
+    },
+  });
+  return { form, currency, isSaved };
+}

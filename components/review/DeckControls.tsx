@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Repeats } from '@/components/purchase/Repeats';
+import { VERDICT_LOOKS, VERDICTS } from '@/components/purchase/verdicts';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { common, RATING_NAMES } from '@/constants/copy/common';
+import { reviewCopy as copy } from '@/constants/copy/review';
+import { CORNERS, SPACE } from '@/constants/theme';
+import { LESSONS } from '@/data/lessons';
+import type { HandledCard } from '@/rules/visit';
+import { useAppSelector } from '@/store/hooks';
+import { selectPurchase } from '@/store/selectors/purchases';
+import type { Tip } from '@/types/content';
+import type { Purchase } from '@/types/records';
+import { openLesson, openPurchaseEditor } from '@/utils/navigation';
+import { themed, useColors } from '@/utils/theme';
+
+interface Props {
+  purchase: Purchase;
+  tip: Tip | undefined;
+  /** On the first visit, each button names its gesture. */
+  explains: boolean;
+  onPress: (outcome: HandledCard['outcome']) => void;
+}
+
+export function DeckControls({ purchase: { id }, tip, explains, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const purchase = useAppSelector((state) => selectPurchase(state, id));
+  if (tip) {
+    const lesson = LESSONS.find((candidate) => candidate.id === tip.lessonId);
+    return (
+      <Column gap={SPACE.tight} style={styles.controls}>
+        <Button
+          kind="plain"
+          label={lesson ? common.readLesson(lesson.title) : common.startPause}
+          onPress={() => (lesson ? openLesson(lesson.id) : router.navigate('/pause'))}
+        />
+        <Button label={copy.tipNext} onPress={() => onPress('neutral')} />
+      </Column>
+    );
+  }
+  return (
+    <Column gap={SPACE.tight} style={styles.controls}>
+      {purchase && <Repeats purchase={purchase} />}
+      <Row style={styles.centered}>
+        <Button
+          kind="plain"
+          icon="Pencil"
+          label={common.edit}
+          onPress={() => openPurchaseEditor(id)}
+        />
+        <Button kind="plain" icon="Clock" label={copy.later} onPress={() => onPress('later')} />
+      </Row>
+      <Row style={styles.even}>
+        {VERDICTS.map((verdict) => {
+          const { icon, tone, tint } = VERDICT_LOOKS[verdict];
+          return (
+            <Tappable
+              key={verdict}
+              aria-label={RATING_NAMES[verdict]}
+              onPress={() => onPress(verdict)}
+              style={[styles.verdict, { backgroundColor: colors[tint] }]}
+            >
+              <Icon name={icon} color={tone} size={22} />
+              <Text variant="control" color={tone} centered>
+                {RATING_NAMES[verdict]}
+              </Text>
+              {explains && (
+                <Text variant="tiny" color="textMuted" centered>
+                  {copy.gestures[verdict]}
+                </Text>
+              )}
+            </Tappable>
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  // As tall for a tip as for a purchase, so the cards keep their size.
+  controls: { minHeight: 146, justifyContent: 'flex-end', paddingBottom: SPACE.inCard },
+  centered: { justifyContent: 'center' },
+  even: { alignItems: 'stretch' },
+  verdict: {
+    flex: 1,
+    minHeight: 78,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: SPACE.tight,
+    borderRadius: CORNERS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+}));

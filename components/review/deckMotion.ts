@@ -1,0 +1,228 @@
+import { useLayoutEffect, useMemo } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  makeMutable,
+  ReduceMotion,
+  useAnimatedStyle,
+  withSpring,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { DURATIONS } from '@/constants/theme';
+import { tick } from '@/utils/haptics';
+
+// Every worklet of the app is here. They capture only numbers, shared values and stable callbacks.
+
+/** -1 is left, 1 is right and 0 is a tap. */
+export type Direction = -1 | 0 | 1;
+
+const COMMIT_DISTANCE = 100;
+const FLICK_DISTANCE = 56;
+const FLICK_SPEED = 650;
+/** A finger that rested this long before lifting was not flicking. */
+const REST_MS = 100;
+const TAP_SLOP = 6;
+const TAP_GUARD_MS = 300;
+const FLIGHT_DISTANCE = 620;
+const SPRING = { damping: 26, stiffness: 320, mass: 0.8 };
+/** Reduced motion is handled here, by fading, so the library must not skip the timing. */
+const FLIGHT = { duration: DURATIONS.sheet, reduceMotion: ReduceMotion.Never };
+
+/**
+ * Cards are told apart by their place in the visit. The dragged card and the leaving card have
+ * values of their own, so nothing is reset under a card that is showing.
+ */
+export interface DeckMotion {
+  top: SharedValue<number>;
+  /** 1 while the deck takes input. A release sets it to 0 until the app has dealt with that card. */
+  isOpen: SharedValue<number>;
+  dragX: SharedValue<number>;
+  dragY: SharedValue<number>;
+  flight: SharedValue<number>;
+  leaving: SharedValue<{ x: number; y: number; direction: number; at: number }>;
+  touch: SharedValue<{
+    x: number;
+    y: number;
+    least: number;
+    most: number;
+    movedAt: number;
+    place: number;
+  }>;
+}
+
+export function createDeckMotion(): DeckMotion {
+  return {
+    top: makeMutable(0),
+    isOpen: makeMutable(1),
+    dragX: makeMutable(0),
+    dragY: makeMutable(0),
+    flight: makeMutable(1),
+    leaving: makeMutable({ x: 0, y: 0, direction: 0, at: -TAP_GUARD_MS }),
+    touch: makeMutable({ x: 0, y: 0, least: 0, most: 0, movedAt: 0, place: 0 }),
+  };
+}
+
+/** Sends the top card away. A button calls it too, so it looks the same as a swipe. */
+export function sendAway(motion: DeckMotion, direction: number, place: number): void {
+  'worklet';
+  motion.leaving.set({
+    x: motion.dragX.get(),
+    y: motion.dragY.get(),
+    direction,
+    at: performance.now(),
+  });
+  motion.dragX.set(0);
+  motion.dragY.set(0);
+  motion.flight.set(0);
+  motion.flight.set(withTiming(1, FLIGHT));
+  motion.top.set(place + 1);
+}
+
+/** Whether a drag that ended here rates the card. `farthestBack` is its reach on the other side. */
+function commits(
+  x: number,
+  y: number,
+  speed: number,
+  farthest: number,
+  farthestBack: number,
+): boolean {
+  'worklet';
+  const distance = Math.abs(x);
+  const outward = speed * Math.sign(x);
+  if (distance < Math.abs(y) || outward < -FLICK_SPEED) return false;
+  if (distance >= COMMIT_DISTANCE) return true;
+  const wasBroughtBack = farthestBack > FLICK_DISTANCE || farthest - distance > TAP_SLOP * 2;
+  return distance >= FLICK_DISTANCE && outward >= FLICK_SPEED && !wasBroughtBack;
+}
+
+export function useDeckGesture(
+  motion: DeckMotion,
+  onRelease: (direction: Direction, place: number) => void,
+): ComposedGesture {
+  return useMemo(() => {
+    const { top, isOpen, dragX, dragY, touch, leaving } = motion;
+    // A button or Undo may change the card while a finger is down; that touch then counts for nothing.
+    const isLive = (): boolean => {
+      'worklet';
+      return isOpen.get() === 1 && touch.get().place === top.get();
+    };
+    const release = (direction: Direction): void => {
+      'worklet';
+      const place = top.get();
+      isOpen.set(0);
+      sendAway(motion, direction, place);
+      scheduleOnRN(onRelease, direction, place);
+    };
+
+    const pan = Gesture.Pan()
+      .withTestId('deck-pan')
+      .minDistance(TAP_SLOP)
+      .maxPointers(1)
+      .onBegin(({ absoluteX, absoluteY }) => {
+        // Measured from here, since the library's own translation starts only once a drag is recognised.
+        touch.set({ x: absoluteX, y: absoluteY, least: 0, most: 0, movedAt: 0, place: top.get() });
+      })
+      .onUpdate(({ absoluteX, absoluteY }) => {
+        if (!isLive()) return;
+        const start = touch.get();
+        const x = absoluteX - start.x;
+        if (Math.abs(x) >= COMMIT_DISTANCE && Math.abs(dragX.get()) < COMMIT_DISTANCE)
+          scheduleOnRN(tick);
+        touch.set({
+          ...start,
+          least: Math.min(start.least, x),
+          most: Math.max(start.most, x),
+          movedAt: performance.now(),
+        });
+        dragX.set(x);
+        dragY.set((absoluteY - start.y) * 0.3);
+      })
+      .onEnd(({ absoluteX, absoluteY, velocityX }, wasLifted) => {
+        const { x: startX, y: startY, least, most, movedAt } = touch.get();
+        const x = absoluteX - startX;
+        const speed = performance.now() - movedAt > REST_MS ? 0 : velocityX;
+        if (
+          wasLifted &&
+          isLive() &&
+          commits(x, absoluteY - startY, speed, x > 0 ? most : -least, x > 0 ? -least : most)
+        ) {
+          release(x > 0 ? 1 : -1);
+        } else {
+          dragX.set(withSpring(0, SPRING));
+          dragY.set(withSpring(0, SPRING));
+        }
+      });
+
+    const tap = Gesture.Tap()
+      .withTestId('deck-tap')
+      .maxDistance(TAP_SLOP)
+      .onEnd((_event, wasTapped) => {
+        if (wasTapped && isOpen.get() === 1 && performance.now() - leaving.get().at >= TAP_GUARD_MS)
+          release(0);
+      });
+    return Gesture.Race(pan, tap);
+  }, [motion, onRelease]);
+}
+
+/** Brings the motion in line with the visit after every render, which includes Undo. */
+export function useDeckPlace(
+  motion: DeckMotion,
+  place: number,
+  takesInput: boolean,
+  isStill: boolean,
+): void {
+  useLayoutEffect(() => {
+    if (motion.top.get() > place && !isStill) {
+      motion.dragX.set(motion.leaving.get().direction * COMMIT_DISTANCE * 2);
+      motion.dragX.set(withTiming(0, FLIGHT));
+    }
+    motion.top.set(place);
+    motion.isOpen.set(takesInput ? 1 : 0);
+  });
+}
+
+type Style = ReturnType<typeof useAnimatedStyle>;
+
+export function useCardStyle(motion: DeckMotion, place: number, isStill: boolean): Style {
+  const { top, dragX, dragY, flight, leaving } = motion;
+  return useAnimatedStyle(() => {
+    const depth = place - top.get();
+    const gone = flight.get();
+    const left = leaving.get();
+    let [x, y, scale, opacity] = [0, 0, 1, 1];
+    if (depth < 0) {
+      x = left.x + (isStill ? 0 : left.direction * FLIGHT_DISTANCE * gone);
+      y = left.y - (isStill || left.direction !== 0 ? 0 : 40 * gone);
+      opacity = depth < -1 ? 0 : 1 - (isStill || left.direction === 0 ? gone : gone ** 4);
+    } else {
+      const pulled = Math.min(1, Math.abs(depth === 0 ? left.x : dragX.get()) / COMMIT_DISTANCE);
+      // The next card rises as the top one is dragged, and finishes rising as that one leaves.
+      const sunk = isStill ? depth : (1 - pulled) * (depth === 0 ? 1 - gone : 1);
+      scale = 1 - 0.06 * sunk;
+      x = depth === 0 ? dragX.get() : 0;
+      y = 24 * sunk + (depth === 0 ? dragY.get() : 0);
+    }
+    return {
+      opacity,
+      transform: [
+        { translateX: x },
+        { translateY: y },
+        { rotate: `${isStill ? 0 : x / 22}deg` },
+        { scale },
+      ],
+    };
+  });
+}
+
+/** A verdict fades in as the card moves to its side, and stays on it as it leaves. */
+export function useVerdictStyle(motion: DeckMotion, place: number, side: -1 | 1): Style {
+  const { top, dragX, leaving } = motion;
+  return useAnimatedStyle(() => {
+    const depth = place - top.get();
+    if (depth !== 0) return { opacity: depth < 0 && leaving.get().direction === side ? 1 : 0 };
+    return {
+      opacity: Math.max(0, Math.min(1, (side * dragX.get() - 12) / (COMMIT_DISTANCE - 12))),
+    };
+  });
+}

@@ -1,0 +1,119 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useLayoutEffect, useState } from 'react';
+import { RATING_NAMES } from '@/constants/copy/common';
+import { reviewCopy as copy } from '@/constants/copy/review';
+import { TIPS } from '@/data/tips';
+import { chooseTip } from '@/rules/tips';
+import type { HandledCard, Visit } from '@/rules/visit';
+import {
+  closeDeck,
+  dismissTip,
+  handleCard,
+  markTipSeen,
+  openDeck,
+  refreshDeck,
+  undoCard,
+} from '@/store/actions/review';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectRecentTriggers } from '@/store/selectors/purchases';
+import type { Thunk } from '@/store/types';
+import type { Tip } from '@/types/content';
+import type { Purchase } from '@/types/records';
+import { announce } from '@/utils/announce';
+import { dotted, priceText } from '@/utils/format';
+import { showToast } from '@/utils/toast';
+
+export type Dealt = { purchase: Purchase } | { tip: Tip };
+
+interface Table {
+  /** Counts up with each card that leaves and down with each Undo. */
+  place: number;
+  /** The card on its way out. */
+  left?: Dealt;
+  tip?: Tip;
+  /** The regret whose sheet is open. */
+  regret?: Purchase;
+}
+
+export interface Review extends Table {
+  visit: Visit | null;
+  decide(outcome: HandledCard['outcome']): void;
+  undo(): void;
+  closeSheet(): void;
+  restart(): void;
+}
+
+const currentVisit: Thunk<Visit | null> = (_dispatch, getState) => getState().visit;
+
+const dealTip: Thunk<Tip | undefined> = (dispatch, getState) => {
+  const tip = chooseTip(
+    TIPS,
+    getState().saved.preferences.seenTips,
+    selectRecentTriggers(getState()),
+  );
+  dispatch(tip ? markTipSeen(tip.id) : dismissTip());
+  return tip;
+};
+
+export function useReview(): Review {
+  const dispatch = useAppDispatch();
+  const visit = useAppSelector((state) => state.visit);
+  const [table, setTable] = useState<Table>({ place: 0 });
+  const { place } = table;
+  const tip = visit?.showsTip ? table.tip : undefined;
+
+  useLayoutEffect(() => {
+    dispatch(openDeck());
+    return () => dispatch(closeDeck());
+  }, [dispatch]);
+  // Back from editing, the top card may have been deleted.
+  useFocusEffect(useCallback(() => dispatch(refreshDeck({ holdTop: false })), [dispatch]));
+
+  const decide = (outcome: HandledCard['outcome']): void => {
+    if (tip) {
+      dispatch(dismissTip());
+      setTable({ place: place + 1, left: { tip } });
+      return;
+    }
+    const purchase = visit?.cards[0];
+    if (!purchase) return;
+    const wasTaken = dispatch(handleCard(purchase.id, outcome));
+    const after = dispatch(currentVisit);
+    if (after === visit) return;
+    const nextTip = after?.showsTip ? dispatch(dealTip) : undefined;
+    const next = after?.cards[0];
+    setTable({
+      place: place + 1,
+      left: { purchase },
+      tip: nextTip,
+      regret: wasTaken && outcome === 'regret' ? purchase : undefined,
+    });
+    if (!wasTaken) return showToast(copy.gone);
+    const done =
+      outcome === 'later'
+        ? copy.postponed(purchase.merchant)
+        : copy.rated(purchase.merchant, RATING_NAMES[outcome]);
+    announce(
+      `${done} ${next ? copy.nextUp(nextTip?.title ?? dotted(next.merchant, priceText(next))) : copy.doneTitle}`,
+    );
+  };
+
+  const undo = (): void => {
+    const undone = dispatch(undoCard());
+    setTable({ place: undone ? place - 1 : place });
+    if (undone) announce(copy.undone(undone.before.merchant));
+  };
+
+  return {
+    ...table,
+    tip,
+    visit,
+    decide,
+    undo,
+    closeSheet: () => setTable((current) => ({ ...current, regret: undefined })),
+    restart() {
+      dispatch(openDeck());
+      setTable({ place: place + 1 });
+    },
+  };
+}

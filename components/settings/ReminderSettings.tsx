@@ -1,0 +1,79 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Linking, Platform, Switch } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { MomentPicker } from '@/components/ui/MomentPicker';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { settingsCopy as copy } from '@/constants/copy/settings';
+import { TOUCH_TARGET } from '@/constants/theme';
+import { isClockTime } from '@/rules/days';
+import { deviceEvents } from '@/services/deviceEvents';
+import { notificationPermission, type Permission } from '@/services/notificationPermission';
+import { changeSettings } from '@/store/actions/settings';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors/records';
+import { selectSettings } from '@/store/selectors/settings';
+import { useColors } from '@/utils/theme';
+
+export function ReminderSettings(): ReactElement {
+  const dispatch = useAppDispatch();
+  const colors = useColors();
+  const today = useAppSelector(selectToday);
+  const settings = useAppSelector(selectSettings);
+  const [permission, setPermission] = useState<Permission>();
+  const isDenied = permission === 'denied';
+  useEffect(() => {
+    const check = (): void => void notificationPermission.check().then(setPermission);
+    check();
+    return deviceEvents.onWake(check);
+  }, []);
+
+  const toggle = (name: 'dailyReminder' | 'pauseReminders', isOn: boolean): ReactElement => (
+    <Row spread style={{ minHeight: TOUCH_TARGET }}>
+      <Text variant="strong">{copy[name]}</Text>
+      <Switch
+        aria-label={copy[name]}
+        value={isOn && !isDenied}
+        disabled={isDenied}
+        trackColor={{ true: colors.accent, false: colors.bar }}
+        onValueChange={(value) => {
+          dispatch(changeSettings({ [name]: value }));
+          if (value) void notificationPermission.request().then(setPermission);
+        }}
+      />
+    </Row>
+  );
+  const isWeb = Platform.OS === 'web';
+  return (
+    <Card>
+      {isDenied && (
+        <Notice
+          text={`${copy.denied} ${isWeb ? copy.allowInBrowser : copy.allowOnPhone}`}
+          action={
+            isWeb
+              ? undefined
+              : { label: copy.openSystemSettings, onPress: () => void Linking.openSettings() }
+          }
+        />
+      )}
+      {toggle('pauseReminders', settings.pauseReminders !== false)}
+      {toggle('dailyReminder', settings.dailyReminder === true)}
+      <Row spread wrap>
+        <Text variant="strong">{copy.reminderTime}</Text>
+        <MomentPicker
+          mode="time"
+          label={copy.reminderTime}
+          value={settings.reminderTime}
+          today={today}
+          onChange={(reminderTime) =>
+            isClockTime(reminderTime) && dispatch(changeSettings({ reminderTime }))
+          }
+        />
+      </Row>
+      <Text variant="caption" color="textMuted">
+        {copy.remindersNote}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { InstrumentSerif_400Regular } from '@expo-google-fonts/instrument-serif/400Regular';
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { COLORS, COLUMN_WIDTH } from '@/constants/theme';
+import { followMotionSetting } from '@/utils/motion';
+import { SchemeContext } from '@/utils/theme';
+import { SwitcherCover } from './SwitcherCover';
+import { Toasts } from './Toasts';
+
+const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, InstrumentSerif_400Regular };
+
+/** The theme, the fonts and the centred column that everything is shown in. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { page } = COLORS[scheme];
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  // A browser swaps fonts in as they arrive; a phone would keep the wrong ones.
+  const canShow = Platform.OS === 'web' || hasFonts || fontError !== null;
+  const navigationTheme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: page } };
+  }, [scheme, page]);
+
+  useEffect(() => followMotionSetting(), []);
+  useEffect(() => void setBackgroundColorAsync(page), [page]);
+
+  return (
+    <SchemeContext value={scheme}>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style="auto" />
+        <View style={[styles.window, { backgroundColor: page }]}>
+          <View role="main" style={styles.column}>
+            {canShow && children}
+            <Toasts />
+          </View>
+          <SwitcherCover />
+        </View>
+      </ThemeProvider>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden' },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { goalsCopy } from '@/constants/copy/goals';
+import type { GoalResult } from '@/rules/goals';
+import type { Day, GoalData } from '@/types/records';
+import { dotted, spanText, totalsText } from '@/utils/format';
+import { goalCounts, goalPercent, goalTitle } from '@/utils/goalText';
+import { Row } from './Layout';
+import { ProgressBar } from './Marks';
+import { Text } from './Text';
+
+export function GoalProgress({
+  goal,
+  result,
+  today,
+}: {
+  goal: GoalData;
+  result: GoalResult;
+  today: Day;
+}): ReactElement {
+  const title = goalTitle(goal);
+  return (
+    <>
+      <Row spread>
+        <Text variant="strong">{title}</Text>
+        <Text variant="amount">{goalPercent(goal, result)}</Text>
+      </Row>
+      <ProgressBar label={title} share={result.share} isQuiet={goal.type !== 'no_spend_days'} />
+      <Text variant="caption" color="textMuted">
+        {dotted(goalCounts(goal, result), spanText(result, today))}
+      </Text>
+      {Object.keys(result.otherCurrencies).length > 0 && (
+        <Text variant="caption" color="textMuted">
+          {goalsCopy.notCounted(totalsText(result.otherCurrencies, '', ', '))}
+        </Text>
+      )}
+    </>
+  );
+}

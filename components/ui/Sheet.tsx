@@ -1,0 +1,189 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  PanResponder,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, CORNERS, DURATIONS, SPACE } from '@/constants/theme';
+import { usePrefersStillness } from '@/utils/motion';
+import { themed } from '@/utils/theme';
+import { Column, Row } from './Layout';
+import { StandingWarning } from './Notice';
+import { Text } from './Text';
+
+const DISMISS_DISTANCE = 70;
+const useNativeDriver = Platform.OS !== 'web';
+
+/** Slides the sheet away, and then runs `afterwards` or the sheet's `onClosed`. */
+export type CloseSheet = (afterwards?: () => void) => void;
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  testID?: string;
+  /** The owner stops rendering the sheet. */
+  onClosed: () => void;
+  action?: (close: CloseSheet) => ReactNode;
+  children: (close: CloseSheet) => ReactNode;
+}
+
+export function Sheet({
+  title,
+  subtitle,
+  testID,
+  onClosed,
+  action,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isStill = usePrefersStillness();
+  const [shown] = useState(() => new Animated.Value(0));
+  const [closing, setClosing] = useState<{ afterwards?: () => void }>();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const close: CloseSheet = (afterwards) => setClosing((earlier) => earlier ?? { afterwards });
+  const finish = useEffectEvent(() => (closing?.afterwards ?? onClosed)());
+
+  useEffect(() => {
+    Animated.timing(shown, {
+      toValue: closing ? 0 : 1,
+      duration: DURATIONS.sheet,
+      easing: closing ? Easing.in(Easing.quad) : Easing.out(Easing.cubic),
+      useNativeDriver,
+    }).start();
+    if (!closing) return undefined;
+    // The sheet keeps taking touches as it leaves, so the second half of a double tap hits nothing.
+    const timer = setTimeout(() => finish(), DURATIONS.sheet);
+    return () => clearTimeout(timer);
+  }, [closing, shown]);
+
+  const drag = useMemo(() => {
+    const settle = (): void =>
+      Animated.timing(shown, { toValue: 1, duration: DURATIONS.tap, useNativeDriver }).start();
+    return PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_event, { dx, dy }) =>
+        !isScrolled && dy > 8 && dy > Math.abs(dx),
+      onPanResponderTerminationRequest: () => false,
+      onPanResponderMove: (_event, { dy }) => shown.setValue(1 - Math.max(0, dy) / height),
+      onPanResponderRelease: (_event, { dy }) =>
+        dy > DISMISS_DISTANCE ? setClosing({}) : settle(),
+      onPanResponderTerminate: settle,
+    });
+  }, [height, isScrolled, shown]);
+
+  const motion = isStill
+    ? { opacity: shown }
+    : {
+        transform: [
+          { translateY: shown.interpolate({ inputRange: [0, 1], outputRange: [height, 0] }) },
+        ],
+      };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => close()}
+    >
+      <KeyboardAvoidingView behavior="padding" enabled={Platform.OS !== 'web'} style={styles.frame}>
+        <Animated.View
+          testID={testID}
+          accessibilityViewIsModal
+          onAccessibilityEscape={() => close()}
+          {...drag.panHandlers}
+          style={[
+            styles.sheet,
+            { paddingBottom: insets.bottom },
+            motion,
+            closing && styles.leaving,
+          ]}
+        >
+          <View style={styles.handle} />
+          <Row style={styles.header}>
+            <Column gap={0} grow>
+              <Text variant="subtitle" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {subtitle && (
+                <Text variant="caption" color="textMuted" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            {action?.(close)}
+          </Row>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={50}
+            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+            contentContainerStyle={styles.content}
+          >
+            <StandingWarning />
+            {children(close)}
+          </ScrollView>
+        </Animated.View>
+        {/* After the sheet, so that focus starts in the sheet; drawn under it. */}
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: shown }]}>
+          <Pressable
+            testID="sheet-backdrop"
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => close()}
+            style={styles.fill}
+          />
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: colors.backdrop },
+  sheet: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    maxHeight: '92%',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: CORNERS.card,
+    borderTopRightRadius: CORNERS.card,
+    userSelect: 'none',
+  },
+  leaving: { pointerEvents: 'box-only' },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: 3,
+    marginVertical: SPACE.tight,
+    backgroundColor: colors.line,
+  },
+  header: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.tight },
+  content: {
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: 4,
+    paddingBottom: SPACE.gutter,
+    gap: SPACE.inCard,
+  },
+}));

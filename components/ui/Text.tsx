@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { TEXT_STEPS, type Colors } from '@/constants/theme';
+import { textStyle, themed } from '@/utils/theme';
+
+export type TextVariant = keyof typeof TEXT_STEPS;
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: keyof Colors;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const inks = useInks();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={TEXT_STEPS[variant].cap}
+      {...rest}
+      style={[
+        steps[variant],
+        inks[color],
+        styles.base,
+        variant === 'overline' && styles.capitals,
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+function mapValues<Key extends string, Value>(
+  record: Record<Key, Value>,
+  change: (value: Value) => TextStyle,
+): Record<Key, TextStyle> {
+  return Object.fromEntries(
+    Object.entries<Value>(record).map(([key, value]) => [key, change(value)]),
+  ) as Record<Key, TextStyle>;
+}
+
+const steps = StyleSheet.create(mapValues(TEXT_STEPS, textStyle));
+const useInks = themed((colors) => mapValues(colors, (color) => ({ color })));
+const styles = StyleSheet.create({
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  capitals: { textTransform: 'uppercase', letterSpacing: 0.8 },
+  centered: { textAlign: 'center' },
+});
