@@ -1,0 +1,23 @@
+import { selectStage } from '@/store/selectors/settings';
+import { findEntity } from '@/store/tables';
+import type { Kind } from '@/types/records';
+import fixture from '../fixtures/device-v1.json';
+import { Disk, setUpWorld } from '../harness/device';
+
+const world = setUpWorld();
+
+// Devices hold this format. A change of it needs a migration and a new fixture beside this one.
+it('opens the storage of version 1 whole', async () => {
+  const disk = new Disk(Object.entries(fixture.storage));
+  disk.values.set(
+    'coach.session',
+    JSON.stringify({ userId: 'user-1', email: world.email, token: 'unused' }),
+  );
+  const { state } = await world.launch(disk, 'offline');
+  const { tables, ...rest } = state.saved;
+  for (const { kind, entity } of fixture.records) {
+    expect(findEntity(tables, kind as Kind, entity.id)).toEqual(entity);
+  }
+  expect(rest).toEqual(fixture.rest);
+  expect(selectStage(state)).toBe('app');
+});
