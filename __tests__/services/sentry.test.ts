@@ -27,7 +27,7 @@ it('sends no merchant, note or e-mail, wherever the event holds them', () => {
     request: { url: PRIVATE, data: PRIVATE },
     breadcrumbs: [{ message: PRIVATE }],
     extra: { purchase: PRIVATE },
-    contexts: { state: { purchase: PRIVATE } },
+    contexts: { purchase: { note: PRIVATE } },
     tags: { code: PRIVATE, merchant: PRIVATE },
     exception: {
       values: [
