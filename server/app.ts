@@ -10,7 +10,7 @@ import { accountRoutes } from './bank/routes';
 import { standInProvider } from './bank/standIn';
 import type { Config } from './config';
 import { openDatabase } from './db/open';
-import { answerErrors, ApiError } from './errors';
+import { ApiError, errorHandler } from './errors';
 import { meRoutes } from './me/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
@@ -39,9 +39,10 @@ export async function buildApp(
     trustProxy: config.trustProxy,
     bodyLimit: 16 * 1024,
     requestTimeout: 60_000,
+    frameworkErrors: errorHandler(log),
   });
   app.addHook('onClose', () => db.destroy());
-  answerErrors(app, log);
+  app.setErrorHandler(errorHandler(log));
 
   // Many clients send a JSON content type on calls that have no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');

@@ -64,12 +64,16 @@ export function readConfig(environment: Environment): Config {
 
 const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
+function isRange(range: string): boolean {
+  const [, address = range, prefix = '1'] = /^(.+)\/(\d+)$/.exec(range) ?? [];
+  const bits = { 4: 32, 6: 128 }[isIP(address)] ?? 0;
+  return NAMED_RANGES.includes(range) || (+prefix >= 1 && +prefix <= bits);
+}
+
 function readTrustProxy(value: string): Config['trustProxy'] {
   if (/^(off|false|no|0)$/i.test(value)) return false;
   // Private addresses, not everyone: a client can put any address at the start of the header.
   if (/^(on|true|yes|1)$/i.test(value)) return NAMED_RANGES.join();
-  const isRange = (range: string): boolean =>
-    NAMED_RANGES.includes(range) || isIP(range.replace(/\/\d+$/, '')) !== 0;
   if (value.split(/\s*,\s*/).every(isRange)) return value;
   throw new StartupError("TRUST_PROXY must be off, on, or the proxies' IP addresses or ranges.");
 }

@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ValidationError } from 'yup';
 import type { ErrorAnswer } from '@/types/wire';
 
@@ -34,8 +34,10 @@ function asRefusal(error: FastifyError): ApiError | undefined {
   return undefined;
 }
 
-export function answerErrors(app: FastifyInstance, log: (line: string) => void): void {
-  app.setErrorHandler((error: FastifyError, request, reply) => {
+type ErrorHandler = (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void;
+
+export function errorHandler(log: (line: string) => void): ErrorHandler {
+  return (error, request, reply) => {
     const refusal = asRefusal(error);
     if (!refusal)
       log(`${request.method} ${request.routeOptions.url} failed: ${describeFailure(error)}`);
@@ -43,6 +45,6 @@ export function answerErrors(app: FastifyInstance, log: (line: string) => void):
       error: refusal?.code ?? 'server_error',
       message: refusal?.message ?? 'Something went wrong on the server. Try again in a moment.',
     };
-    return reply.code(refusal?.statusCode ?? 500).send(answer);
-  });
+    reply.code(refusal?.statusCode ?? 500).send(answer);
+  };
 }

@@ -7,9 +7,23 @@ import { Ledger, readAll } from '../sync/ledger';
 import { DERIVED_ID_LENGTH, importRows } from './importRows';
 import type { BankAccount, Delivery } from './provider';
 
-/** Derived, so that linking again finds the same account and the same purchases. */
-function accountIdOf(userId: string, { institution }: Delivery, { id }: BankAccount): string {
-  return digest(userId, institution.id, id).slice(0, DERIVED_ID_LENGTH);
+/**
+ * Derived, so that linking again finds the same account and the same purchases. An account that
+ * was removed with its purchases starts afresh under the next id, since deletes are final.
+ */
+async function accountIdOf(
+  ledger: Ledger,
+  { institution }: Delivery,
+  account: BankAccount,
+): Promise<string> {
+  for (let removals = 0; ; removals++) {
+    const id = digest(ledger.userId, institution.id, account.id, removals).slice(
+      0,
+      DERIVED_ID_LENGTH,
+    );
+    await ledger.load('account', [id]);
+    if (ledger.get('account', id)?.data !== null) return id;
+  }
 }
 
 function putAccount(ledger: Ledger, id: string, data: AccountData, now: number): Account {
@@ -29,7 +43,7 @@ async function takeDelivery(
   account: BankAccount,
   now: number,
 ): Promise<Account> {
-  const id = accountIdOf(ledger.userId, delivery, account);
+  const id = await accountIdOf(ledger, delivery, account);
   const { institution } = delivery;
   const earlier = ledger.get('account', id)?.data;
   const lastSyncedAt = new Date(now).toISOString();
@@ -62,7 +76,6 @@ export async function linkInstitution(
 ): Promise<Account[]> {
   const delivery = await bank.link(institutionId, now());
   return Ledger.change(db, userId, now(), async (ledger) => {
-    await ledger.loadAll('account');
     const accounts: Account[] = [];
     for (const account of delivery.accounts) {
       accounts.push(await takeDelivery(ledger, delivery, account, now()));
@@ -95,22 +108,13 @@ export async function refreshAccount(
         now(),
       );
     }
-    const delivered = delivery.accounts.find(
-      (it) => accountIdOf(userId, delivery, it) === accountId,
-    );
-    if (!delivered)
-      throw new ApiError(404, 'unknown_account', 'The bank no longer lists this account.');
-    return takeDelivery(ledger, delivery, delivered, now());
+    for (const delivered of delivery.accounts) {
+      if ((await accountIdOf(ledger, delivery, delivered)) === accountId) {
+        return takeDelivery(ledger, delivery, delivered, now());
+      }
+    }
+    throw new ApiError(404, 'unknown_account', 'The bank no longer lists this account.');
   });
-}
-
-function markUnlinked(ledger: Ledger, account: Account, now: number): void {
-  putAccount(
-    ledger,
-    account.id,
-    { ...dataOf<'account'>(account), status: 'unlinked', balanceMinor: 0 },
-    now,
-  );
 }
 
 /** The stamp stays, so a rating made offline before the unlinking still wins. */
@@ -130,7 +134,8 @@ export function unlinkAccount(
   accountId: string,
 ): Promise<void> {
   return Ledger.change(db, userId, now(), async (ledger) => {
-    markUnlinked(ledger, linkedAccount(await ledger.loadAll('account'), accountId), now());
+    const account = dataOf<'account'>(linkedAccount(await ledger.loadAll('account'), accountId));
+    putAccount(ledger, accountId, { ...account, status: 'unlinked', balanceMinor: 0 }, now());
     for (const purchase of await ledger.loadAll('purchase')) {
       if (purchase.accountId === accountId) detach(ledger, purchase);
     }
@@ -139,17 +144,11 @@ export function unlinkAccount(
 
 export function removeDemoData({ db, now }: Services, userId: string): Promise<void> {
   return Ledger.change(db, userId, now(), async (ledger) => {
-    for (const account of await ledger.loadAll('account')) {
-      if (account.demo && account.status !== 'unlinked') markUnlinked(ledger, account, now());
-    }
-    for (const purchase of await ledger.loadAll('purchase')) {
-      if (!purchase.demo) continue;
-      ledger.put({
-        kind: 'purchase',
-        id: purchase.id,
-        updatedAt: stampAfter(purchase, now()),
-        data: null,
-      });
+    for (const kind of ['account', 'purchase'] as const) {
+      for (const record of await ledger.loadAll(kind)) {
+        if (!record.demo) continue;
+        ledger.put({ kind, id: record.id, updatedAt: stampAfter(record, now()), data: null });
+      }
     }
   });
 }
