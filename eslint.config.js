@@ -41,7 +41,7 @@ const zones = [
   ...componentFolders.map((name) => ({
     target: `components/${name}`,
     from: 'components',
-    except: name === 'ui' ? ['ui'] : ['ui', 'purchase', name],
+    except: name === 'ui' ? ['ui'] : [...new Set(['ui', 'purchase', name])],
     message: 'Features share only components/ui and components/purchase.',
   })),
 ];
