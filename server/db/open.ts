@@ -9,6 +9,8 @@ import {
   SqliteAdapter,
   SqliteDialect,
   type Dialect,
+  type SqliteDatabase,
+  type SqliteStatement,
 } from 'kysely';
 import pg from 'pg';
 import { StartupError, type Config } from '../config';
@@ -16,6 +18,24 @@ import { MIGRATIONS } from './migrations';
 import type { Database, Tables } from './tables';
 
 export const SQLITE_FILE = 'coach.sqlite';
+
+/** Longer statements are one-off batches. Short ones recur, and are few enough to keep. */
+const LONGEST_KEPT_STATEMENT = 400;
+
+function reusingStatements(database: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, SqliteStatement>();
+  return {
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    prepare(text) {
+      const statement = kept.get(text) ?? database.prepare(text);
+      if (text.length <= LONGEST_KEPT_STATEMENT) kept.set(text, statement);
+      return statement;
+    },
+  };
+}
 
 function sqliteIn(dataDir: string): Dialect {
   const file = path.join(dataDir, SQLITE_FILE);
@@ -27,7 +47,7 @@ function sqliteIn(dataDir: string): Dialect {
   // An answered write must survive a power cut, and a deleted one must not linger in free pages.
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');
-  return new SqliteDialect({ database });
+  return new SqliteDialect({ database: reusingStatements(database) });
 }
 
 function postgresAt(connectionString: string): Dialect {
@@ -59,9 +79,11 @@ export async function openDatabase({
   }
 }
 
+export function isSqlite(db: Database): boolean {
+  return db.getExecutor().adapter instanceof SqliteAdapter;
+}
+
 /** SQLite's log keeps old pages until it is emptied. PostgreSQL vacuums by itself. */
 export async function flushDeletedRows(db: Database): Promise<void> {
-  if (db.getExecutor().adapter instanceof SqliteAdapter) {
-    await sql`pragma wal_checkpoint(truncate)`.execute(db);
-  }
+  if (isSqlite(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

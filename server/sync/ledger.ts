@@ -4,6 +4,7 @@ import type { DataByKind, Entity, Kind } from '@/types/records';
 import type { Change } from '@/types/wire';
 import { accountDeleted } from '../auth/sessions';
 import type { Database, Tables } from '../db/tables';
+import { transact } from '../db/transact';
 
 /** Keeps a statement under both databases' limits on parameters. */
 const ROWS_PER_STATEMENT = 1000;
@@ -59,7 +60,7 @@ export class Ledger {
     now: number,
     work: (ledger: Ledger) => Promise<Result>,
   ): Promise<Result> {
-    return db.transaction().execute(async (transaction) => {
+    return transact(db, async (transaction) => {
       const user = await transaction
         .updateTable('users')
         .set((column) => ({ last_position: column.ref('last_position') }))
