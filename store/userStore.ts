@@ -3,10 +3,11 @@ import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import type { Api } from '@/services/api';
 import type { Device } from '@/services/device';
 import { userPrefix } from '@/services/storage/keyValue';
-import { readQueuedWrite } from '@/services/storage/layout';
+import { queueKey, readQueuedWrite } from '@/services/storage/layout';
 import { Saver } from '@/services/storage/saver';
 import type { SavedState } from '@/types/device';
 import { refreshDeck } from './actions/review';
+import { discardWrite } from './actions/write';
 import { pulled, pushed, rejectionsRetried, writesFound, writeWithdrawn, written } from './events';
 import { isHeld } from './queue';
 import { savedReducer } from './savedReducer';
@@ -109,6 +110,11 @@ export async function openUserStore(
         : undefined;
       // A held delete is left to the tab that can still undo it.
       if (write && !isHeld(write, device.now())) store.dispatch(writesFound([write]));
+      // This tab was opened while a delete was held, and the other tab has just undone it.
+      const undone =
+        text === null &&
+        store.getState().saved.queue.find((queued) => key.endsWith(queueKey(queued)));
+      if (undone && isHeld(undone, device.now())) store.dispatch(discardWrite(undone));
     }),
   ];
   void syncer.now();

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '@/rules/days';
 import { TIMEOUT_MS } from '@/services/api';
 import * as online from '@/store/actions/online';
 import { addPurchase, editPurchase, ratePurchase, tagRegret } from '@/store/actions/purchases';
-import { deleteRecord, discardRejected } from '@/store/actions/write';
+import { deleteRecord, discardWrite } from '@/store/actions/write';
 import { rejectionsRetried } from '@/store/events';
 import { HOLD_MS, UNDO_MS } from '@/store/queue';
 import { selectStreak } from '@/store/selectors/habits';
@@ -125,7 +125,7 @@ describe('the queue', () => {
     a.dispatch(editPurchase(good, { amountMinor: 0 }));
     await a.sync();
     expect(await world.stored(a)).toHaveLength(2);
-    a.dispatch(discardRejected(selectRejected(a.state)[0]!));
+    a.dispatch(discardWrite(selectRejected(a.state)[0]!));
     await a.sync();
     expect([a.purchase(good)?.amountMinor, a.state.saved.queue]).toEqual([380, []]);
   });

@@ -45,7 +45,6 @@ function TodayFigures(): ReactElement {
       </Card>
       <Card
         testID="home-unrated"
-        aria-label={copy.unratedLabel(unrated)}
         onPress={() => router.navigate('/review')}
         style={[styles.half, unrated > 0 && styles.waiting]}
       >
@@ -129,19 +128,19 @@ export function HomeScreen(): ReactElement {
           </Message>
         </Card>
       )}
-      <Card aria-label={copy.pause} onPress={() => router.navigate('/pause')} style={styles.pause}>
-        <Row gap={16}>
-          <Icon name="Pause" color="onAccent" size={32} />
-          <Column gap={0} grow>
+      <Column gap={6}>
+        <Card onPress={() => router.navigate('/pause')} style={styles.pause}>
+          <Row>
+            <Icon name="Pause" color="onAccent" size={28} />
             <Text variant="title" color="onAccent">
               {copy.pause}
             </Text>
-            <Text variant="caption" color="onAccent">
-              {copy.pauseNote}
-            </Text>
-          </Column>
-        </Row>
-      </Card>
+          </Row>
+        </Card>
+        <Text variant="caption" color="textMuted" centered>
+          {copy.pauseNote}
+        </Text>
+      </Column>
       <WaitingPauses />
       <NewestGoal today={today} />
       {lesson && (
@@ -165,5 +164,10 @@ const useStyles = themed((colors) => ({
   even: { alignItems: 'stretch' },
   half: { flex: 1, gap: 2 },
   waiting: { backgroundColor: colors.accentTint, borderColor: colors.accent },
-  pause: { backgroundColor: colors.accent, borderColor: colors.accent, paddingVertical: 20 },
+  pause: {
+    backgroundColor: colors.accent,
+    borderColor: colors.accent,
+    paddingVertical: 20,
+    alignItems: 'center',
+  },
 }));

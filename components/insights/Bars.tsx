@@ -21,7 +21,7 @@ export function Bars({ bars, slot, length, thickness, inset }: Props): ReactElem
   const colors = useColors();
   return (
     <View style={[styles.frame, { width: slot * bars.length, height: length }]}>
-      <View style={styles.chart}>
+      <View style={{ marginTop: -HEADROOM, marginLeft: inset }}>
         <BarChart
           data={bars.map(({ size, isMarked }) => ({
             value: size,
@@ -32,7 +32,7 @@ export function Bars({ bars, slot, length, thickness, inset }: Props): ReactElem
           width={slot * bars.length}
           barWidth={thickness}
           spacing={slot - thickness}
-          initialSpacing={inset}
+          initialSpacing={0}
           endSpacing={0}
           barBorderRadius={4}
           yAxisLabelWidth={0}
@@ -50,5 +50,4 @@ export function Bars({ bars, slot, length, thickness, inset }: Props): ReactElem
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  chart: { marginTop: -HEADROOM },
 });

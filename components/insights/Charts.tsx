@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { Row } from '@/components/ui/Layout';
-import { Tappable } from '@/components/ui/Tappable';
+import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { insightsCopy } from '@/constants/copy/insights';
 import { useLazyCode } from '@/utils/lazyCode';
@@ -27,6 +27,27 @@ const ROW_THICKNESS = 8;
 /** Marks a pattern by shape as well as by colour. */
 const MARK = '◆';
 
+/** A screen reader gets the whole reading in place of the short labels. */
+function BarButton({
+  reading,
+  children,
+  ...rest
+}: TappableProps & { reading: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable
+      {...rest}
+      aria-disabled={!rest.onPress}
+      aria-label={Platform.OS === 'web' ? undefined : reading}
+    >
+      <View aria-hidden style={styles.labels}>
+        {children}
+      </View>
+      {Platform.OS === 'web' && <Text style={styles.unseen}>{reading}</Text>}
+    </Tappable>
+  );
+}
+
 export function ColumnChart({ bars }: { bars: ChartBar[] }): ReactElement {
   const styles = useStyles();
   const { module } = useLazyCode(barsCode);
@@ -51,26 +72,20 @@ export function ColumnChart({ bars }: { bars: ChartBar[] }): ReactElement {
       </View>
       <Row gap={0} style={styles.columns}>
         {bars.map(({ key, label, figure, reading, isMarked, onPress }) => (
-          <Tappable
-            key={key}
-            role={onPress ? 'button' : 'img'}
-            aria-label={reading}
-            onPress={onPress}
-            style={styles.column}
-          >
+          <BarButton key={key} reading={reading} onPress={onPress} style={styles.column}>
             <View style={styles.baseline} />
-            <Text variant="tiny" color={isMarked ? 'regret' : 'text'}>
+            <Text centered variant="tiny" color={isMarked ? 'regret' : 'text'}>
               {figure}
             </Text>
-            <Text variant="tiny" color={isMarked ? 'regret' : 'textMuted'}>
+            <Text centered variant="tiny" color={isMarked ? 'regret' : 'textMuted'}>
               {label}
             </Text>
             {isMarked && (
-              <Text variant="tiny" color="regret">
+              <Text centered variant="tiny" color="regret">
                 {MARK}
               </Text>
             )}
-          </Tappable>
+          </BarButton>
         ))}
       </Row>
     </View>
@@ -109,10 +124,9 @@ export function RowChart({ bars }: { bars: ChartBar[] }): ReactElement {
       </View>
       {bars.map(({ key, label, figure, reading, isMarked, onPress }) => (
         // All rows take the height of the tallest, so the bars stay under their labels at any text size.
-        <Tappable
+        <BarButton
           key={key}
-          role={onPress ? 'button' : 'img'}
-          aria-label={reading}
+          reading={reading}
           onPress={onPress}
           style={[styles.row, slot > 0 && { minHeight: slot }]}
           onLayout={({ nativeEvent: { layout } }) =>
@@ -127,7 +141,7 @@ export function RowChart({ bars }: { bars: ChartBar[] }): ReactElement {
               {figure}
             </Text>
           </Row>
-        </Tappable>
+        </BarButton>
       ))}
     </View>
   );
@@ -137,9 +151,10 @@ const useStyles = themed((colors) => ({
   canvas: { position: 'absolute', pointerEvents: 'none' },
   clipped: { overflow: 'hidden' },
   columns: { alignItems: 'flex-start' },
-  column: { flex: 1, alignItems: 'center', gap: 3 },
+  column: { flex: 1 },
+  labels: { gap: 3 },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   baseline: {
-    alignSelf: 'stretch',
     height: COLUMN_HEIGHT + 1,
     borderBottomWidth: 1,
     borderColor: colors.line,

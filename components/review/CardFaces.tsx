@@ -17,6 +17,7 @@ import type { Verdict } from '@/types/vocabulary';
 import { dotted, priceText, whenText } from '@/utils/format';
 
 const LONG_NAME = 22;
+const VERY_LONG_NAME = 48;
 const LONG_PRICE = 10;
 const RATING_ACTIONS = VERDICTS.map((name) => ({ name, label: RATING_NAMES[name] }));
 
@@ -33,6 +34,7 @@ export function PurchaseFace({ purchase: dealt, isTop, onRate }: Props): ReactEl
   const { merchant, category, note, demo, countedRepeats } = purchase;
   const price = priceText(purchase);
   const isLong = merchant.length > LONG_NAME;
+  const isVeryLong = merchant.length > VERY_LONG_NAME;
   return (
     <View
       testID={isTop ? 'top-card' : undefined}
@@ -45,10 +47,16 @@ export function PurchaseFace({ purchase: dealt, isTop, onRate }: Props): ReactEl
       }}
       style={styles.face}
     >
-      <View style={styles.tile}>
-        <CategoryTile category={category} size={56} />
-      </View>
-      <Text variant={isLong ? 'control' : 'subtitle'} centered style={styles.whole}>
+      {!isVeryLong && (
+        <View style={styles.tile}>
+          <CategoryTile category={category} size={56} />
+        </View>
+      )}
+      <Text
+        variant={isVeryLong ? 'label' : isLong ? 'control' : 'subtitle'}
+        centered
+        style={styles.whole}
+      >
         {merchant}
       </Text>
       <Text
@@ -70,7 +78,13 @@ export function PurchaseFace({ purchase: dealt, isTop, onRate }: Props): ReactEl
         )}
       </Text>
       {Boolean(note) && (
-        <Text variant="caption" color="textMuted" centered numberOfLines={3}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          centered
+          numberOfLines={isVeryLong ? 1 : 3}
+          maxFontSizeMultiplier={1.5}
+        >
           {note}
         </Text>
       )}

@@ -1,8 +1,6 @@
 import {
-  useCallback,
   useImperativeHandle,
   useLayoutEffect,
-  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -22,7 +20,7 @@ import {
   createDeckMotion,
   sendAway,
   useCardStyle,
-  useDeckGesture,
+  createDeckGesture,
   useDeckPlace,
   useVerdictStyle,
   type DeckMotion,
@@ -38,7 +36,7 @@ export interface DeckCard {
 }
 
 export interface DeckHandle {
-  sendAway(direction: Direction): void;
+  sendAway(direction: Direction, place: number): void;
 }
 
 interface Props {
@@ -83,17 +81,16 @@ function VerdictWash({
   );
 }
 
-function MovingCard({
-  card,
-  motion,
-  isTop,
-  isStill,
-}: {
+interface CardProps {
   card: DeckCard;
   motion: DeckMotion;
   isTop: boolean;
+  /** Behind the regret sheet, the next purchase must not be taken for the one being asked about. */
+  isBlank: boolean;
   isStill: boolean;
-}): ReactElement {
+}
+
+function MovingCard({ card, motion, isTop, isBlank, isStill }: CardProps): ReactElement {
   const styles = useStyles();
   return (
     <Animated.View
@@ -109,7 +106,7 @@ function MovingCard({
         ([-1, 1] as const).map((side) => (
           <VerdictWash key={side} motion={motion} place={card.place} side={side} />
         ))}
-      {card.face}
+      <View style={[styles.face, isBlank && styles.blank]}>{card.face}</View>
     </Animated.View>
   );
 }
@@ -120,22 +117,28 @@ export function Deck({ ref, cards, place, takesInput, onRelease }: Props): React
   const isStill = usePrefersStillness();
   const [motion] = useState(createDeckMotion);
   const [, setReleases] = useState(0);
-  const latest = useRef({ place, onRelease });
+  // The gesture is made once, so it reaches the latest render through this.
+  const [relay] = useState(() => new Set<(direction: Direction, place: number) => void>());
+  const [gesture] = useState(() =>
+    createDeckGesture(motion, (direction, releasedPlace) =>
+      relay.forEach((listener) => listener(direction, releasedPlace)),
+    ),
+  );
   useLayoutEffect(() => {
-    latest.current = { place, onRelease };
-  });
-  const released = useCallback((direction: Direction, releasedPlace: number) => {
-    if (releasedPlace === latest.current.place) latest.current.onRelease(direction);
-    // A render opens the deck again, even when the release changed nothing.
-    setReleases((count) => count + 1);
-  }, []);
+    const listener = (direction: Direction, releasedPlace: number): void => {
+      if (releasedPlace === place) onRelease(direction);
+      // A render opens the deck again, even when the release changed nothing.
+      setReleases((count) => count + 1);
+    };
+    relay.add(listener);
+    return () => void relay.delete(listener);
+  }, [relay, place, onRelease]);
 
-  const gesture = useDeckGesture(motion, released);
   useDeckPlace(motion, place, takesInput, isStill);
   useImperativeHandle(
     ref,
-    () => ({ sendAway: (direction) => sendAway(motion, direction, place) }),
-    [motion, place],
+    () => ({ sendAway: (direction, from) => sendAway(motion, direction, from) }),
+    [motion],
   );
 
   return (
@@ -148,6 +151,7 @@ export function Deck({ ref, cards, place, takesInput, onRelease }: Props): React
               card={card}
               motion={motion}
               isTop={card.place === place}
+              isBlank={!takesInput && card.place >= place}
               isStill={isStill}
             />
           ))}
@@ -159,7 +163,7 @@ export function Deck({ ref, cards, place, takesInput, onRelease }: Props): React
 
 const useStyles = themed((colors) => ({
   root: { flex: 1, justifyContent: 'center', paddingBottom: SPACE.gap, zIndex: 1 },
-  stack: { flex: 1, maxHeight: 500 },
+  stack: { flex: 1, maxHeight: 460 },
   card: {
     borderRadius: CORNERS.card,
     borderWidth: 1,
@@ -167,6 +171,8 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: '0 6px 18px rgba(16, 20, 24, 0.08)',
   },
+  face: { flex: 1 },
+  blank: { opacity: 0 },
   untouchable: { pointerEvents: 'none' },
   wash: {
     position: 'absolute',

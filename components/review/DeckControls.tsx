@@ -22,7 +22,7 @@ import { themed, useColors } from '@/utils/theme';
 interface Props {
   purchase: Purchase;
   tip: Tip | undefined;
-  /** On the first visit, each button names its gesture. */
+  /** On the first visit, each button has its gesture under it. */
   explains: boolean;
   onPress: (outcome: HandledCard['outcome']) => void;
 }
@@ -70,27 +70,33 @@ export function DeckControls({ purchase: { id }, tip, explains, onPress }: Props
               <Text variant="control" color={tone} centered>
                 {RATING_NAMES[verdict]}
               </Text>
-              {explains && (
-                <Text variant="tiny" color="textMuted" centered>
-                  {copy.gestures[verdict]}
-                </Text>
-              )}
             </Tappable>
           );
         })}
       </Row>
+      {explains && (
+        <Row>
+          {VERDICTS.map((verdict) => (
+            <Column key={verdict} grow>
+              <Text variant="tiny" color="textMuted" centered>
+                {copy.gestures[verdict]}
+              </Text>
+            </Column>
+          ))}
+        </Row>
+      )}
     </Column>
   );
 }
 
 const useStyles = themed((colors) => ({
   // As tall for a tip as for a purchase, so the cards keep their size.
-  controls: { minHeight: 146, justifyContent: 'flex-end', paddingBottom: SPACE.inCard },
+  controls: { minHeight: 136, justifyContent: 'flex-end', paddingBottom: SPACE.inCard },
   centered: { justifyContent: 'center' },
   even: { alignItems: 'stretch' },
   verdict: {
     flex: 1,
-    minHeight: 78,
+    minHeight: 68,
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACE.tight,

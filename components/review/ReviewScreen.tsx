@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RegretSheet } from '@/components/purchase/RegretSheet';
 import { Button } from '@/components/ui/Button';
@@ -63,7 +63,7 @@ export function ReviewScreen(): ReactElement | null {
   const isFocused = useIsFocused();
   const { module, retry } = useLazyCode(deckCode);
   const review = useReview();
-  const deck = useRef<DeckHandle>(null);
+  const [deck, setDeck] = useState<DeckHandle | null>(null);
   const [explains] = useState(() => !store.getState().saved.preferences.gesturesExplained);
   const { visit, regret, tip } = review;
   const top = visit?.cards[0];
@@ -72,7 +72,7 @@ export function ReviewScreen(): ReactElement | null {
 
   const press = (outcome: HandledCard['outcome']): void => {
     if (!top || !takesInput) return;
-    deck.current?.sendAway(DIRECTIONS[outcome]);
+    deck?.sendAway(DIRECTIONS[outcome], review.place);
     review.decide(outcome);
   };
   useEffect(() => {
@@ -117,7 +117,7 @@ export function ReviewScreen(): ReactElement | null {
               <ProgressBar label={copy.title} share={handled / total} />
               {module ? (
                 <module.Deck
-                  ref={deck}
+                  ref={setDeck}
                   cards={dealCards(review, press)}
                   place={review.place}
                   takesInput={takesInput}

@@ -1,4 +1,5 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { useLayoutEffect } from 'react';
+import type { ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
   makeMutable,
@@ -96,73 +97,71 @@ function commits(
   return distance >= FLICK_DISTANCE && outward >= FLICK_SPEED && !wasBroughtBack;
 }
 
-export function useDeckGesture(
+export function createDeckGesture(
   motion: DeckMotion,
   onRelease: (direction: Direction, place: number) => void,
 ): ComposedGesture {
-  return useMemo(() => {
-    const { top, isOpen, dragX, dragY, touch, leaving } = motion;
-    // A button or Undo may change the card while a finger is down; that touch then counts for nothing.
-    const isLive = (): boolean => {
-      'worklet';
-      return isOpen.get() === 1 && touch.get().place === top.get();
-    };
-    const release = (direction: Direction): void => {
-      'worklet';
-      const place = top.get();
-      isOpen.set(0);
-      sendAway(motion, direction, place);
-      scheduleOnRN(onRelease, direction, place);
-    };
+  const { top, isOpen, dragX, dragY, touch, leaving } = motion;
+  // A button or Undo may change the card while a finger is down; that touch then counts for nothing.
+  const isLive = (): boolean => {
+    'worklet';
+    return isOpen.get() === 1 && touch.get().place === top.get();
+  };
+  const release = (direction: Direction): void => {
+    'worklet';
+    const place = top.get();
+    isOpen.set(0);
+    sendAway(motion, direction, place);
+    scheduleOnRN(onRelease, direction, place);
+  };
 
-    const pan = Gesture.Pan()
-      .withTestId('deck-pan')
-      .minDistance(TAP_SLOP)
-      .maxPointers(1)
-      .onBegin(({ absoluteX, absoluteY }) => {
-        // Measured from here, since the library's own translation starts only once a drag is recognised.
-        touch.set({ x: absoluteX, y: absoluteY, least: 0, most: 0, movedAt: 0, place: top.get() });
-      })
-      .onUpdate(({ absoluteX, absoluteY }) => {
-        if (!isLive()) return;
-        const start = touch.get();
-        const x = absoluteX - start.x;
-        if (Math.abs(x) >= COMMIT_DISTANCE && Math.abs(dragX.get()) < COMMIT_DISTANCE)
-          scheduleOnRN(tick);
-        touch.set({
-          ...start,
-          least: Math.min(start.least, x),
-          most: Math.max(start.most, x),
-          movedAt: performance.now(),
-        });
-        dragX.set(x);
-        dragY.set((absoluteY - start.y) * 0.3);
-      })
-      .onEnd(({ absoluteX, absoluteY, velocityX }, wasLifted) => {
-        const { x: startX, y: startY, least, most, movedAt } = touch.get();
-        const x = absoluteX - startX;
-        const speed = performance.now() - movedAt > REST_MS ? 0 : velocityX;
-        if (
-          wasLifted &&
-          isLive() &&
-          commits(x, absoluteY - startY, speed, x > 0 ? most : -least, x > 0 ? -least : most)
-        ) {
-          release(x > 0 ? 1 : -1);
-        } else {
-          dragX.set(withSpring(0, SPRING));
-          dragY.set(withSpring(0, SPRING));
-        }
+  const pan = Gesture.Pan()
+    .withTestId('deck-pan')
+    .minDistance(TAP_SLOP)
+    .maxPointers(1)
+    .onBegin(({ absoluteX, absoluteY }) => {
+      // Measured from here, since the library's own translation starts only once a drag is recognised.
+      touch.set({ x: absoluteX, y: absoluteY, least: 0, most: 0, movedAt: 0, place: top.get() });
+    })
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      if (!isLive()) return;
+      const start = touch.get();
+      const x = absoluteX - start.x;
+      if (Math.abs(x) >= COMMIT_DISTANCE && Math.abs(dragX.get()) < COMMIT_DISTANCE)
+        scheduleOnRN(tick);
+      touch.set({
+        ...start,
+        least: Math.min(start.least, x),
+        most: Math.max(start.most, x),
+        movedAt: performance.now(),
       });
+      dragX.set(x);
+      dragY.set((absoluteY - start.y) * 0.3);
+    })
+    .onEnd(({ absoluteX, absoluteY, velocityX }, wasLifted) => {
+      const { x: startX, y: startY, least, most, movedAt } = touch.get();
+      const x = absoluteX - startX;
+      const speed = performance.now() - movedAt > REST_MS ? 0 : velocityX;
+      if (
+        wasLifted &&
+        isLive() &&
+        commits(x, absoluteY - startY, speed, x > 0 ? most : -least, x > 0 ? -least : most)
+      ) {
+        release(x > 0 ? 1 : -1);
+      } else {
+        dragX.set(withSpring(0, SPRING));
+        dragY.set(withSpring(0, SPRING));
+      }
+    });
 
-    const tap = Gesture.Tap()
-      .withTestId('deck-tap')
-      .maxDistance(TAP_SLOP)
-      .onEnd((_event, wasTapped) => {
-        if (wasTapped && isOpen.get() === 1 && performance.now() - leaving.get().at >= TAP_GUARD_MS)
-          release(0);
-      });
-    return Gesture.Race(pan, tap);
-  }, [motion, onRelease]);
+  const tap = Gesture.Tap()
+    .withTestId('deck-tap')
+    .maxDistance(TAP_SLOP)
+    .onEnd((_event, wasTapped) => {
+      if (wasTapped && isOpen.get() === 1 && performance.now() - leaving.get().at >= TAP_GUARD_MS)
+        release(0);
+    });
+  return Gesture.Race(pan, tap);
 }
 
 /** Brings the motion in line with the visit after every render, which includes Undo. */
@@ -182,11 +181,11 @@ export function useDeckPlace(
   });
 }
 
-type Style = ReturnType<typeof useAnimatedStyle>;
+type Style = ReturnType<typeof useAnimatedStyle<ViewStyle>>;
 
 export function useCardStyle(motion: DeckMotion, place: number, isStill: boolean): Style {
   const { top, dragX, dragY, flight, leaving } = motion;
-  return useAnimatedStyle(() => {
+  return useAnimatedStyle<ViewStyle>(() => {
     const depth = place - top.get();
     const gone = flight.get();
     const left = leaving.get();
@@ -218,7 +217,7 @@ export function useCardStyle(motion: DeckMotion, place: number, isStill: boolean
 /** A verdict fades in as the card moves to its side, and stays on it as it leaves. */
 export function useVerdictStyle(motion: DeckMotion, place: number, side: -1 | 1): Style {
   const { top, dragX, leaving } = motion;
-  return useAnimatedStyle(() => {
+  return useAnimatedStyle<ViewStyle>(() => {
     const depth = place - top.get();
     if (depth !== 0) return { opacity: depth < 0 && leaving.get().direction === side ? 1 : 0 };
     return {

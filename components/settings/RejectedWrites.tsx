@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { settingsCopy as copy } from '@/constants/copy/settings';
-import { discardRejected } from '@/store/actions/write';
+import { discardWrite } from '@/store/actions/write';
 import { rejectionsRetried } from '@/store/events';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectRejected } from '@/store/selectors/sync';
@@ -35,7 +35,7 @@ export function RejectedWrites(): ReactElement | null {
           <Button
             kind="danger"
             label={copy.discard}
-            onPress={() => dispatch(discardRejected(write))}
+            onPress={() => dispatch(discardWrite(write))}
           />
         </Row>
       ))}

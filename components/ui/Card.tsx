@@ -10,7 +10,6 @@ interface Props {
   children: ReactNode;
   onPress?: () => void;
   testID?: string;
-  'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { goalsCopy } from '@/constants/copy/goals';
 import type { GoalResult } from '@/rules/goals';
 import type { Day, GoalData } from '@/types/records';
-import { dotted, spanText, totalsText } from '@/utils/format';
+import { spanText, totalsText } from '@/utils/format';
 import { goalCounts, goalPercent, goalTitle } from '@/utils/goalText';
 import { Row } from './Layout';
 import { ProgressBar } from './Marks';
@@ -26,7 +26,7 @@ export function GoalProgress({
       </Row>
       <ProgressBar label={title} share={result.share} isQuiet={goal.type !== 'no_spend_days'} />
       <Text variant="caption" color="textMuted">
-        {dotted(goalCounts(goal, result), spanText(result, today))}
+        {`${goalCounts(goal, result)}\n${spanText(result, today)}`}
       </Text>
       {Object.keys(result.otherCurrencies).length > 0 && (
         <Text variant="caption" color="textMuted">

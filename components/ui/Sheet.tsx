@@ -123,7 +123,7 @@ export function Sheet({
                 {title}
               </Text>
               {subtitle && (
-                <Text variant="caption" color="textMuted" numberOfLines={2}>
+                <Text variant="control" color="textMuted" numberOfLines={2}>
                   {subtitle}
                 </Text>
               )}

@@ -27,6 +27,7 @@ export function Text({
         steps[variant],
         inks[color],
         styles.base,
+        (variant === 'label' || variant === 'tiny') && styles.tabular,
         variant === 'overline' && styles.capitals,
         centered && styles.centered,
         style,
@@ -47,7 +48,9 @@ function mapValues<Key extends string, Value>(
 const steps = StyleSheet.create(mapValues(TEXT_STEPS, textStyle));
 const useInks = themed((colors) => mapValues(colors, (color) => ({ color })));
 const styles = StyleSheet.create({
-  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  base: { flexShrink: 1 },
+  // For figures that sit above one another. In running text it would widen hyphens too.
+  tabular: { fontVariant: ['tabular-nums'] },
   capitals: { textTransform: 'uppercase', letterSpacing: 0.8 },
   centered: { textAlign: 'center' },
 });

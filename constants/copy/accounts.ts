@@ -9,7 +9,6 @@ export const accountsCopy = {
   demoNote:
     'These banks are demo data. Their purchases are made up, and you can remove them in one step under Accounts.',
   noInstitutions: 'This server has no banks to link.',
-  linking: (name: string): string => `Linking ${name}`,
   refresh: 'Refresh',
   unlink: 'Unlink',
   reconnect: 'Reconnect',

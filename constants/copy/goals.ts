@@ -5,7 +5,6 @@ import { counted } from './common';
 
 export const goalsCopy = {
   title: 'Challenges & Goals',
-  goals: 'Goals',
   noGoals: 'No goals yet. A small one is a good start.',
   add: 'Add a goal',
   newTitle: 'New goal',
@@ -43,7 +42,6 @@ export const goalsCopy = {
   regretted: (regrets: number, rated: number): string =>
     rated === 0 ? 'No ratings' : `${regrets} of ${rated} regretted`,
   notCounted: (amounts: string): string => `Not counted, in other currencies: ${amounts}`,
-  results: 'Earlier periods',
   statuses: {
     active: 'Running',
     met: 'Met',

@@ -11,7 +11,6 @@ export const homeCopy = {
       : 'One rating starts it';
   },
   unrated: 'to rate',
-  unratedLabel: (count: number): string => `${count} to rate. Open the cards`,
   rateNow: 'Start swiping',
   nothingToRate: 'Nothing waiting',
   pause: 'Pause',

@@ -33,12 +33,10 @@ export const purchaseFormCopy = {
   merchantExample: 'Where did you buy it?',
   recent: 'Recent merchants',
   category: 'Category',
-  moreCategories: 'More',
   when: 'When',
   date: 'Date',
   time: 'Time',
   timeHint: 'Optional. It places the purchase in your time-of-day chart.',
-  setTime: 'Add a time',
   clearTime: 'Clear time',
   note: 'Note',
 };

@@ -6,7 +6,6 @@ export const reviewCopy = {
   later: 'Later',
   cardHint: 'Rate it with the actions, or with the buttons below.',
   gestures: { regret: 'Swipe left', neutral: 'Tap the card', worth_it: 'Swipe right' },
-  keys: { regret: '← key', neutral: '↓ key', worth_it: '→ key' },
   rated: (merchant: string, rating: string): string => `${merchant}: ${rating}.`,
   postponed: (merchant: string): string => `${merchant} put off until later.`,
   undone: (merchant: string): string => `Undone. ${merchant} is back.`,

@@ -30,5 +30,4 @@ export const subscriptionsCopy = {
   dismiss: 'Dismiss',
   howTo: (merchant: string): string => `How to cancel ${merchant}`,
   openPage: 'Open their cancel page',
-  openFailed: 'The page could not be opened.',
 };

@@ -89,8 +89,8 @@ export function deleteRecord(kind: WritableKind, id: string): Thunk<() => void> 
   };
 }
 
-/** Gives up a rejected write. Its record is fetched again as the server has it, if it has it. */
-export function discardRejected({ writeId, kind, id }: QueuedWrite): Thunk {
+/** Gives up a write. Its record is fetched again as the server has it, if it has it. */
+export function discardWrite({ writeId, kind, id }: QueuedWrite): Thunk {
   return (dispatch) =>
     void dispatch(
       writeWithdrawn({ writeId, restore: { kind, id, updatedAt: 0, data: null }, pullAgain: true }),

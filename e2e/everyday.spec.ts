@@ -1,0 +1,94 @@
+import { readFileSync } from 'node:fs';
+import { expect, shops, test } from './harness';
+
+test('a bad amount is explained and kept, and leaving asks first', async ({ app }) => {
+  await app.start('/');
+  await app.id('home-add-purchase').click();
+  await expect(app.id('amount')).toBeFocused();
+  await app.id('amount').pressSequentially('12.999');
+  await app.id('save-purchase').click();
+  await expect(app.text('USD has at most 2 decimals.')).toBeVisible();
+  await expect(app.id('amount')).toHaveValue('12.999');
+  await app.press('Close');
+  await app.press('Discard');
+  await expect(app.id('home-unrated')).toBeVisible();
+});
+
+test('a purchase can be found, deleted and brought back', async ({ app, page }) => {
+  await app.start('/purchases', [...shops(3), { merchant: 'Café Möwe' }]);
+  await page.getByLabel('Search purchases').fill('CAFE');
+  await expect(app.id('purchase-row')).toHaveCount(1);
+  await app.id('purchase-row').click();
+  await app.press('Delete');
+  await app.press('Undo');
+  await app.id('purchase-row').click();
+  await app.press('Delete');
+  await expect(app.id('purchase-row')).toHaveCount(0);
+  await expect
+    .poll(async () => Object.keys(await app.ratings()).sort())
+    .toEqual(['Shop 1', 'Shop 2', 'Shop 3']);
+});
+
+test('goals and challenges are made, edited and checked', async ({ app }) => {
+  await app.start('/goals');
+  await app.press('Add a goal');
+  await app.press('Regret rate');
+  await app.id('goal-target').fill('101');
+  await app.press('Save');
+  await expect(app.text('from 1 to 100')).toBeVisible();
+  await app.id('goal-target').fill('25%');
+  await app.press('Save');
+  await expect(app.id('goal-card')).toContainText('Regret rate under 25% each month');
+  await app.press('Start Quiet evenings');
+  await app.press('Check in');
+  await expect(app.text(/Current streak\s*1 day/)).toBeVisible();
+  await app.press('Edit goal');
+  await app.press('Delete goal');
+  await expect(app.text('No goals yet')).toBeVisible();
+});
+
+test('a full storage is seen over a sheet, and the rating still reaches the server', async ({
+  app,
+  page,
+}) => {
+  await app.start('/review', shops(2));
+  await expect(app.id('top-card')).toBeVisible();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await app.press('Regret');
+  await expect(app.id('regret-sheet')).toContainText('Could not save to this device');
+  await expect.poll(app.ratings).toEqual({ 'Shop 1': 'regret', 'Shop 2': 'unrated' });
+});
+
+test('data is exported as a file, and deleting the account wipes the device', async ({
+  app,
+  page,
+}) => {
+  await app.start('/settings', shops(1));
+  const download = page.waitForEvent('download');
+  await app.press(/^Export data/);
+  expect(JSON.parse(readFileSync(await (await download).path(), 'utf8')).purchases).toMatchObject([
+    { merchant: 'Shop 1', amount: 12.5 },
+  ]);
+  await app.press('Delete account');
+  await app.press('Delete everything');
+  await expect(app.text('Your account and its data were deleted.')).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test('signing out and in again leads to Home with the same data', async ({ app, page }) => {
+  await app.start('/', shops(2));
+  await app.press('Settings');
+  await app.press(/^Sign out/);
+  await app.id('email').fill(app.email);
+  await app.id('send-code').click();
+  await expect
+    .poll(() => app.server.lines.filter((line) => line.includes(app.email)).length)
+    .toBe(2);
+  await page.getByLabel('Sign-in code').fill(await app.code());
+  await expect(app.id('home-unrated')).toHaveText(/^2/);
+  await expect(app.id('home-unrated')).toBeVisible();
+});

@@ -1,0 +1,192 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { test as base, expect, type CDPSession, type Page } from '@playwright/test';
+
+export { expect };
+
+export const daysAgo = (count: number) =>
+  new Date(Date.now() - count * 86_400_000).toISOString().slice(0, 10);
+
+/** Purchases that come up in the deck in the order of their numbers. */
+export const shops = (count: number, extra: (index: number) => object = () => ({})) =>
+  Array.from({ length: count }, (_, index) => ({
+    merchant: `Shop ${index + 1}`,
+    date: daysAgo(index),
+    ...extra(index),
+  }));
+
+interface Server {
+  url: string;
+  lines: string[];
+}
+
+/** One person with the app open, and a view of their records on the real server. */
+export class App {
+  readonly email = `${randomUUID()}@example.com`;
+  private token = '';
+  private cdp?: CDPSession;
+
+  constructor(
+    readonly page: Page,
+    readonly server: Server,
+  ) {}
+
+  async call(method: string, route: string, body?: object) {
+    const response = await fetch(this.server.url + route, {
+      method,
+      headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${this.token}` },
+      body: body && JSON.stringify(body),
+    });
+    return response.json();
+  }
+
+  async code() {
+    const find = () => this.server.lines.findLast((line) => line.includes(this.email))?.slice(-6);
+    await expect.poll(find).toBeTruthy();
+    return find()!;
+  }
+
+  async put(kind: string, records: object[], id?: string) {
+    const writes = records.map((data) => ({
+      writeId: randomUUID(),
+      kind,
+      id: id ?? randomUUID(),
+      updatedAt: Date.now(),
+      data,
+    }));
+    expect(await this.call('POST', '/sync', { writes })).toEqual({ rejected: [] });
+  }
+
+  addPurchases(purchases: object[]) {
+    const usual = {
+      source: 'manual',
+      amountMinor: 1250,
+      currency: 'USD',
+      date: daysAgo(0),
+      category: 'dining',
+      rating: 'unrated',
+    };
+    return this.put(
+      'purchase',
+      purchases.map((purchase) => ({ ...usual, ...purchase })),
+    );
+  }
+
+  /** Signs in behind the screens, as someone who has finished onboarding. */
+  async start(route: string, purchases: object[] = [], before?: () => Promise<unknown>) {
+    await this.call('POST', '/auth/otp/request', { email: this.email });
+    const { token, userId } = await this.call('POST', '/auth/otp/verify', {
+      email: this.email,
+      code: await this.code(),
+    });
+    this.token = token;
+    await this.addPurchases(purchases);
+    await before?.();
+    await this.put(
+      'settings',
+      [{ currency: 'USD', reminderTime: '20:00', focusCategories: ['dining'], onboarded: true }],
+      'settings',
+    );
+    await this.page.goto(`${this.server.url}/health`);
+    await this.page.evaluate(
+      (session) => localStorage.setItem('coach.session', session),
+      JSON.stringify({ userId, token, email: this.email }),
+    );
+    await this.open(route);
+  }
+
+  async open(route: string) {
+    await this.page.goto(this.server.url + route);
+  }
+
+  async records(kind: string): Promise<any[]> {
+    const { changes } = await this.call('GET', '/sync?since=');
+    return changes.filter((change) => change.kind === kind && change.data).map(({ data }) => data);
+  }
+
+  readonly ratings = async () =>
+    Object.fromEntries(
+      (await this.records('purchase')).map(({ merchant, rating }) => [merchant, rating]),
+    );
+
+  id(testId: string) {
+    return this.page.getByTestId(testId);
+  }
+  text(words: string | RegExp) {
+    return this.page.getByText(words).filter({ visible: true }).first();
+  }
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+  press(name: string | RegExp) {
+    return this.button(name).last().click();
+  }
+  tab(name: string) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  async touch(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', x?: number, y = 330) {
+    this.cdp ??= await this.page.context().newCDPSession(this.page);
+    await this.cdp.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: x === undefined ? [] : [{ x, y }],
+    });
+  }
+
+  /** Puts a finger on the card and moves it through the given offsets, leaving it down. */
+  async drag(...offsets: [number, number][]) {
+    await this.touch('touchStart', 190);
+    for (const [x, y] of offsets) await this.touch('touchMove', 190 + x, 330 + y);
+  }
+
+  async swipe(side: 'left' | 'right') {
+    await this.drag(...[25, 80, 150].map((x): [number, number] => [side === 'left' ? -x : x, 0]));
+    await this.touch('touchEnd');
+  }
+
+  async addByHand(amount: string, merchant: string) {
+    await this.id('home-add-purchase').click();
+    await this.id('amount').fill(amount);
+    await this.id('merchant').fill(merchant);
+    await this.id('save-purchase').click();
+    await expect(this.id('amount')).toBeHidden();
+  }
+}
+
+export const test = base.extend<{ app: App }, { server: Server }>({
+  server: [
+    async ({ browserName }, provide) => {
+      const dataDir = mkdtempSync(path.join(tmpdir(), `coach-${browserName}-`));
+      const child = spawn(process.execPath, ['dist/server.cjs'], {
+        env: { PORT: '0', DATA_DIR: dataDir, AUTH_REQUESTS_PER_MINUTE: '100000' },
+        stdio: ['ignore', 'pipe', 'inherit'],
+      });
+      const lines: string[] = [];
+      const [first] = await once(
+        createInterface(child.stdout).on('line', (line) => lines.push(line)),
+        'line',
+      );
+      await provide({ url: /http:\S+/.exec(first)![0], lines });
+      child.kill();
+      await once(child, 'exit');
+      rmSync(dataDir, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+  app: async ({ page, server }, provide) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    // The browser itself logs each request that a test makes fail.
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+        errors.push(message.text());
+    });
+    await provide(new App(page, server));
+    expect(errors).toEqual([]);
+  },
+});
