@@ -20,9 +20,30 @@ const shared = {
   transformIgnorePatterns: [`/node_modules/(?!.*(${ESM_PACKAGES.join('|')}))`],
 };
 
+function phone(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+  // Metro handles `import()` itself; under Jest it has to become a `require`.
+  const babel = [transformer, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+  return {
+    ...shared,
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/__tests__/app/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/__tests__/harness/phoneSetup.js',
+    ],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
+    phone('ios'),
+    phone('android'),
     {
       ...shared,
       displayName: 'node',

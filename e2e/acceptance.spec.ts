@@ -16,7 +16,7 @@ async function pauseFor(app: App, choice: string) {
 }
 
 test('1. New sign-in', async ({ app, page }) => {
-  await app.open('/');
+  await app.open('/settings');
   await app.id('email').fill(` ${app.email.toUpperCase()} `);
   await app.id('send-code').click();
   const code = await app.code();

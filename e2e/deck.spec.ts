@@ -94,15 +94,13 @@ test('mouse, buttons and keys rate, and Undo goes back through the visit', async
   await page.keyboard.press('Escape');
   await expect(app.id('regret-sheet')).toBeHidden();
   await expect(page.locator('#announcer')).toContainText('Shop 4: Regret. Next: Shop 5');
-  await expect
-    .poll(app.ratings)
-    .toEqual({
-      'Shop 1': 'worth_it',
-      'Shop 2': 'neutral',
-      'Shop 3': 'unrated',
-      'Shop 4': 'regret',
-      'Shop 5': 'unrated',
-    });
+  await expect.poll(app.ratings).toEqual({
+    'Shop 1': 'worth_it',
+    'Shop 2': 'neutral',
+    'Shop 3': 'unrated',
+    'Shop 4': 'regret',
+    'Shop 5': 'unrated',
+  });
   for (const number of [4, 3, 2, 1]) {
     await app.press('Undo');
     await expectTop(app, number);

@@ -17,7 +17,7 @@ import { CORNERS, SPACE } from '@/constants/theme';
 import { usePrefersStillness } from '@/utils/motion';
 import { themed, useColors } from '@/utils/theme';
 import {
-  createDeckMotion,
+  useDeckMotion,
   sendAway,
   useCardStyle,
   createDeckGesture,
@@ -115,7 +115,7 @@ function MovingCard({ card, motion, isTop, isBlank, isStill }: CardProps): React
 export function Deck({ ref, cards, place, takesInput, onRelease }: Props): ReactElement {
   const styles = useStyles();
   const isStill = usePrefersStillness();
-  const [motion] = useState(createDeckMotion);
+  const motion = useDeckMotion();
   const [, setReleases] = useState(0);
   // The gesture is made once, so it reaches the latest render through this.
   const [relay] = useState(() => new Set<(direction: Direction, place: number) => void>());

@@ -1,10 +1,10 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
-  makeMutable,
   ReduceMotion,
   useAnimatedStyle,
+  useSharedValue,
   withSpring,
   withTiming,
   type SharedValue,
@@ -52,16 +52,17 @@ export interface DeckMotion {
   }>;
 }
 
-export function createDeckMotion(): DeckMotion {
-  return {
-    top: makeMutable(0),
-    isOpen: makeMutable(1),
-    dragX: makeMutable(0),
-    dragY: makeMutable(0),
-    flight: makeMutable(1),
-    leaving: makeMutable({ x: 0, y: 0, direction: 0, at: -TAP_GUARD_MS }),
-    touch: makeMutable({ x: 0, y: 0, least: 0, most: 0, movedAt: 0, place: 0 }),
+export function useDeckMotion(): DeckMotion {
+  const values = {
+    top: useSharedValue(0),
+    isOpen: useSharedValue(1),
+    dragX: useSharedValue(0),
+    dragY: useSharedValue(0),
+    flight: useSharedValue(1),
+    leaving: useSharedValue({ x: 0, y: 0, direction: 0, at: -TAP_GUARD_MS }),
+    touch: useSharedValue({ x: 0, y: 0, least: 0, most: 0, movedAt: 0, place: 0 }),
   };
+  return useState(values)[0];
 }
 
 /** Sends the top card away. A button calls it too, so it looks the same as a swipe. */
@@ -155,7 +156,7 @@ export function createDeckGesture(
     });
 
   const tap = Gesture.Tap()
-    .withTestId('deck-tap')
+
     .maxDistance(TAP_SLOP)
     .onEnd((_event, wasTapped) => {
       if (wasTapped && isOpen.get() === 1 && performance.now() - leaving.get().at >= TAP_GUARD_MS)

@@ -1,7 +1,9 @@
 import type { Store } from '@reduxjs/toolkit';
+import { router } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import {
   useEffect,
+  useRef,
   useState,
   useSyncExternalStore,
   type ComponentType,
@@ -35,6 +37,12 @@ function SignedIn({
   const store = useAppStore();
   const stage = useAppSelector(selectStage);
   const isSavingBroken = useAppSelector((state) => state.status.isSavingBroken);
+  // Onboarding leads to Home, whatever address it was shown at.
+  const wasOnboarding = useRef(false);
+  useEffect(() => {
+    if (stage === 'app' && wasOnboarding.current) router.dismissTo('/');
+    wasOnboarding.current = stage === 'onboarding';
+  }, [stage]);
   useEffect(() => {
     const stop = keepTime(store, device, userId, (texts) =>
       showToast(texts.join('\n'), { action: { label: common.ok }, lasts: 'untilDismissed' }),

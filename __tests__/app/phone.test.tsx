@@ -1,0 +1,108 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { localDay } from '@/rules/days';
+import { device } from '@/services/device';
+import { emptyState } from '@/services/storage/parts';
+import { Saver } from '@/services/storage/saver';
+import { applyChanges } from '@/store/tables';
+
+const SLOW = { timeout: 20_000 };
+
+/** Opens the app in airplane mode, with nine rated purchases on the phone. */
+async function openApp() {
+  await AsyncStorage.clear();
+  device.connection.fetch = () => Promise.reject(new TypeError('Network request failed'));
+  const purchase = {
+    source: 'manual',
+    merchant: 'Corner Shop',
+    amountMinor: 500,
+    currency: 'USD',
+    date: localDay(Date.now()),
+    category: 'dining',
+    rating: 'worth_it',
+  };
+  const changes: any[] = [
+    {
+      kind: 'settings',
+      id: 'settings',
+      updatedAt: 1,
+      data: { currency: 'USD', reminderTime: '20:00', focusCategories: [], onboarded: true },
+    },
+    ...Array.from({ length: 9 }, (_, index) => ({
+      kind: 'purchase',
+      id: `p${index}`,
+      updatedAt: 1,
+      data: purchase,
+    })),
+  ];
+  const empty = emptyState();
+  await new Saver(AsyncStorage, 'user', empty).save({
+    ...empty,
+    hasPulled: true,
+    tables: applyChanges(empty.tables, changes),
+  });
+  await device.secrets.setItem(
+    'coach.session',
+    JSON.stringify({ userId: 'user', email: 'me@example.com', token: 'token' }),
+  );
+  renderRouter('./app');
+  await screen.findByTestId('home-streak', {}, SLOW);
+}
+
+test('a purchase is added, swiped, undone, regretted by a screen-reader action, tagged and counted in Insights', async () => {
+  await openApp();
+  fireEvent.press(screen.getByTestId('home-add-purchase'));
+  fireEvent.changeText(await screen.findByTestId('amount'), '3,80');
+  fireEvent.changeText(screen.getByTestId('merchant'), 'Night Market');
+  fireEvent.press(screen.getByTestId('save-purchase'));
+  fireEvent.press(await screen.findByText('Start swiping', {}, SLOW));
+
+  const card = await screen.findByTestId('top-card', {}, SLOW);
+  expect(within(card).getByText('$3.80')).toBeTruthy();
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('deck-pan'), [
+      { state: State.BEGAN, absoluteX: 100, absoluteY: 300 },
+      { state: State.ACTIVE, absoluteX: 150, absoluteY: 300 },
+      { state: State.END, absoluteX: 260, absoluteY: 300 },
+    ]),
+  );
+  expect(await screen.findByText('You rated 1 purchase.')).toBeTruthy();
+  fireEvent.press(screen.getByText('Undo'));
+  fireEvent(await screen.findByTestId('top-card'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'regret' },
+  });
+  fireEvent.press(await screen.findByLabelText('Bored'));
+  fireEvent.press(screen.getByLabelText('Social media'));
+  fireEvent.press(await screen.findByText('See Insights', {}, SLOW));
+
+  expect(await screen.findByTestId('regret-rate', {}, SLOW)).toHaveTextContent('10%');
+  expect(await screen.findByLabelText('Social media: 1 regret', {}, SLOW)).toBeTruthy();
+}, 180_000);
+
+test('every route renders', async () => {
+  await openApp();
+  const expected = {
+    '/insights': '1 more rating to unlock',
+    '/learn': 'Only two left',
+    '/goals': 'Longest streak',
+    '/review': 'All caught up',
+    '/purchases': 'Unrated',
+    '/purchases/new': 'Add purchase',
+    '/purchases/p1': 'Edit purchase',
+    '/pause': /One minute between/,
+    '/subscriptions': 'No subscriptions found',
+    '/settings': 'Hourly pay',
+    '/settings/accounts': 'No linked accounts',
+    '/lessons/countdown': 'Page 1 of 6',
+    '/goal/new': 'New goal',
+    '/evidence?kind=category&value=dining': '0 regrets in 9 rated purchases',
+    '/nowhere': 'There is nothing here',
+  };
+  for (const [route, words] of Object.entries(expected)) {
+    await act(async () => router.navigate(route));
+    expect(await screen.findByText(words, {}, SLOW)).toBeTruthy();
+  }
+}, 180_000);
