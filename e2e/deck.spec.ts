@@ -169,3 +169,23 @@ test('a card can be edited without being rated, with reduced motion too', async 
   await app.swipe('right');
   await expectTop(app, 2);
 });
+
+test('a short flick rates, and the same distance with a rest does not', async ({ app, page }) => {
+  await page.clock.install();
+  await app.start('/review', shops(2));
+  await expectTop(app, 1);
+  // The page's clock is stepped by hand, so the speed is the same on any machine.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (const restMs of [300, 0]) {
+    await app.drag();
+    for (const x of [20, 40, 60, 80]) {
+      await page.clock.runFor(10);
+      await app.touch('touchMove', 190 + x);
+    }
+    await page.clock.runFor(restMs);
+    await app.touch('touchEnd');
+    await page.clock.runFor(600);
+  }
+  await page.clock.resume();
+  await expect.poll(app.ratings).toEqual({ 'Shop 1': 'worth_it', 'Shop 2': 'unrated' });
+});

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { expect, shops, test } from './harness';
+import { App, expect, shops, test } from './harness';
 
 test('a bad amount is explained and kept, and leaving asks first', async ({ app }) => {
   await app.start('/');
@@ -91,4 +91,65 @@ test('signing out and in again leads to Home with the same data', async ({ app, 
   await page.getByLabel('Sign-in code').fill(await app.code());
   await expect(app.id('home-unrated')).toHaveText(/^2/);
   await expect(app.id('home-unrated')).toBeVisible();
+});
+
+test('hourly pay adds the hours of work to a Pause, and blocked reminders are explained', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await page.clock.install();
+  await app.start('/settings');
+  await expect(app.text('allow notifications for this site')).toBeVisible();
+  await app.press(/^Hourly pay/);
+  await page.getByRole('textbox', { name: 'Hourly pay' }).fill('16,00');
+  await app.press('Save');
+  await expect(app.button(/^Hourly pay \$16.00/)).toBeVisible();
+  await app.open('/pause');
+  await page.getByLabel('Item').fill('Jacket');
+  await page.getByLabel('Price').fill('120');
+  await app.press('Start');
+  await expect(app.text(/seconds left/)).toBeVisible();
+  await page.screenshot({ path: test.info().outputPath('state-breathing.png') });
+  await page.clock.fastForward(61_000);
+  await app.press('A want');
+  await expect(app.text('That is 7 hours 30 minutes of work')).toBeVisible();
+  await page.screenshot({ path: test.info().outputPath('state-prompt.png') });
+  await app.press('Close');
+  await expect.poll(() => app.records('pauseSession')).toMatchObject([{ outcome: 'abandoned' }]);
+});
+
+test('two tabs that cannot reach the server lose nothing', async ({ app, context }) => {
+  await app.start('/');
+  await expect(app.id('home-streak')).toBeVisible();
+  await context.route('**/sync*', (route) => route.abort());
+  const other = new App(await context.newPage(), app.server);
+  await other.open('/');
+  await app.addByHand('1', 'First tab');
+  await other.addByHand('2', 'Second tab');
+  await expect(app.id('home-unrated')).toHaveText(/^2/);
+  await other.page.close();
+  await context.unroute('**/sync*');
+  await app.page.reload();
+  await expect.poll(app.ratings).toEqual({ 'First tab': 'unrated', 'Second tab': 'unrated' });
+});
+
+test('demo purchases are named as such, and removed in one step', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await app.start('/settings/accounts', shops(1));
+  await app.press('Link new');
+  await app.press(/^Harbor/);
+  await expect(app.text('Everyday checking')).toBeVisible();
+  await app.open('/subscriptions');
+  await expect(app.id('subscription-row').filter({ hasText: 'Netflix' })).toContainText(
+    'Demo data',
+  );
+  await app.open('/settings/accounts');
+  await app.button('Remove demo data').click({ trial: true });
+  await page.screenshot({ path: test.info().outputPath('state-desktop.png') });
+  await app.press('Remove demo data');
+  await app.press('Remove');
+  await expect(app.text('No linked accounts')).toBeVisible();
+  expect(await app.ratings()).toEqual({ 'Shop 1': 'unrated' });
 });
