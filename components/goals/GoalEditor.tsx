@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { Message } from '@/components/ui/Message';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -23,8 +23,8 @@ export function GoalEditor(): ReactElement {
   const [goal] = useState(() =>
     selectGoals(store.getState()).find((candidate) => candidate.id === id),
   );
-  const [isDone, setIsDone] = useState(false);
-  const form = useGoalForm(goal, () => setIsDone(true));
+  const { form, saveWith } = useGoalForm(goal);
+  const guard = useDiscardGuard(form.dirty);
   if (!goal && id !== 'new')
     return (
       <Screen kind="modal">
@@ -37,13 +37,12 @@ export function GoalEditor(): ReactElement {
       action: { label: common.undo, onPress: dispatch(deleteRecord('goal', id)) },
       lasts: UNDO_MS,
     });
-    setIsDone(true);
   };
   return (
     <Screen
       kind="modal"
       title={goal ? copy.editTitle : copy.newTitle}
-      action={<Button label={common.save} onPress={() => void form.submitForm()} />}
+      action={<Button label={common.save} onPress={() => saveWith(guard.finish)} />}
     >
       <GoalFields form={form} />
       {goal && (
@@ -51,21 +50,23 @@ export function GoalEditor(): ReactElement {
           {copy.editNote}
         </Text>
       )}
-      {goal && <Button kind="danger" label={copy.deleteGoal} onPress={remove} />}
-      <DiscardGuard hasChanges={form.dirty} isDone={isDone} />
+      {goal && (
+        <Button kind="danger" label={copy.deleteGoal} onPress={() => guard.finish(remove)} />
+      )}
+      {guard.question}
     </Screen>
   );
 }
 
 /** Onboarding moves on by itself once a goal exists. */
 export function FirstGoal({ step }: { step: string }): ReactElement {
-  const form = useGoalForm(undefined, () => undefined);
+  const { form, saveWith } = useGoalForm(undefined);
   return (
     <Screen
       kind="bare"
       title={onboardingCopy.goalTitle}
       overline={step}
-      footer={<Button label={common.next} onPress={() => void form.submitForm()} />}
+      footer={<Button label={common.next} onPress={() => saveWith((save) => save())} />}
     >
       <Text color="textMuted">{onboardingCopy.goalBody}</Text>
       <GoalFields form={form} />

@@ -1,5 +1,5 @@
 import { useFormik, type FormikProps } from 'formik';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ChipGroup } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { Switcher } from '@/components/ui/Switcher';
@@ -49,10 +49,15 @@ function readTerms({
   return problem ? { problem } : { type, period, category: null, currency: null, target: count };
 }
 
-export function useGoalForm(goal: Goal | undefined, onSaved: () => void): FormikProps<Values> {
+interface GoalFormState {
+  form: FormikProps<Values>;
+  /** Shows what is wrong, or hands the saving to `finish`. */
+  saveWith(finish: (save: () => void) => void): void;
+}
+
+export function useGoalForm(goal: Goal | undefined): GoalFormState {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
-  const wasSubmitted = useRef(false);
   const currency = goal?.currency ?? settings.currency;
   const type = goal?.type ?? 'spend_cap_category';
   const target =
@@ -60,7 +65,7 @@ export function useGoalForm(goal: Goal | undefined, onSaved: () => void): Formik
     (type === 'spend_cap_category'
       ? amountToText({ amountMinor: goal.target, currency }, decimalMark())
       : String(goal.target));
-  return useFormik<Values>({
+  const form = useFormik<Values>({
     ...CHECK_ON_SAVE,
     initialValues: {
       type,
@@ -69,19 +74,16 @@ export function useGoalForm(goal: Goal | undefined, onSaved: () => void): Formik
       period: goal?.period ?? 'month',
       target: target ?? '',
     },
-    validate(values) {
-      const terms = readTerms(values);
-      return 'problem' in terms ? { target: terms.problem } : {};
-    },
-    onSubmit(values) {
-      const terms = readTerms(values);
-      if ('problem' in terms || wasSubmitted.current) return;
-      wasSubmitted.current = true;
-      if (goal) dispatch(editGoal(goal.id, terms));
-      else dispatch(addGoal(terms));
-      onSaved();
-    },
+    onSubmit: () => undefined,
   });
+  return {
+    form,
+    saveWith(finish) {
+      const terms = readTerms(form.values);
+      if ('problem' in terms) form.setErrors({ target: terms.problem });
+      else finish(() => (goal ? dispatch(editGoal(goal.id, terms)) : dispatch(addGoal(terms))));
+    },
+  };
 }
 
 export function GoalFields({ form }: { form: FormikProps<Values> }): ReactElement {

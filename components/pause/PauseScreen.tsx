@@ -2,7 +2,7 @@ import { useFormik } from 'formik';
 import { useRef, useState, type ReactElement } from 'react';
 import { object } from 'yup';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -34,6 +34,7 @@ export function PauseScreen(): ReactElement {
       setStarted({ id, item, price: { amountMinor: priceMinor, currency }, at: Date.now() });
     },
   });
+  const guard = useDiscardGuard(form.dirty && !started);
   if (started) return <PauseSteps pause={started} />;
   return (
     <Screen
@@ -56,7 +57,7 @@ export function PauseScreen(): ReactElement {
         autoCorrect={false}
         {...bindField(form, 'link')}
       />
-      <DiscardGuard hasChanges={form.dirty} isDone={false} />
+      {guard.question}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { deletePurchase } from '@/components/purchase/deletePurchase';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { Field } from '@/components/ui/Field';
 import { Message } from '@/components/ui/Message';
 import { Screen } from '@/components/ui/Screen';
@@ -20,10 +20,10 @@ import { WhenFields } from './WhenFields';
 
 export function PurchaseForm({ purchase }: { purchase?: Purchase }): ReactElement {
   const dispatch = useAppDispatch();
-  const { form, currency, isSaved } = usePurchaseForm(purchase);
-  const [isDeleted, setIsDeleted] = useState(false);
+  const { form, currency, saveWith } = usePurchaseForm(purchase);
+  const guard = useDiscardGuard(form.dirty);
   const merchantInput = useRef<TextInput>(null);
-  const save = (): void => void form.submitForm();
+  const save = (): void => saveWith(guard.finish);
   return (
     <Screen
       kind="modal"
@@ -46,13 +46,10 @@ export function PurchaseForm({ purchase }: { purchase?: Purchase }): ReactElemen
         <Button
           kind="danger"
           label={purchasesCopy.deletePurchase}
-          onPress={() => {
-            dispatch(deletePurchase(purchase));
-            setIsDeleted(true);
-          }}
+          onPress={() => guard.finish(() => dispatch(deletePurchase(purchase)))}
         />
       )}
-      <DiscardGuard hasChanges={form.dirty} isDone={isSaved || isDeleted} />
+      {guard.question}
     </Screen>
   );
 }

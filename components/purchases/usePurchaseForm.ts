@@ -1,5 +1,5 @@
 import { useFormik, validateYupSchema, yupToFormErrors, type FormikProps } from 'formik';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { object } from 'yup';
 import { purchasesCopy } from '@/constants/copy/purchases';
 import { amountToText } from '@/rules/amountText';
@@ -62,20 +62,20 @@ function detailsOf(
   };
 }
 
-export function usePurchaseForm(purchase: Purchase | undefined): {
+interface Result {
   form: PurchaseFormState;
   currency: string;
-  isSaved: boolean;
-} {
+  /** Shows what is wrong, or hands the saving to `finish`. */
+  saveWith(finish: (save: () => void) => void): void;
+}
+
+export function usePurchaseForm(purchase: Purchase | undefined): Result {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   const currency = purchase?.currency ?? settings.currency;
   const [initialValues] = useState(() =>
     valuesOf(purchase, settings.focusCategories[0] ?? 'other'),
   );
-  const [isSaved, setIsSaved] = useState(false);
-  // Checking is asynchronous, so two quick taps on Save both get this far.
-  const wasSubmitted = useRef(false);
   const isBankRow = Boolean(purchase?.bankText);
 
   const schema = useMemo(
@@ -93,31 +93,35 @@ export function usePurchaseForm(purchase: Purchase | undefined): {
     [currency, initialValues, isBankRow],
   );
 
+  // Formik's own submit renders the form three times before saving, so it only holds the fields.
   const form = useFormik<PurchaseValues>({
     ...CHECK_ON_SAVE,
     initialValues,
-    validate: (values) =>
-      validateYupSchema(values, schema, false, { latestDay: localDay(Date.now()) }).then(
-        () => ({}),
-        yupToFormErrors,
-      ),
-    onSubmit(values) {
-      if (wasSubmitted.current) return;
-      wasSubmitted.current = true;
-      const details = detailsOf(values, currency);
-      if (purchase) {
-        // Only what was edited, so that a change synced in meanwhile is kept.
-        const before = detailsOf(initialValues, currency);
-        const edited = Object.entries(details).filter(
-          ([name, value]) => value !== Reflect.get(before, name),
-        );
-        dispatch(editPurchase(purchase.id, Object.fromEntries(edited)));
-      } else {
-        dispatch(addPurchase(details));
-        showToast(purchasesCopy.added(priceText(details), details.merchant));
-      }
-      setIsSaved(true);
-    },
+    onSubmit: () => undefined,
   });
-  return { form, currency, isSaved };
+
+  const save = (): void => {
+    const details = detailsOf(form.values, currency);
+    if (!purchase) {
+      dispatch(addPurchase(details));
+      return showToast(purchasesCopy.added(priceText(details), details.merchant));
+    }
+    // Only what was edited, so that a change synced in meanwhile is kept.
+    const before = detailsOf(initialValues, currency);
+    const edited = Object.entries(details).filter(
+      ([name, value]) => value !== Reflect.get(before, name),
+    );
+    dispatch(editPurchase(purchase.id, Object.fromEntries(edited)));
+  };
+
+  return {
+    form,
+    currency,
+    saveWith(finish) {
+      validateYupSchema(form.values, schema, false, { latestDay: localDay(Date.now()) }).then(
+        () => finish(save),
+        (error: unknown) => form.setErrors(yupToFormErrors(error)),
+      );
+    },
+  };
 }
