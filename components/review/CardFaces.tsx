@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { VERDICTS } from '@/components/purchase/verdicts';
 import { CategoryTile } from '@/components/ui/CategoryTile';
@@ -24,10 +24,15 @@ const RATING_ACTIONS = VERDICTS.map((name) => ({ name, label: RATING_NAMES[name]
 interface Props {
   purchase: Purchase;
   isTop: boolean;
-  onRate: (verdict: Verdict) => void;
+  /** Only the top card can be rated, so the others are not rendered again with the deck. */
+  onRate?: (verdict: Verdict) => void;
 }
 
-export function PurchaseFace({ purchase: dealt, isTop, onRate }: Props): ReactElement {
+export const PurchaseFace = memo(function PurchaseFace({
+  purchase: dealt,
+  isTop,
+  onRate,
+}: Props): ReactElement {
   const today = useAppSelector(selectToday);
   const purchase = useAppSelector((state) => selectPurchase(state, dealt.id)) ?? dealt;
   const account = useAppSelector((state) => selectAccountName(state, purchase.accountId));
@@ -43,7 +48,7 @@ export function PurchaseFace({ purchase: dealt, isTop, onRate }: Props): ReactEl
       accessibilityActions={RATING_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => {
         const verdict = VERDICTS.find((name) => name === nativeEvent.actionName);
-        if (verdict) onRate(verdict);
+        if (verdict) onRate?.(verdict);
       }}
       style={styles.face}
     >
@@ -90,7 +95,7 @@ export function PurchaseFace({ purchase: dealt, isTop, onRate }: Props): ReactEl
       )}
     </View>
   );
-}
+});
 
 export function TipFace({ tip, isTop }: { tip: Tip; isTop: boolean }): ReactElement {
   return (

@@ -1,4 +1,5 @@
 import {
+  memo,
   useImperativeHandle,
   useLayoutEffect,
   useState,
@@ -48,7 +49,7 @@ interface Props {
   onRelease: (direction: Direction) => void;
 }
 
-function VerdictWash({
+const VerdictWash = memo(function VerdictWash({
   motion,
   place,
   side,
@@ -79,7 +80,7 @@ function VerdictWash({
       </View>
     </Animated.View>
   );
-}
+});
 
 interface CardProps {
   card: DeckCard;

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RegretSheet } from '@/components/purchase/RegretSheet';
 import { Button } from '@/components/ui/Button';
@@ -9,53 +9,19 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { common } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
-import { isTipNext, type HandledCard } from '@/rules/visit';
+import type { HandledCard } from '@/rules/visit';
 import { preferencesChanged } from '@/store/events';
 import { useAppDispatch, useAppStore } from '@/store/hooks';
 import { listenForKeys } from '@/utils/keys';
 import { useLazyCode } from '@/utils/lazyCode';
-import { PurchaseFace, TipFace } from './CardFaces';
 import { CaughtUp } from './CaughtUp';
-import type { DeckCard, DeckHandle } from './Deck';
+import { DealtDeck } from './DealtDeck';
+import type { DeckHandle } from './Deck';
 import { deckCode } from './deckCode';
 import { DeckControls } from './DeckControls';
-import { useReview, type Dealt, type Review } from './useReview';
+import { useReview } from './useReview';
 
 const DIRECTIONS = { regret: -1, neutral: 0, later: 0, worth_it: 1 } as const;
-const OUTCOMES = { [-1]: 'regret', 0: 'neutral', 1: 'worth_it' } as const;
-
-/** At most three: the card that just left, the top one and the next. */
-function dealCards(
-  { visit, place, left, tip }: Review,
-  press: (outcome: HandledCard['outcome']) => void,
-): DeckCard[] {
-  const purchases = (visit?.cards ?? []).slice(0, 2).map((purchase) => ({ purchase }));
-  // A tip is chosen only once the card before it is rated, so until then it lies blank.
-  const [top, next] = tip
-    ? [{ tip }, purchases[0]]
-    : [purchases[0], visit && isTipNext(visit) ? ('blank' as const) : purchases[1]];
-  return [left, top, next].flatMap((dealt: Dealt | 'blank' | undefined, index): DeckCard[] => {
-    const at = { place: place + index - 1, isRateable: false };
-    if (!dealt) return [];
-    if (dealt === 'blank') return [{ ...at, key: 'tip/blank', face: null }];
-    if ('tip' in dealt)
-      return [
-        {
-          ...at,
-          key: `tip/${dealt.tip.id}`,
-          face: <TipFace tip={dealt.tip} isTop={index === 1} />,
-        },
-      ];
-    return [
-      {
-        ...at,
-        key: dealt.purchase.id,
-        isRateable: true,
-        face: <PurchaseFace purchase={dealt.purchase} isTop={index === 1} onRate={press} />,
-      },
-    ];
-  });
-}
 
 export function ReviewScreen(): ReactElement | null {
   const dispatch = useAppDispatch();
@@ -63,7 +29,7 @@ export function ReviewScreen(): ReactElement | null {
   const isFocused = useIsFocused();
   const { module, retry } = useLazyCode(deckCode);
   const review = useReview();
-  const [deck, setDeck] = useState<DeckHandle | null>(null);
+  const deck = useRef<DeckHandle>(null);
   const [explains] = useState(() => !store.getState().saved.preferences.gesturesExplained);
   const { visit, regret, tip } = review;
   const top = visit?.cards[0];
@@ -72,7 +38,7 @@ export function ReviewScreen(): ReactElement | null {
 
   const press = (outcome: HandledCard['outcome']): void => {
     if (!top || !takesInput) return;
-    deck?.sendAway(DIRECTIONS[outcome], review.place);
+    deck.current?.sendAway(DIRECTIONS[outcome], review.place);
     review.decide(outcome);
   };
   useEffect(() => {
@@ -116,12 +82,12 @@ export function ReviewScreen(): ReactElement | null {
             <>
               <ProgressBar label={copy.title} share={handled / total} />
               {module ? (
-                <module.Deck
-                  ref={setDeck}
-                  cards={dealCards(review, press)}
-                  place={review.place}
+                <DealtDeck
+                  Deck={module.Deck}
+                  ref={deck}
+                  review={review}
                   takesInput={takesInput}
-                  onRelease={(direction) => review.decide(OUTCOMES[direction])}
+                  onPress={press}
                 />
               ) : (
                 <View style={styles.fill}>

@@ -1,5 +1,8 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { useAppSelector } from '@/store/hooks';
+import { selectCurrency } from '@/store/selectors/settings';
+import { priceText } from '@/utils/format';
 import type { LazyCode } from '@/utils/lazyCode';
 import { screenLayout } from './WhileFocused';
 
@@ -8,14 +11,16 @@ const PRELOAD_AFTER_MS = 150;
 const MODAL = { presentation: 'fullScreenModal' } as const;
 
 export function Navigator({ preload }: { preload: LazyCode<unknown>[] }): ReactElement {
+  const currency = useAppSelector(selectCurrency);
   useEffect(() => {
-    // A screen that needs the code tries again and shows the failure.
-    const timer = setTimeout(
-      () => void Promise.allSettled(preload.map((code) => code.load())),
-      PRELOAD_AFTER_MS,
-    );
+    const timer = setTimeout(() => {
+      // The first price to be formatted loads the locale's data, which takes several frames.
+      priceText({ amountMinor: 0, currency });
+      // After a failure, the screen that needs the code tries again and shows it.
+      void Promise.allSettled(preload.map((code) => code.load()));
+    }, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [preload]);
+  }, [preload, currency]);
   return (
     <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
       <Stack.Screen name="(tabs)" />

@@ -24,7 +24,7 @@ import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Colors } from '@/constants/theme';
 import { useColors } from '@/utils/theme';
 
@@ -65,7 +65,11 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ name, color = 'textMuted', size = 20 }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = 'textMuted',
+  size = 20,
+}: Props): ReactElement {
   const Glyph = ICONS[name];
   return <Glyph color={useColors()[color]} size={size} aria-hidden />;
-}
+});
