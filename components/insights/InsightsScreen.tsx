@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { startTransition, useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,6 +17,7 @@ import { selectFigures, selectPatterns } from '@/store/selectors/insights';
 import { selectDemoCount, selectRatedCount, selectUnratedCount } from '@/store/selectors/purchases';
 import { selectCurrency } from '@/store/selectors/settings';
 import { totalsText } from '@/utils/format';
+import { useAfterPaint } from '@/utils/useAfterPaint';
 import { Breakdown } from './Breakdown';
 import { MonthCard } from './MonthCard';
 import { Patterns } from './Patterns';
@@ -67,12 +68,7 @@ function Unlocked({ currency }: { currency: string }): ReactElement {
   const [period, setPeriod] = useState<Period>('all');
   const figures = useAppSelector((state) => selectFigures(state, period));
   const patterns = useAppSelector((state) => selectPatterns(state, period));
-  // The first figure is painted before the rest is laid out.
-  const [hasPainted, setHasPainted] = useState(false);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setHasPainted(true)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
+  const hasPainted = useAfterPaint(true, false);
   return (
     <>
       <MonthCard months={figures.months} currency={currency} />

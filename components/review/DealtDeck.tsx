@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { isTipNext, type HandledCard } from '@/rules/visit';
+import { useAfterPaint } from '@/utils/useAfterPaint';
 import { PurchaseFace, TipFace } from './CardFaces';
 import type { Deck as DeckComponent, DeckCard, DeckHandle } from './Deck';
 import type { Dealt, Review } from './useReview';
@@ -56,10 +57,15 @@ interface Props {
 
 /** Shows a visit on the deck. */
 export function DealtDeck({ Deck, ref, review, takesInput, onPress }: Props): ReactElement {
+  // The card underneath is mounted once the top one is showing.
+  const paintedPlace = useAfterPaint(review.place, -Infinity);
+  const cards = dealCards(review, onPress).filter(
+    ({ place }) => place <= Math.max(review.place, paintedPlace + 1),
+  );
   return (
     <Deck
       ref={ref}
-      cards={dealCards(review, onPress)}
+      cards={cards}
       place={review.place}
       takesInput={takesInput}
       onRelease={(direction) => review.decide(OUTCOMES[direction])}
