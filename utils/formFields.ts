@@ -5,15 +5,14 @@ import { text } from '@/rules/fields';
 import { decimalMark } from './locale';
 
 /** The rule for an amount that is still text. */
-export function amountText(currency: string, { isOptional = false } = {}): StringSchema {
+export function amountText(currency: string): StringSchema {
   return text().test('amount', (value = '', { createError }) => {
-    if (isOptional && value.trim() === '') return true;
     const reading = readAmount(value, currency, decimalMark());
     return 'problem' in reading ? createError({ message: reading.problem }) : true;
   });
 }
 
-/** Reads an amount that has passed `amountText`. Zero for an optional one left empty. */
+/** Reads an amount that has passed `amountText`. Zero for any other. */
 export function minorUnitsOf(typed: string, currency: string): number {
   const reading = readAmount(typed, currency, decimalMark());
   return 'amountMinor' in reading ? reading.amountMinor : 0;

@@ -12,7 +12,6 @@ export const purchasesCopy = {
   rating: 'Rating',
   tags: 'Mood and trigger',
   noTags: 'Not set',
-  editDetails: 'Edit purchase',
   deletePurchase: 'Delete purchase',
   deleted: (merchant: string): string => `Deleted ${merchant}`,
   added: (amount: string, merchant: string): string => `Added ${amount} at ${merchant}`,
