@@ -22,6 +22,7 @@ import {
 import { selectToday } from '@/store/selectors/records';
 import { weekdayAndDate } from '@/utils/format';
 import { openLesson } from '@/utils/navigation';
+import { usePrepareScreen } from '@/utils/preparedScreens';
 import { themed } from '@/utils/theme';
 import { SyncLine } from './SyncLine';
 import { WaitingPauses } from './WaitingPauses';
@@ -32,6 +33,7 @@ function TodayFigures(): ReactElement {
   const styles = useStyles();
   const streak = useAppSelector(selectStreak);
   const unrated = useAppSelector(selectUnratedCount);
+  const openDeck = usePrepareScreen('review', unrated > 0);
   return (
     <Row gap={12} style={styles.even}>
       <Card style={styles.half}>
@@ -45,7 +47,7 @@ function TodayFigures(): ReactElement {
       </Card>
       <Card
         testID="home-unrated"
-        onPress={() => router.navigate('/review')}
+        onPress={openDeck}
         style={[styles.half, unrated > 0 && styles.waiting]}
       >
         <Column gap={0}>

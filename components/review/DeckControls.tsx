@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Repeats } from '@/components/purchase/Repeats';
 import { VERDICT_LOOKS, VERDICTS } from '@/components/purchase/verdicts';
 import { Button } from '@/components/ui/Button';
@@ -15,45 +15,28 @@ import type { HandledCard } from '@/rules/visit';
 import { useAppSelector } from '@/store/hooks';
 import { selectPurchase } from '@/store/selectors/purchases';
 import type { Tip } from '@/types/content';
-import type { Purchase } from '@/types/records';
-import { openLesson, openPurchaseEditor } from '@/utils/navigation';
+import { openLesson } from '@/utils/navigation';
 import { themed, useColors } from '@/utils/theme';
 
-interface Props {
-  purchase: Purchase;
-  tip: Tip | undefined;
+interface ButtonsProps {
   /** On the first visit, each button has its gesture under it. */
   explains: boolean;
   onPress: (outcome: HandledCard['outcome']) => void;
+  onEdit: () => void;
 }
 
-export function DeckControls({ purchase: { id }, tip, explains, onPress }: Props): ReactElement {
+/** The same for every purchase, so turning a card leaves them alone. */
+const PurchaseButtons = memo(function PurchaseButtons({
+  explains,
+  onPress,
+  onEdit,
+}: ButtonsProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const purchase = useAppSelector((state) => selectPurchase(state, id));
-  if (tip) {
-    const lesson = LESSONS.find((candidate) => candidate.id === tip.lessonId);
-    return (
-      <Column gap={SPACE.tight} style={styles.controls}>
-        <Button
-          kind="plain"
-          label={lesson ? common.readLesson(lesson.title) : common.startPause}
-          onPress={() => (lesson ? openLesson(lesson.id) : router.navigate('/pause'))}
-        />
-        <Button label={copy.tipNext} onPress={() => onPress('neutral')} />
-      </Column>
-    );
-  }
   return (
-    <Column gap={SPACE.tight} style={styles.controls}>
-      {purchase && <Repeats purchase={purchase} />}
+    <>
       <Row style={styles.centered}>
-        <Button
-          kind="plain"
-          icon="Pencil"
-          label={common.edit}
-          onPress={() => openPurchaseEditor(id)}
-        />
+        <Button kind="plain" icon="Pencil" label={common.edit} onPress={onEdit} />
         <Button kind="plain" icon="Clock" label={copy.later} onPress={() => onPress('later')} />
       </Row>
       <Row style={styles.even}>
@@ -85,9 +68,48 @@ export function DeckControls({ purchase: { id }, tip, explains, onPress }: Props
           ))}
         </Row>
       )}
-    </Column>
+    </>
+  );
+});
+
+function TipButtons({ tip, onNext }: { tip: Tip; onNext: () => void }): ReactElement {
+  const lesson = LESSONS.find((candidate) => candidate.id === tip.lessonId);
+  return (
+    <>
+      <Button
+        kind="plain"
+        label={lesson ? common.readLesson(lesson.title) : common.startPause}
+        onPress={() => (lesson ? openLesson(lesson.id) : router.navigate('/pause'))}
+      />
+      <Button label={copy.tipNext} onPress={onNext} />
+    </>
   );
 }
+
+interface Props extends ButtonsProps {
+  purchaseId: string;
+  tip: Tip | undefined;
+}
+
+export const DeckControls = memo(function DeckControls({
+  purchaseId,
+  tip,
+  ...buttons
+}: Props): ReactElement {
+  const purchase = useAppSelector((state) => selectPurchase(state, purchaseId));
+  return (
+    <Column gap={SPACE.tight} style={useStyles().controls}>
+      {tip ? (
+        <TipButtons tip={tip} onNext={() => buttons.onPress('neutral')} />
+      ) : (
+        <>
+          {purchase && <Repeats purchase={purchase} />}
+          <PurchaseButtons {...buttons} />
+        </>
+      )}
+    </Column>
+  );
+});
 
 const useStyles = themed((colors) => ({
   // As tall for a tip as for a purchase, so the cards keep their size.

@@ -1,6 +1,6 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { RegretSheet } from '@/components/purchase/RegretSheet';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/Marks';
@@ -12,55 +12,44 @@ import { reviewCopy as copy } from '@/constants/copy/review';
 import type { HandledCard } from '@/rules/visit';
 import { preferencesChanged } from '@/store/events';
 import { useAppDispatch, useAppStore } from '@/store/hooks';
-import { listenForKeys } from '@/utils/keys';
 import { useLazyCode } from '@/utils/lazyCode';
+import { openPurchaseEditor } from '@/utils/navigation';
 import { CaughtUp } from './CaughtUp';
-import { DealtDeck } from './DealtDeck';
 import type { DeckHandle } from './Deck';
 import { deckCode } from './deckCode';
 import { DeckControls } from './DeckControls';
 import { useReview } from './useReview';
+import { VisitKeeper } from './VisitKeeper';
 
 const DIRECTIONS = { regret: -1, neutral: 0, later: 0, worth_it: 1 } as const;
 
-export function ReviewScreen(): ReactElement | null {
+export const ReviewScreen = memo(function ReviewScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const isFocused = useIsFocused();
   const { module, retry } = useLazyCode(deckCode);
   const review = useReview();
   const deck = useRef<DeckHandle>(null);
   const [explains] = useState(() => !store.getState().saved.preferences.gesturesExplained);
-  const { visit, regret, tip } = review;
-  const top = visit?.cards[0];
-  const handled = visit?.handled.length ?? 0;
-  const takesInput = isFocused && !regret;
+  const { visit, regret, tip, undo } = review;
+  const top = visit.cards[0];
+  const handled = visit.handled.length;
 
-  const press = (outcome: HandledCard['outcome']): void => {
-    if (!top || !takesInput) return;
+  const press = useLatestCallback((outcome: HandledCard['outcome']): void => {
+    if (!top || regret) return;
     deck.current?.sendAway(DIRECTIONS[outcome], review.place);
     review.decide(outcome);
-  };
-  useEffect(() => {
-    if (!takesInput) return undefined;
-    return listenForKeys({
-      arrowleft: () => press('regret'),
-      arrowright: () => press('worth_it'),
-      arrowdown: () => press('neutral'),
-      l: () => press('later'),
-      z: review.undo,
-    });
   });
+  const edit = useLatestCallback(() => top && openPurchaseEditor(top.id));
   const hasBegun = handled > 0;
   useEffect(() => {
     if (explains && hasBegun) dispatch(preferencesChanged({ gesturesExplained: true }));
   }, [dispatch, explains, hasBegun]);
 
-  if (!visit) return null;
   const total = handled + visit.cards.length;
   const position = copy.position(tip ? handled : handled + 1, total);
   return (
     <>
+      <VisitKeeper takesKeys={!regret} onPress={press} onUndo={undo} />
       <View aria-hidden={Boolean(regret)} style={styles.fill}>
         <Screen
           kind="modal"
@@ -73,7 +62,7 @@ export function ReviewScreen(): ReactElement | null {
                 icon="Undo2"
                 label={common.undo}
                 disabled={!hasBegun}
-                onPress={review.undo}
+                onPress={undo}
               />
             )
           }
@@ -82,13 +71,7 @@ export function ReviewScreen(): ReactElement | null {
             <>
               <ProgressBar label={copy.title} share={handled / total} />
               {module ? (
-                <DealtDeck
-                  Deck={module.Deck}
-                  ref={deck}
-                  review={review}
-                  takesInput={takesInput}
-                  onPress={press}
-                />
+                <module.Deck ref={deck} review={review} onRate={press} />
               ) : (
                 <View style={styles.fill}>
                   {retry ? (
@@ -102,7 +85,13 @@ export function ReviewScreen(): ReactElement | null {
                 </View>
               )}
               {module && (
-                <DeckControls purchase={top} tip={tip} explains={explains} onPress={press} />
+                <DeckControls
+                  purchaseId={top.id}
+                  tip={tip}
+                  explains={explains}
+                  onPress={press}
+                  onEdit={edit}
+                />
               )}
             </>
           ) : (
@@ -115,12 +104,12 @@ export function ReviewScreen(): ReactElement | null {
           key={regret.id}
           purchase={regret}
           closesWhenFull
-          onUndo={review.undo}
+          onUndo={undo}
           onClosed={review.closeSheet}
         />
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

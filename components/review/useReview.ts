@@ -1,21 +1,14 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
 import { TIPS } from '@/data/tips';
 import { chooseTip } from '@/rules/tips';
 import type { HandledCard, Visit } from '@/rules/visit';
-import {
-  closeDeck,
-  dismissTip,
-  handleCard,
-  markTipSeen,
-  openDeck,
-  refreshDeck,
-  undoCard,
-} from '@/store/actions/review';
+import { dismissTip, handleCard, markTipSeen, openDeck, undoCard } from '@/store/actions/review';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectRecentTriggers } from '@/store/selectors/purchases';
+import { selectVisit } from '@/store/selectors/review';
 import type { Thunk } from '@/store/types';
 import type { Tip } from '@/types/content';
 import type { Purchase } from '@/types/records';
@@ -23,7 +16,10 @@ import { announce } from '@/utils/announce';
 import { dotted, priceText } from '@/utils/format';
 import { showToast } from '@/utils/toast';
 
-export type Dealt = { purchase: Purchase } | { tip: Tip };
+export interface Dealt {
+  purchase?: Purchase;
+  tip?: Tip;
+}
 
 interface Table {
   /** Counts up with each card that leaves and down with each Undo. */
@@ -36,7 +32,7 @@ interface Table {
 }
 
 export interface Review extends Table {
-  visit: Visit | null;
+  visit: Visit;
   decide(outcome: HandledCard['outcome']): void;
   undo(): void;
   closeSheet(): void;
@@ -57,17 +53,10 @@ const dealTip: Thunk<Tip | undefined> = (dispatch, getState) => {
 
 export function useReview(): Review {
   const dispatch = useAppDispatch();
-  const visit = useAppSelector((state) => state.visit);
+  const visit = useAppSelector(selectVisit);
   const [table, setTable] = useState<Table>({ place: 0 });
   const { place } = table;
-  const tip = visit?.showsTip ? table.tip : undefined;
-
-  useLayoutEffect(() => {
-    dispatch(openDeck());
-    return () => dispatch(closeDeck());
-  }, [dispatch]);
-  // Back from editing, the top card may have been deleted.
-  useFocusEffect(useCallback(() => dispatch(refreshDeck({ holdTop: false })), [dispatch]));
+  const tip = visit.showsTip ? table.tip : undefined;
 
   const decide = (outcome: HandledCard['outcome']): void => {
     if (tip) {
@@ -75,7 +64,7 @@ export function useReview(): Review {
       setTable({ place: place + 1, left: { tip } });
       return;
     }
-    const purchase = visit?.cards[0];
+    const purchase = visit.cards[0];
     if (!purchase) return;
     const wasTaken = dispatch(handleCard(purchase.id, outcome));
     const after = dispatch(currentVisit);
@@ -98,11 +87,11 @@ export function useReview(): Review {
     );
   };
 
-  const undo = (): void => {
+  const undo = useLatestCallback((): void => {
     const undone = dispatch(undoCard());
     setTable({ place: undone ? place - 1 : place });
     if (undone) announce(copy.undone(undone.before.merchant));
-  };
+  });
 
   return {
     ...table,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { CORNERS, TOUCH_TARGET, type Colors } from '@/constants/theme';
 import { themed, useColors } from '@/utils/theme';
@@ -22,7 +22,7 @@ interface Props extends TappableProps {
   grow?: boolean;
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   kind = 'primary',
   icon,
@@ -48,9 +48,9 @@ export function Button({
       </Text>
     </Tappable>
   );
-}
+});
 
-export function RoundButton({
+export const RoundButton = memo(function RoundButton({
   label,
   icon,
   ...rest
@@ -61,7 +61,7 @@ export function RoundButton({
       <Icon name={icon} />
     </Tappable>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
   button: {

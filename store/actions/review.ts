@@ -1,15 +1,16 @@
 import { TIPS } from '@/data/tips';
 import { withTipSeen } from '@/rules/tips';
-import { advance, refreshVisit, startVisit, stepBack, type HandledCard } from '@/rules/visit';
+import { advance, refreshVisit, stepBack, type HandledCard } from '@/rules/visit';
 import { preferencesChanged } from '../events';
 import { selectPurchase, selectUnrated } from '../selectors/purchases';
+import { selectNewVisit } from '../selectors/review';
 import type { Thunk } from '../types';
 import { visitChanged } from '../visitReducer';
 import { ratePurchase } from './purchases';
 import { updateRecord } from './write';
 
 export function openDeck(): Thunk {
-  return (dispatch, getState) => void dispatch(visitChanged(startVisit(selectUnrated(getState()))));
+  return (dispatch, getState) => void dispatch(visitChanged(selectNewVisit(getState())));
 }
 
 export function closeDeck(): Thunk {
@@ -21,6 +22,12 @@ export function refreshDeck({ holdTop }: { holdTop: boolean }): Thunk {
     const { visit } = getState();
     if (visit) dispatch(visitChanged(refreshVisit(visit, selectUnrated(getState()), holdTop)));
   };
+}
+
+/** Starts a visit, or goes on with one after an edit, which may have deleted its top card. */
+export function resumeDeck(): Thunk {
+  return (dispatch, getState) =>
+    dispatch(getState().visit ? refreshDeck({ holdTop: false }) : openDeck());
 }
 
 /**

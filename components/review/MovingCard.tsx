@@ -1,0 +1,177 @@
+import { createContext, memo, useContext, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { VERDICT_LOOKS, VERDICTS } from '@/components/purchase/verdicts';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { RATING_NAMES } from '@/constants/copy/common';
+import { reviewCopy as copy } from '@/constants/copy/review';
+import { CORNERS, SPACE } from '@/constants/theme';
+import type { Verdict } from '@/types/vocabulary';
+import { themed, useColors } from '@/utils/theme';
+import { PurchaseFace, TipFace } from './CardFaces';
+import type { DeckCard } from './dealCards';
+import { useCardStyle, useVerdictStyle, type DeckMotion } from './deckMotion';
+
+const RATING_ACTIONS = VERDICTS.map((name) => ({ name, label: RATING_NAMES[name] }));
+
+interface TopCard {
+  place: number;
+  isFocused: boolean;
+  /** The regret sheet is open. */
+  isAsking: boolean;
+  onRate?: (verdict: Verdict) => void;
+}
+
+/** Not props, so that turning a card does not render the animated views again. */
+export const TopCardContext = createContext<TopCard>({
+  place: 0,
+  isFocused: false,
+  isAsking: false,
+});
+
+interface WashProps {
+  motion: DeckMotion;
+  place: number;
+  side: -1 | 1;
+}
+
+function VerdictWash({ motion, place, side }: WashProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const verdict = side > 0 ? 'worth_it' : 'regret';
+  const { icon, tone, tint } = VERDICT_LOOKS[verdict];
+  return (
+    <Animated.View
+      aria-hidden
+      style={[
+        styles.wash,
+        { backgroundColor: colors[tint], borderColor: colors[tone] },
+        side < 0 && styles.toEnd,
+        useVerdictStyle(motion, place, side),
+      ]}
+    >
+      <View style={[styles.stamp, { backgroundColor: colors[tone] }]}>
+        <Icon name={icon} color="onAccent" size={18} />
+        <Text variant="control" color="onAccent">
+          {RATING_NAMES[verdict]}
+        </Text>
+      </View>
+    </Animated.View>
+  );
+}
+
+interface FrontProps {
+  place: number;
+  isRateable: boolean;
+  children: ReactNode;
+}
+
+/** Only the top card is there for a finger or a screen reader. */
+function CardFront({ place, isRateable, children }: FrontProps): ReactElement {
+  const styles = useStyles();
+  const top = useContext(TopCardContext);
+  const isTop = top.isFocused && place === top.place;
+  const rating: ViewProps = {
+    accessibilityHint: copy.cardHint,
+    accessibilityActions: RATING_ACTIONS,
+    onAccessibilityAction({ nativeEvent }) {
+      const verdict = VERDICTS.find((name) => name === nativeEvent.actionName);
+      if (verdict && isTop) top.onRate?.(verdict);
+    },
+  };
+  const testID = isRateable ? 'top-card' : 'tip-card';
+  return (
+    <View
+      accessible
+      aria-hidden={!isTop}
+      testID={isTop ? testID : undefined}
+      {...(isRateable && rating)}
+      style={[
+        styles.front,
+        place !== top.place && styles.untouchable,
+        // Behind the sheet, the next purchase must not be taken for the one being asked about.
+        top.isAsking && place >= top.place && styles.blank,
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+interface Props extends Omit<DeckCard, 'key'> {
+  motion: DeckMotion;
+  isStill: boolean;
+}
+
+export const MovingCard = memo(function MovingCard({
+  place,
+  purchase,
+  tip,
+  motion,
+  isStill,
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Animated.View
+      style={[StyleSheet.absoluteFill, styles.card, useCardStyle(motion, place, isStill)]}
+    >
+      {purchase &&
+        ([-1, 1] as const).map((side) => (
+          <VerdictWash key={side} motion={motion} place={place} side={side} />
+        ))}
+      <CardFront place={place} isRateable={purchase !== undefined}>
+        {purchase && <PurchaseFace purchase={purchase} />}
+        {tip && <TipFace tip={tip} />}
+      </CardFront>
+    </Animated.View>
+  );
+});
+
+/** Has a browser move a finished picture, instead of painting it again for each frame. */
+function ownLayer(willChange: 'transform' | 'opacity'): ViewStyle {
+  return Platform.OS === 'web' ? ({ willChange } as ViewStyle) : {};
+}
+
+const useStyles = themed((colors) => ({
+  card: {
+    borderRadius: CORNERS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+    boxShadow: '0 6px 18px rgba(16, 20, 24, 0.08)',
+    pointerEvents: 'box-none',
+    ...ownLayer('transform'),
+  },
+  front: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: SPACE.inCard,
+    overflow: 'hidden',
+  },
+  blank: { opacity: 0 },
+  untouchable: { pointerEvents: 'none' },
+  wash: {
+    position: 'absolute',
+    top: -1,
+    right: -1,
+    bottom: -1,
+    left: -1,
+    padding: SPACE.gap,
+    alignItems: 'flex-start',
+    borderRadius: CORNERS.card,
+    borderWidth: 2,
+    pointerEvents: 'none',
+  },
+  toEnd: { alignItems: 'flex-end' },
+  stamp: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.gap,
+    paddingVertical: 6,
+    borderRadius: CORNERS.round,
+  },
+}));
