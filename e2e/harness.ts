@@ -51,7 +51,7 @@ export class App {
     return find()!;
   }
 
-  async put(kind: string, records: object[], id?: string) {
+  async put(kind: string, records: (object | null)[], id?: string) {
     const writes = records.map((data) => ({
       writeId: randomUUID(),
       kind,
@@ -147,6 +147,20 @@ export class App {
   async swipe(side: 'left' | 'right') {
     await this.drag(...[25, 80, 150].map((x): [number, number] => [side === 'left' ? -x : x, 0]));
     await this.touch('touchEnd');
+  }
+
+  expectTop(shop: number) {
+    return expect(this.id('top-card').getByText(`Shop ${shop}`, { exact: true })).toBeVisible();
+  }
+
+  /** Waits on Home until the deck is mounted out of sight. */
+  deckPrepared() {
+    return expect(this.page.getByText('Later', { exact: true })).toBeAttached();
+  }
+
+  async openPreparedDeck() {
+    await this.deckPrepared();
+    await this.id('home-unrated').click();
   }
 
   async addByHand(amount: string, merchant: string) {

@@ -43,7 +43,7 @@ function ratedCount(handled: readonly HandledCard[]): number {
 }
 
 /** Whether rating the top card would bring up a tip. */
-export function isTipNext(visit: Visit): boolean {
+function isTipNext(visit: Visit): boolean {
   const isDue = ratedCount(visit.handled) + 1 >= visit.ratedAtLastTip + PURCHASES_PER_TIP;
   return isDue && !visit.showsTip && visit.cards.length > 1;
 }
@@ -58,6 +58,15 @@ export function advance(visit: Visit, handled?: HandledCard): Visit {
     ratedAtLastTip: showsTip ? ratedCount(history) : visit.ratedAtLastTip,
     showsTip,
   };
+}
+
+/** What would be on top now and after each of the next cards, if every purchase were rated. */
+export function upcoming(visit: Visit, count: number): (Purchase | 'tip')[] {
+  const [top] = visit.cards;
+  if (count === 0 || !top) return [];
+  if (visit.showsTip) return ['tip', ...upcoming({ ...visit, showsTip: false }, count - 1)];
+  const near = { ...visit, cards: visit.cards.slice(0, count + 1) };
+  return [top, ...upcoming(advance(near, { before: top, outcome: 'neutral' }), count - 1)];
 }
 
 /** Takes back the last card. Without `returned`, its purchase is gone and cannot come back. */

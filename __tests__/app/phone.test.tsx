@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { localDay } from '@/rules/days';
@@ -11,8 +13,8 @@ import { applyChanges } from '@/store/tables';
 
 const SLOW = { timeout: 20_000 };
 
-/** Opens the app in airplane mode, with nine rated purchases on the phone. */
-async function openApp() {
+/** Opens the app in airplane mode, with nine rated purchases on the phone and any unrated ones. */
+async function openApp(unrated = 0) {
   await AsyncStorage.clear();
   device.connection.fetch = () => Promise.reject(new TypeError('Network request failed'));
   const purchase = {
@@ -31,11 +33,11 @@ async function openApp() {
       updatedAt: 1,
       data: { currency: 'USD', reminderTime: '20:00', focusCategories: [], onboarded: true },
     },
-    ...Array.from({ length: 9 }, (_, index) => ({
+    ...Array.from({ length: 9 + unrated }, (_, index) => ({
       kind: 'purchase',
       id: `p${index}`,
       updatedAt: 1,
-      data: purchase,
+      data: index < 9 ? purchase : { ...purchase, rating: 'unrated' },
     })),
   ];
   const empty = emptyState();
@@ -80,6 +82,33 @@ test('a purchase is added, swiped, undone, regretted by a screen-reader action, 
 
   expect(await screen.findByTestId('regret-rate', {}, SLOW)).toHaveTextContent('10%');
   expect(await screen.findByLabelText('Social media: 1 regret', {}, SLOW)).toBeTruthy();
+}, 180_000);
+
+test('the deck prepared behind Home opens, ticks once at the threshold and announces the rating', async () => {
+  await openApp(2);
+  await screen.findByText('1 of 2', { includeHiddenElements: true }, SLOW);
+  expect(screen.queryByText('1 of 2')).toBeNull();
+  fireEvent.press(screen.getByText('Start swiping'));
+  await screen.findByTestId('top-card', {}, SLOW);
+  expect(screen.getAllByText('1 of 2', { includeHiddenElements: true })).toHaveLength(1);
+
+  jest.mocked(selectionAsync).mockClear();
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('deck-pan'), [
+      { state: State.BEGAN, absoluteX: 100, absoluteY: 300 },
+      ...[120, 160, 210, 240, 260].map((x) => ({
+        state: State.ACTIVE,
+        absoluteX: x,
+        absoluteY: 300,
+      })),
+      { state: State.END, absoluteX: 260, absoluteY: 300 },
+    ]),
+  );
+  expect(await screen.findByText('2 of 2')).toBeTruthy();
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Corner Shop: Worth it. Next: Corner Shop · $5.00',
+  );
 }, 180_000);
 
 test('every route renders', async () => {

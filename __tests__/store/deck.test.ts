@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { addPurchase, ratePurchase, tagRegret } from '@/store/actions/purchases';
+import { upcoming } from '@/rules/visit';
 import { dismissTip, handleCard, openDeck, undoCard } from '@/store/actions/review';
 import { pulled } from '@/store/events';
 import type { PurchaseData } from '@/types/records';
@@ -131,9 +132,13 @@ it('never skips, repeats or loses a purchase', async () => {
         } else if (showsTip) phone.dispatch(dismissTip());
         else if (top) {
           const before = ratings.get(top);
+          const [, ...foreseen] = upcoming(phone.state.visit!, 3);
           expect(phone.dispatch(handleCard(top, does))).toBe(before !== undefined);
           if (before) history.push({ id: top, before, wasRated: does !== 'later' });
-          if (before && does !== 'later') ratings.set(top, does);
+          if (before && does !== 'later') {
+            ratings.set(top, does);
+            expect(upcoming(phone.state.visit!, 2)).toEqual(foreseen);
+          }
           if (phone.state.visit!.showsTip) {
             tipsShown += 1;
             expect(history.filter(({ wasRated }) => wasRated).length).toBeGreaterThanOrEqual(

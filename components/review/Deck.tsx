@@ -18,8 +18,8 @@ import {
 import useLatestCallback from 'use-latest-callback';
 import { SPACE } from '@/constants/theme';
 import type { Verdict } from '@/types/vocabulary';
+import { claimTouches } from '@/utils/claimTouches';
 import { usePrefersStillness } from '@/utils/motion';
-import { useAfterPaint } from '@/utils/useAfterPaint';
 import { dealCards } from './dealCards';
 import {
   createDeckGesture,
@@ -52,7 +52,7 @@ const TouchArea = memo(function TouchArea({ gesture }: { gesture: ComposedGestur
   return (
     <GestureHandlerRootView style={styles.root}>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.stack}>
+        <View ref={claimTouches} collapsable={false} style={styles.stack}>
           <Cards />
         </View>
       </GestureDetector>
@@ -66,7 +66,7 @@ export function Deck({ ref, review, onRate }: Props): ReactElement {
   const isAsking = review.regret !== undefined;
   const isFocused = useIsFocused();
   const isStill = usePrefersStillness();
-  const motion = useDeckMotion();
+  const motion = useDeckMotion(place);
   const [, setReleases] = useState(0);
   const onRelease = useLatestCallback((direction: Direction, releasedPlace: number): void => {
     if (releasedPlace === place) review.decide(VERDICT_OF[direction]);
@@ -82,9 +82,7 @@ export function Deck({ ref, review, onRate }: Props): ReactElement {
     [motion],
   );
 
-  // The card underneath is mounted once the top one is showing.
-  const lastPlace = Math.max(place, useAfterPaint(place, -Infinity) + 1);
-  const cards = dealCards(review).filter((card) => card.place <= lastPlace);
+  const cards = dealCards(review);
   const top = useMemo(
     () => ({ place, isFocused, isAsking, onRate }),
     [place, isFocused, isAsking, onRate],

@@ -89,7 +89,7 @@ function CardFront({ place, isRateable, children }: FrontProps): ReactElement {
       {...(isRateable && rating)}
       style={[
         styles.front,
-        place !== top.place && styles.untouchable,
+        place === top.place ? styles.touchable : styles.untouchable,
         // Behind the sheet, the next purchase must not be taken for the one being asked about.
         top.isAsking && place >= top.place && styles.blank,
       ]}
@@ -128,10 +128,11 @@ export const MovingCard = memo(function MovingCard({
   );
 });
 
-/** Has a browser move a finished picture, instead of painting it again for each frame. */
-function ownLayer(willChange: 'transform' | 'opacity'): ViewStyle {
-  return Platform.OS === 'web' ? ({ willChange } as ViewStyle) : {};
-}
+// A touch must not land on a leaving card, which is removed before the finger lifts.
+const CARD_ON_PHONE: ViewStyle = { pointerEvents: 'box-none' };
+// Reanimated writes styles inline, where `box-none` means nothing. `willChange` has a browser move
+// a finished picture, instead of painting it again for each frame.
+const CARD_IN_BROWSER = { pointerEvents: 'none', willChange: 'transform' } as ViewStyle;
 
 const useStyles = themed((colors) => ({
   card: {
@@ -140,8 +141,7 @@ const useStyles = themed((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
     boxShadow: '0 6px 18px rgba(16, 20, 24, 0.08)',
-    pointerEvents: 'box-none',
-    ...ownLayer('transform'),
+    ...(Platform.OS === 'web' ? CARD_IN_BROWSER : CARD_ON_PHONE),
   },
   front: {
     flex: 1,
@@ -152,6 +152,7 @@ const useStyles = themed((colors) => ({
     overflow: 'hidden',
   },
   blank: { opacity: 0 },
+  touchable: { pointerEvents: 'auto' },
   untouchable: { pointerEvents: 'none' },
   wash: {
     position: 'absolute',

@@ -30,7 +30,7 @@ export const ReviewScreen = memo(function ReviewScreen(): ReactElement {
   const review = useReview();
   const deck = useRef<DeckHandle>(null);
   const [explains] = useState(() => !store.getState().saved.preferences.gesturesExplained);
-  const { visit, regret, tip, undo } = review;
+  const { visit, left, regret, tip, undo } = review;
   const top = visit.cards[0];
   const handled = visit.handled.length;
 
@@ -46,15 +46,17 @@ export const ReviewScreen = memo(function ReviewScreen(): ReactElement {
   }, [dispatch, explains, hasBegun]);
 
   const total = handled + visit.cards.length;
-  const position = copy.position(tip ? handled : handled + 1, total);
+  const position = copy.position(tip || !top ? handled : handled + 1, total);
+  // The last card is seen leaving before the summary takes its place.
+  const shown = top ?? (handled > 0 ? left?.purchase : undefined);
   return (
     <>
       <VisitKeeper takesKeys={!regret} onPress={press} onUndo={undo} />
       <View aria-hidden={Boolean(regret)} style={styles.fill}>
         <Screen
           kind="modal"
-          title={top ? position : undefined}
-          isFixed={Boolean(top)}
+          title={shown ? position : undefined}
+          isFixed={Boolean(shown)}
           action={
             total > 0 && (
               <Button
@@ -67,7 +69,7 @@ export const ReviewScreen = memo(function ReviewScreen(): ReactElement {
             )
           }
         >
-          {top ? (
+          {shown ? (
             <>
               <ProgressBar label={copy.title} share={handled / total} />
               {module ? (
@@ -86,7 +88,7 @@ export const ReviewScreen = memo(function ReviewScreen(): ReactElement {
               )}
               {module && (
                 <DeckControls
-                  purchaseId={top.id}
+                  purchaseId={shown.id}
                   tip={tip}
                   explains={explains}
                   onPress={press}

@@ -26,6 +26,8 @@ const REST_MS = 100;
 const TAP_SLOP = 6;
 const TAP_GUARD_MS = 300;
 const FLIGHT_DISTANCE = 620;
+const SUNK_BY = 24;
+const SHRUNK_BY = 0.06;
 const SPRING = { damping: 26, stiffness: 320, mass: 0.8 };
 /** Reduced motion is handled here, by fading, so the library must not skip the timing. */
 const FLIGHT = { duration: DURATIONS.sheet, reduceMotion: ReduceMotion.Never };
@@ -52,9 +54,9 @@ export interface DeckMotion {
   }>;
 }
 
-export function useDeckMotion(): DeckMotion {
+export function useDeckMotion(firstPlace: number): DeckMotion {
   const values = {
-    top: useSharedValue(0),
+    top: useSharedValue(firstPlace),
     isOpen: useSharedValue(1),
     dragX: useSharedValue(0),
     dragY: useSharedValue(0),
@@ -156,7 +158,6 @@ export function createDeckGesture(
     });
 
   const tap = Gesture.Tap()
-
     .maxDistance(TAP_SLOP)
     .onEnd((_event, wasTapped) => {
       if (wasTapped && isOpen.get() === 1 && performance.now() - leaving.get().at >= TAP_GUARD_MS)
@@ -184,6 +185,11 @@ export function useDeckPlace(
 
 type Style = ReturnType<typeof useAnimatedStyle<ViewStyle>>;
 
+function pulledShare(x: number): number {
+  'worklet';
+  return Math.min(1, Math.abs(x) / COMMIT_DISTANCE);
+}
+
 export function useCardStyle(motion: DeckMotion, place: number, isStill: boolean): Style {
   const { top, dragX, dragY, flight, leaving } = motion;
   return useAnimatedStyle<ViewStyle>(() => {
@@ -195,13 +201,18 @@ export function useCardStyle(motion: DeckMotion, place: number, isStill: boolean
       x = left.x + (isStill ? 0 : left.direction * FLIGHT_DISTANCE * gone);
       y = left.y - (isStill || left.direction !== 0 ? 0 : 40 * gone);
       opacity = depth < -1 ? 0 : 1 - (isStill || left.direction === 0 ? gone : gone ** 4);
+    } else if (depth === 0) {
+      // It began to rise while the card before it was dragged, and finishes as that one leaves.
+      const sunk = isStill ? 0 : (1 - pulledShare(left.x)) * (1 - gone);
+      x = dragX.get();
+      y = SUNK_BY * sunk + dragY.get();
+      scale = 1 - SHRUNK_BY * sunk;
     } else {
-      const pulled = Math.min(1, Math.abs(depth === 0 ? left.x : dragX.get()) / COMMIT_DISTANCE);
-      // The next card rises as the top one is dragged, and finishes rising as that one leaves.
-      const sunk = isStill ? depth : (1 - pulled) * (depth === 0 ? 1 - gone : 1);
-      scale = 1 - 0.06 * sunk;
-      x = depth === 0 ? dragX.get() : 0;
-      y = 24 * sunk + (depth === 0 ? dragY.get() : 0);
+      const sunk = isStill || depth > 1 ? 1 : 1 - pulledShare(dragX.get());
+      y = SUNK_BY * sunk;
+      scale = 1 - SHRUNK_BY * sunk;
+      // The third card shows only as the second one rises.
+      opacity = depth === 1 ? 1 : isStill ? 0 : pulledShare(dragX.get());
     }
     return {
       opacity,

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
+import { DURATIONS } from '@/constants/theme';
 import { TIPS } from '@/data/tips';
 import { chooseTip } from '@/rules/tips';
 import type { HandledCard, Visit } from '@/rules/visit';
@@ -33,6 +34,8 @@ interface Table {
 
 export interface Review extends Table {
   visit: Visit;
+  /** The place at which the cards last lay still. */
+  restedAt: number;
   decide(outcome: HandledCard['outcome']): void;
   undo(): void;
   closeSheet(): void;
@@ -55,8 +58,20 @@ export function useReview(): Review {
   const dispatch = useAppDispatch();
   const visit = useAppSelector(selectVisit);
   const [table, setTable] = useState<Table>({ place: 0 });
-  const { place } = table;
+  const [restedAt, setRestedAt] = useState(-Infinity);
+  const { place, left } = table;
   const tip = visit.showsTip ? table.tip : undefined;
+
+  useEffect(() => {
+    const rest = (): void => {
+      setRestedAt(place);
+      setTable((current) =>
+        left && current.left === left ? { ...current, left: undefined } : current,
+      );
+    };
+    const timer = setTimeout(() => startTransition(rest), DURATIONS.sheet);
+    return () => clearTimeout(timer);
+  }, [place, left]);
 
   const decide = (outcome: HandledCard['outcome']): void => {
     if (tip) {
@@ -97,6 +112,7 @@ export function useReview(): Review {
     ...table,
     tip,
     visit,
+    restedAt,
     decide,
     undo,
     closeSheet: () => setTable((current) => ({ ...current, regret: undefined })),

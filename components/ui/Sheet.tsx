@@ -58,6 +58,7 @@ export function Sheet({
   const [shown] = useState(() => new Animated.Value(0));
   const [closing, setClosing] = useState<{ afterwards?: () => void }>();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [isDragged, setIsDragged] = useState(false);
   const close: CloseSheet = (afterwards) => setClosing((earlier) => earlier ?? { afterwards });
   const finish = useEffectEvent(() => (closing?.afterwards ?? onClosed)());
 
@@ -75,11 +76,15 @@ export function Sheet({
   }, [closing, shown]);
 
   const drag = useMemo(() => {
-    const settle = (): void =>
+    const settle = (): void => {
+      setIsDragged(false);
       Animated.timing(shown, { toValue: 1, duration: DURATIONS.tap, useNativeDriver }).start();
+    };
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_event, { dx, dy }) =>
         !isScrolled && dy > 8 && dy > Math.abs(dx),
+      // The sheet moves with the mouse, so a drag that began on a chip would end as its click.
+      onPanResponderGrant: () => setIsDragged(true),
       onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_event, { dy }) => shown.setValue(1 - Math.max(0, dy) / height),
       onPanResponderRelease: (_event, { dy }) =>
@@ -113,7 +118,7 @@ export function Sheet({
             styles.sheet,
             { paddingBottom: insets.bottom },
             motion,
-            closing && styles.leaving,
+            (closing || isDragged) && styles.inert,
           ]}
         >
           <View style={styles.handle} />
@@ -170,7 +175,7 @@ const useStyles = themed((colors) => ({
     borderTopRightRadius: CORNERS.card,
     userSelect: 'none',
   },
-  leaving: { pointerEvents: 'box-only' },
+  inert: { pointerEvents: 'box-only' },
   handle: {
     alignSelf: 'center',
     width: 36,

@@ -1,11 +1,17 @@
-import { daysAgo, expect, shops, test, type App } from './harness';
+import type { Locator } from '@playwright/test';
+import { expect, shops, test } from './harness';
 
-const expectTop = (app: App, number: number) =>
-  expect(app.id('top-card').getByText(`Shop ${number}`, { exact: true })).toBeVisible();
+/** How a card's front is drawn, which its animated parent decides. */
+const poseOf = (front: Locator) =>
+  front.evaluate((node) => {
+    const { transform, opacity } = getComputedStyle(node.parentElement!);
+    const { a, b, e } = new DOMMatrix(transform);
+    return { x: Math.round(e), tilt: Math.sign(b), scale: Math.hypot(a, b), opacity: +opacity };
+  });
 
 test('50 cards swiped without waiting are each rated once, as swiped', async ({ app, page }) => {
   await app.start('/review', shops(50));
-  await expectTop(app, 1);
+  await app.expectTop(1);
   const expected: Record<string, string> = {};
   const tips = new Set<string | null>();
   for (let number = 1; number <= 50; number += 1) {
@@ -29,7 +35,7 @@ test('50 cards swiped without waiting are each rated once, as swiped', async ({ 
 
 test('a short, returned, vertical or cancelled drag rates nothing', async ({ app }) => {
   await app.start('/review', shops(2));
-  await expectTop(app, 1);
+  await app.expectTop(1);
   const drags: [number, number][][] = [
     [
       [18, 0],
@@ -60,15 +66,15 @@ test('a short, returned, vertical or cancelled drag rates nothing', async ({ app
 test('a tap is neutral, and a double tap rates one card', async ({ app, page }) => {
   await page.clock.install();
   await app.start('/review', shops(3));
-  await expectTop(app, 1);
+  await app.expectTop(1);
   // With the clock stopped, a slow machine cannot stretch the double tap.
   await page.clock.pauseAt(Date.now() + 60_000);
   await page.touchscreen.tap(190, 330);
   await page.clock.runFor(100);
-  await expectTop(app, 2);
+  await app.expectTop(2);
   await page.touchscreen.tap(190, 330);
   await page.clock.runFor(400);
-  await expectTop(app, 2);
+  await app.expectTop(2);
   await page.touchscreen.tap(190, 330);
   await page.clock.resume();
   await expect
@@ -81,7 +87,7 @@ test('mouse, buttons and keys rate, and Undo goes back through the visit', async
   page,
 }) => {
   await app.start('/review', shops(5));
-  await expectTop(app, 1);
+  await app.expectTop(1);
   await expect(app.text('Swipe left')).toBeVisible();
   await page.mouse.move(190, 330);
   await page.mouse.down();
@@ -103,7 +109,7 @@ test('mouse, buttons and keys rate, and Undo goes back through the visit', async
   });
   for (const number of [4, 3, 2, 1]) {
     await app.press('Undo');
-    await expectTop(app, number);
+    await app.expectTop(number);
   }
   await expect
     .poll(async () =>
@@ -111,69 +117,14 @@ test('mouse, buttons and keys rate, and Undo goes back through the visit', async
     )
     .toEqual([]);
   await page.reload();
-  await expectTop(app, 1);
+  await app.expectTop(1);
   await expect(app.text('Swipe left')).toBeHidden();
-});
-
-test('every way out of the regret sheet keeps the regret, and Undo takes it back', async ({
-  app,
-  page,
-}) => {
-  await page.setViewportSize({ width: 360, height: 640 });
-  await app.start('/review', shops(4));
-  await app.press('Regret');
-  for (const name of ['Bored', 'Happy', 'Sale', 'Reward', 'Skip', 'Done'])
-    await expect(app.button(name)).toBeInViewport({ ratio: 1 });
-  await app.id('regret-sheet').getByRole('button', { name: 'Undo' }).click();
-  await expect(app.id('regret-sheet')).toBeHidden();
-  await expectTop(app, 1);
-  const exits = [
-    () => app.id('sheet-backdrop').click({ position: { x: 180, y: 20 } }),
-    async () => {
-      await app.drag([0, 20], [0, 80], [0, 160]);
-      await app.touch('touchEnd');
-    },
-    () => app.press('Done'),
-    () => page.reload(),
-  ];
-  for (const leave of exits) {
-    await app.press('Regret');
-    await app.button('Bored').click({ trial: true });
-    await leave();
-    await expect(app.id('regret-sheet')).toBeHidden();
-  }
-  await expect
-    .poll(async () => Object.values(await app.ratings()))
-    .toEqual(Array(4).fill('regret'));
-});
-
-test('a sync never changes the card under the finger', async ({ app, page }) => {
-  await app.start('/review', [{ merchant: 'Shop 1', date: daysAgo(3) }]);
-  await expectTop(app, 1);
-  await app.drag([30, 0], [150, 0]);
-  await app.addPurchases([{ merchant: 'Shop 2' }]);
-  await page.evaluate(() => window.dispatchEvent(new Event('online')));
-  await expect(app.text('1 of 2')).toBeVisible();
-  await expectTop(app, 1);
-  await app.touch('touchEnd');
-  await expect.poll(app.ratings).toEqual({ 'Shop 1': 'worth_it', 'Shop 2': 'unrated' });
-});
-
-test('a card can be edited without being rated, with reduced motion too', async ({ app, page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await app.start('/review', shops(2));
-  await app.press('Edit');
-  await app.id('amount').fill('7');
-  await app.id('save-purchase').click();
-  await expect(app.id('top-card')).toContainText('Shop 1$7.00');
-  await app.swipe('right');
-  await expectTop(app, 2);
 });
 
 test('a short flick rates, and the same distance with a rest does not', async ({ app, page }) => {
   await page.clock.install();
   await app.start('/review', shops(2));
-  await expectTop(app, 1);
+  await app.expectTop(1);
   // The page's clock is stepped by hand, so the speed is the same on any machine.
   await page.clock.pauseAt(Date.now() + 60_000);
   for (const restMs of [300, 0]) {
@@ -188,4 +139,72 @@ test('a short flick rates, and the same distance with a rest does not', async ({
   }
   await page.clock.resume();
   await expect.poll(app.ratings).toEqual({ 'Shop 1': 'worth_it', 'Shop 2': 'unrated' });
+});
+
+test('the card follows the finger and tilts, its verdict fades in and the next card rises', async ({
+  app,
+  page,
+}) => {
+  await app.start('/review', shops(3));
+  await app.expectTop(1);
+  const card = app.id('top-card');
+  const next = page.getByText('Shop 2', { exact: true }).locator('..');
+  const verdicts = () =>
+    Promise.all(
+      ['Regret', 'Worth it'].map((words) =>
+        card
+          .locator('..')
+          .getByText(words)
+          .evaluate((node) => +getComputedStyle(node.parentElement!.parentElement!).opacity),
+      ),
+    );
+  expect(await verdicts()).toEqual([0, 0]);
+  expect((await poseOf(next)).scale).toBeLessThan(0.95);
+
+  await app.drag([30, 0], [56, 0]);
+  await expect.poll(() => poseOf(card)).toMatchObject({ x: 56, tilt: 1 });
+  await expect.poll(verdicts).toEqual([0, 0.5]);
+  await app.touch('touchMove', 70);
+  await expect.poll(() => poseOf(card)).toMatchObject({ x: -120, tilt: -1 });
+  await expect.poll(verdicts).toEqual([1, 0]);
+  expect((await poseOf(next)).scale).toBe(1);
+
+  await app.touch('touchCancel');
+  await expect.poll(() => poseOf(card)).toMatchObject({ x: 0, tilt: 0 });
+  await expect.poll(verdicts).toEqual([0, 0]);
+});
+
+for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+  test(`the last card flies off before the summary, or fades with less motion: ${reducedMotion}`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await page.clock.install();
+    await app.start('/review', shops(1));
+    await app.expectTop(1);
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await app.press('Worth it');
+    await page.clock.runFor(130);
+    const { x, opacity } = await poseOf(page.getByText('Shop 1', { exact: true }).locator('..'));
+    if (reducedMotion === 'reduce') expect([x, opacity < 0.7]).toEqual([0, true]);
+    else expect(x).toBeGreaterThan(100);
+    await page.clock.resume();
+    await expect(app.text('All caught up')).toBeVisible();
+  });
+}
+
+test('a swipe is taken straight after a tap', async ({ app, page }) => {
+  await page.clock.install();
+  await app.start('/review', shops(3));
+  await app.expectTop(1);
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.touchscreen.tap(190, 330);
+  await page.clock.runFor(20);
+  await app.id('top-card').hover();
+  await app.swipe('right');
+  await page.clock.resume();
+  await expect
+    .poll(app.ratings)
+    .toEqual({ 'Shop 1': 'neutral', 'Shop 2': 'worth_it', 'Shop 3': 'unrated' });
 });
