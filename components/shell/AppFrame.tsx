@@ -6,10 +6,10 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { COLORS, COLUMN_WIDTH } from '@/constants/theme';
 import { followMotionSetting } from '@/utils/motion';
-import { SchemeContext } from '@/utils/theme';
+import { SchemeContext, useSystemScheme } from '@/utils/theme';
 import { SwitcherCover } from './SwitcherCover';
 import { Toasts } from './Toasts';
 
@@ -17,7 +17,7 @@ const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, InstrumentSerif_400Reg
 
 /** The theme, the fonts and the centred column that everything is shown in. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useSystemScheme();
   const { page } = COLORS[scheme];
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   // A browser swaps fonts in as they arrive; a phone would keep the wrong ones.
