@@ -29,7 +29,7 @@ import {
   type Direction,
 } from './deckMotion';
 import { MovingCard, TopCardContext } from './MovingCard';
-import type { Review } from './useReview';
+import { useCurrentReview } from './useReview';
 
 const VERDICT_OF = { [-1]: 'regret', 0: 'neutral', 1: 'worth_it' } as const;
 
@@ -39,7 +39,6 @@ export interface DeckHandle {
 
 interface Props {
   ref: Ref<DeckHandle>;
-  review: Review;
   /** A screen reader's action. */
   onRate: (verdict: Verdict) => void;
 }
@@ -61,7 +60,8 @@ const TouchArea = memo(function TouchArea({ gesture }: { gesture: ComposedGestur
 });
 
 /** One gesture serves the whole deck, so the next card takes input without anything being attached. */
-export function Deck({ ref, review, onRate }: Props): ReactElement {
+export function Deck({ ref, onRate }: Props): ReactElement {
+  const review = useCurrentReview();
   const { place } = review;
   const isAsking = review.regret !== undefined;
   const isFocused = useIsFocused();

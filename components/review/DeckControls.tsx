@@ -86,21 +86,23 @@ function TipButtons({ tip, onNext }: { tip: Tip; onNext: () => void }): ReactEle
   );
 }
 
-interface Props extends ButtonsProps {
+export interface ControlsProps extends ButtonsProps {
   purchaseId: string;
   tip: Tip | undefined;
+  onPassTip: () => void;
 }
 
 export const DeckControls = memo(function DeckControls({
   purchaseId,
   tip,
+  onPassTip,
   ...buttons
-}: Props): ReactElement {
+}: ControlsProps): ReactElement {
   const purchase = useAppSelector((state) => selectPurchase(state, purchaseId));
   return (
     <Column gap={SPACE.tight} style={useStyles().controls}>
       {tip ? (
-        <TipButtons tip={tip} onNext={() => buttons.onPress('neutral')} />
+        <TipButtons tip={tip} onNext={onPassTip} />
       ) : (
         <>
           {purchase && <Repeats purchase={purchase} />}

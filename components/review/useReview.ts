@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { createContext, startTransition, useContext, useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
@@ -108,6 +108,11 @@ export function useReview(): Review {
     if (undone) announce(copy.undone(undone.before.merchant));
   });
 
+  const restart = useLatestCallback((): void => {
+    dispatch(openDeck());
+    setTable({ place: place + 1 });
+  });
+
   return {
     ...table,
     tip,
@@ -116,9 +121,14 @@ export function useReview(): Review {
     decide,
     undo,
     closeSheet: () => setTable((current) => ({ ...current, regret: undefined })),
-    restart() {
-      dispatch(openDeck());
-      setTable({ place: place + 1 });
-    },
+    restart,
   };
+}
+
+export const ReviewContext = createContext<Review | null>(null);
+
+export function useCurrentReview(): Review {
+  const review = useContext(ReviewContext);
+  if (!review) throw new Error('ReviewContext is missing');
+  return review;
 }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { device } from '@/services/device';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrency } from '@/store/selectors/settings';
 import { priceText } from '@/utils/format';
@@ -14,7 +15,8 @@ export function Navigator({ preload }: { preload: LazyCode<unknown>[] }): ReactE
   const currency = useAppSelector(selectCurrency);
   useEffect(() => {
     const timer = setTimeout(() => {
-      // The first price to be formatted loads the locale's data, which takes several frames.
+      // The first price loads the locale's data and the first id its library. Both take frames.
+      device.newId();
       priceText({ amountMinor: 0, currency });
       // After a failure, the screen that needs the code tries again and shows it.
       void Promise.allSettled(preload.map((code) => code.load()));
