@@ -1,6 +1,13 @@
-import type { FormikProps } from 'formik';
-import type { StringSchema } from 'yup';
+import {
+  useFormik,
+  validateYupSchema,
+  yupToFormErrors,
+  type FormikProps,
+  type FormikValues,
+} from 'formik';
+import type { AnyObjectSchema, StringSchema } from 'yup';
 import { readAmount } from '@/rules/amountText';
+import { localDay } from '@/rules/days';
 import { text } from '@/rules/fields';
 import { decimalMark } from './locale';
 
@@ -25,11 +32,31 @@ export interface BoundField {
 }
 
 /**
- * Forms are checked on saving, so half-typed text is never called wrong. A message goes away when
- * its field is next changed.
+ * Holds a form's fields. They are checked only on saving, so half-typed text is never called wrong,
+ * and not by Formik's own submit, which renders the form three times first.
  */
-export const CHECK_ON_SAVE = { validateOnChange: false, validateOnBlur: false };
+export function useForm<Values extends FormikValues>(initialValues: Values): FormikProps<Values> {
+  return useFormik({
+    initialValues,
+    validateOnChange: false,
+    validateOnBlur: false,
+    onSubmit: () => undefined,
+  });
+}
 
+/** Shows what is wrong beside each field, or else goes on. */
+export function whenValid<Values extends FormikValues>(
+  form: FormikProps<Values>,
+  schema: AnyObjectSchema,
+  goOn: () => void,
+): void {
+  validateYupSchema(form.values, schema, false, { latestDay: localDay(Date.now()) }).then(
+    goOn,
+    (error: unknown) => form.setErrors(yupToFormErrors(error)),
+  );
+}
+
+/** A field's message goes away when the field is next changed. */
 export function bindField<Values>(
   form: FormikProps<Values>,
   name: keyof Values & string,

@@ -1,4 +1,4 @@
-import { useFormik, type FormikProps } from 'formik';
+import type { FormikProps } from 'formik';
 import type { ReactElement } from 'react';
 import { ChipGroup } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
@@ -20,7 +20,7 @@ import {
   type GoalPeriod,
   type GoalType,
 } from '@/types/vocabulary';
-import { bindField, CHECK_ON_SAVE } from '@/utils/formFields';
+import { bindField, useForm } from '@/utils/formFields';
 import { decimalMark } from '@/utils/locale';
 
 interface Values {
@@ -65,16 +65,12 @@ export function useGoalForm(goal: Goal | undefined): GoalFormState {
     (type === 'spend_cap_category'
       ? amountToText({ amountMinor: goal.target, currency }, decimalMark())
       : String(goal.target));
-  const form = useFormik<Values>({
-    ...CHECK_ON_SAVE,
-    initialValues: {
-      type,
-      currency,
-      category: goal?.category ?? settings.focusCategories[0] ?? 'dining',
-      period: goal?.period ?? 'month',
-      target: target ?? '',
-    },
-    onSubmit: () => undefined,
+  const form = useForm<Values>({
+    type,
+    currency,
+    category: goal?.category ?? settings.focusCategories[0] ?? 'dining',
+    period: goal?.period ?? 'month',
+    target: target ?? '',
   });
   return {
     form,

@@ -1,4 +1,3 @@
-import { useFormik } from 'formik';
 import { useRef, useState, type ReactElement } from 'react';
 import { object } from 'yup';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +10,7 @@ import * as field from '@/rules/fields';
 import { startPause } from '@/store/actions/habits';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCurrency } from '@/store/selectors/settings';
-import { amountText, bindField, CHECK_ON_SAVE, minorUnitsOf } from '@/utils/formFields';
+import { amountText, bindField, minorUnitsOf, useForm, whenValid } from '@/utils/formFields';
 import { PauseSteps, type StartedPause } from './PauseSteps';
 
 export function PauseScreen(): ReactElement {
@@ -19,28 +18,26 @@ export function PauseScreen(): ReactElement {
   const currency = useAppSelector(selectCurrency);
   const [started, setStarted] = useState<StartedPause>();
   const wasSubmitted = useRef(false);
-  const form = useFormik({
-    ...CHECK_ON_SAVE,
-    initialValues: { item: '', price: '', link: '' },
-    validationSchema: object({ item: field.item, price: amountText(currency), link: field.link }),
-    onSubmit(values) {
-      if (wasSubmitted.current) return;
-      wasSubmitted.current = true;
-      const item = values.item.trim();
-      const priceMinor = minorUnitsOf(values.price, currency);
-      const id = dispatch(
-        startPause({ item, priceMinor, currency, link: values.link.trim() || null }),
-      );
-      setStarted({ id, item, price: { amountMinor: priceMinor, currency }, at: Date.now() });
-    },
-  });
+  const form = useForm({ item: '', price: '', link: '' });
+  const schema = object({ item: field.item, price: amountText(currency), link: field.link });
+  const start = (): void => {
+    const { values } = form;
+    if (wasSubmitted.current) return;
+    wasSubmitted.current = true;
+    const item = values.item.trim();
+    const priceMinor = minorUnitsOf(values.price, currency);
+    const id = dispatch(
+      startPause({ item, priceMinor, currency, link: values.link.trim() || null }),
+    );
+    setStarted({ id, item, price: { amountMinor: priceMinor, currency }, at: Date.now() });
+  };
   const guard = useDiscardGuard(form.dirty && !started);
   if (started) return <PauseSteps pause={started} />;
   return (
     <Screen
       kind="modal"
       title={copy.title}
-      action={<Button label={copy.start} onPress={() => void form.submitForm()} />}
+      action={<Button label={copy.start} onPress={() => whenValid(form, schema, start)} />}
     >
       <Text color="textMuted">{copy.intro}</Text>
       <Field

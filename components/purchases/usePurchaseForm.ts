@@ -1,4 +1,4 @@
-import { useFormik, validateYupSchema, yupToFormErrors, type FormikProps } from 'formik';
+import type { FormikProps } from 'formik';
 import { useMemo, useState } from 'react';
 import { object } from 'yup';
 import { purchasesCopy } from '@/constants/copy/purchases';
@@ -11,7 +11,7 @@ import { selectSettings } from '@/store/selectors/settings';
 import type { Purchase } from '@/types/records';
 import type { Category } from '@/types/vocabulary';
 import { priceText } from '@/utils/format';
-import { amountText, CHECK_ON_SAVE, minorUnitsOf } from '@/utils/formFields';
+import { amountText, minorUnitsOf, useForm, whenValid } from '@/utils/formFields';
 import { decimalMark } from '@/utils/locale';
 import { showToast } from '@/utils/toast';
 
@@ -93,12 +93,7 @@ export function usePurchaseForm(purchase: Purchase | undefined): Result {
     [currency, initialValues, isBankRow],
   );
 
-  // Formik's own submit renders the form three times before saving, so it only holds the fields.
-  const form = useFormik<PurchaseValues>({
-    ...CHECK_ON_SAVE,
-    initialValues,
-    onSubmit: () => undefined,
-  });
+  const form = useForm(initialValues);
 
   const save = (): void => {
     const details = detailsOf(form.values, currency);
@@ -117,11 +112,6 @@ export function usePurchaseForm(purchase: Purchase | undefined): Result {
   return {
     form,
     currency,
-    saveWith(finish) {
-      validateYupSchema(form.values, schema, false, { latestDay: localDay(Date.now()) }).then(
-        () => finish(save),
-        (error: unknown) => form.setErrors(yupToFormErrors(error)),
-      );
-    },
+    saveWith: (finish) => whenValid(form, schema, () => finish(save)),
   };
 }

@@ -1,4 +1,3 @@
-import { useFormik } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { object } from 'yup';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +10,7 @@ import { signInCopy as copy } from '@/constants/copy/signIn';
 import * as field from '@/rules/fields';
 import { useSessionKeeper } from '@/store/hooks';
 import type { SignedOutReason } from '@/store/sessionKeeper';
-import { bindField, CHECK_ON_SAVE } from '@/utils/formFields';
+import { bindField, useForm, whenValid } from '@/utils/formFields';
 import { useRequest } from '@/utils/useRequest';
 import { CodeStep, type SentCode } from './CodeStep';
 
@@ -19,19 +18,15 @@ export function SignInScreen({ reason }: { reason?: SignedOutReason }): ReactEle
   const { api } = useSessionKeeper();
   const request = useRequest();
   const [sent, setSent] = useState<SentCode>();
-  const form = useFormik({
-    ...CHECK_ON_SAVE,
-    initialValues: { email: '' },
-    validationSchema: object({ email: field.email }),
-    onSubmit: (values) =>
-      request.run(async () => {
-        const email = field.email.cast(values.email);
-        setSent({ email, ...(await api.requestCode(email)) });
-      }),
-  });
+  const form = useForm({ email: '' });
   if (sent) return <CodeStep {...sent} onBack={() => setSent(undefined)} />;
 
-  const submit = (): void => void form.submitForm();
+  const sendCode = async (): Promise<void> => {
+    const email = field.email.cast(form.values.email);
+    setSent({ email, ...(await api.requestCode(email)) });
+  };
+  const submit = (): void =>
+    whenValid(form, object({ email: field.email }), () => request.run(sendCode));
   return (
     <Screen kind="bare">
       <Text variant="overline" color="accent">
