@@ -89,7 +89,7 @@ function CardFront({ place, isRateable, children }: FrontProps): ReactElement {
       {...(isRateable && rating)}
       style={[
         styles.front,
-        place === top.place ? styles.touchable : styles.untouchable,
+        place < top.place ? styles.untouchable : styles.touchable,
         // Behind the sheet, the next purchase must not be taken for the one being asked about.
         top.isAsking && place >= top.place && styles.blank,
       ]}
@@ -132,7 +132,7 @@ export const MovingCard = memo(function MovingCard({
 const CARD_ON_PHONE: ViewStyle = { pointerEvents: 'box-none' };
 // Reanimated writes styles inline, where `box-none` means nothing. `willChange` has a browser move
 // a finished picture, instead of painting it again for each frame.
-const CARD_IN_BROWSER = { pointerEvents: 'none', willChange: 'transform' } as ViewStyle;
+const CARD_IN_BROWSER = { pointerEvents: 'none', willChange: 'transform, opacity' } as ViewStyle;
 
 const useStyles = themed((colors) => ({
   card: {

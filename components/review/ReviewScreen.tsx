@@ -1,12 +1,4 @@
-import {
-  memo,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { RegretSheet } from '@/components/purchase/RegretSheet';
@@ -14,6 +6,7 @@ import type { HandledCard } from '@/rules/visit';
 import { preferencesChanged } from '@/store/events';
 import { useAppDispatch, useAppStore } from '@/store/hooks';
 import { openPurchaseEditor } from '@/utils/navigation';
+import { useAfterPaint } from '@/utils/useAfterPaint';
 import type { DeckHandle } from './Deck';
 import { ReviewFrame } from './ReviewFrame';
 import { ReviewContext, useReview } from './useReview';
@@ -44,10 +37,9 @@ export const ReviewScreen = memo(function ReviewScreen(): ReactElement {
 
   // The last card is seen leaving before the summary takes its place.
   const purchaseId = (top ?? (hasBegun ? left?.purchase : undefined))?.id;
+  const latest = useMemo(() => ({ visit, tip, purchaseId }), [visit, tip, purchaseId]);
   // The cards turn first, and the count and the buttons follow.
-  const progress = useDeferredValue(
-    useMemo(() => ({ visit, tip, purchaseId }), [visit, tip, purchaseId]),
-  );
+  const progress = useAfterPaint(latest, latest);
   return (
     <ReviewContext value={review}>
       <VisitKeeper takesKeys={!regret} onPress={press} onUndo={undo} />
