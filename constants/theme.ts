@@ -92,7 +92,7 @@ export const TEXT_STEPS = {
 
 export const SPACE = { gutter: 20, gap: 12, tight: 8, inCard: 16 } as const;
 export const CORNERS = { card: 20, row: 14, round: 999 } as const;
-export const DURATIONS = { tap: 120, sheet: 220 } as const;
+export const DURATIONS = { tap: 120, sheet: 220, doubleTap: 300 } as const;
 export const TOUCH_TARGET = 44;
 /** On a wide window the app is a centred column of this width. */
 export const COLUMN_WIDTH = 480;

@@ -63,25 +63,6 @@ test('a short, returned, vertical or cancelled drag rates nothing', async ({ app
   await expect.poll(app.ratings).toEqual({ 'Shop 1': 'worth_it', 'Shop 2': 'unrated' });
 });
 
-test('a tap is neutral, and a double tap rates one card', async ({ app, page }) => {
-  await page.clock.install();
-  await app.start('/review', shops(3));
-  await app.expectTop(1);
-  // With the clock stopped, a slow machine cannot stretch the double tap.
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await page.touchscreen.tap(190, 330);
-  await page.clock.runFor(100);
-  await app.expectTop(2);
-  await page.touchscreen.tap(190, 330);
-  await page.clock.runFor(400);
-  await app.expectTop(2);
-  await page.touchscreen.tap(190, 330);
-  await page.clock.resume();
-  await expect
-    .poll(app.ratings)
-    .toEqual({ 'Shop 1': 'neutral', 'Shop 2': 'neutral', 'Shop 3': 'unrated' });
-});
-
 test('mouse, buttons and keys rate, and Undo goes back through the visit', async ({
   app,
   page,
@@ -125,8 +106,7 @@ test('a short flick rates, and the same distance with a rest does not', async ({
   await page.clock.install();
   await app.start('/review', shops(2));
   await app.expectTop(1);
-  // The page's clock is stepped by hand, so the speed is the same on any machine.
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.stopClock();
   for (const restMs of [300, 0]) {
     await app.drag();
     for (const x of [20, 40, 60, 80]) {
@@ -183,7 +163,7 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
     await page.clock.install();
     await app.start('/review', shops(1));
     await app.expectTop(1);
-    await page.clock.pauseAt(Date.now() + 60_000);
+    await app.stopClock();
     await app.press('Worth it');
     await page.clock.runFor(130);
     const { x, opacity } = await poseOf(page.getByText('Shop 1', { exact: true }).locator('..'));
@@ -194,17 +174,44 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
   });
 }
 
-test('a swipe is taken straight after a tap', async ({ app, page }) => {
+test('a second finger ends a drag, and rates nothing', async ({ app }) => {
+  await app.start('/review', shops(2));
+  await app.expectTop(1);
+  await app.drag([30, 0]);
+  await app.touchWith('touchStart', [220, 330], [340, 350]);
+  await app.touch('touchEnd');
+  await expect.poll(() => poseOf(app.id('top-card'))).toMatchObject({ x: 0 });
+  await app.swipe('right');
+  await expect.poll(app.ratings).toEqual({ 'Shop 1': 'worth_it', 'Shop 2': 'unrated' });
+});
+
+test('Undo brings each card back from the side it left by', async ({ app, page }) => {
   await page.clock.install();
   await app.start('/review', shops(3));
+  for (const name of ['Regret', 'Skip', 'Worth it']) await app.press(name);
+  await app.expectTop(3);
+  await app.stopClock();
+  for (const tilt of [1, -1]) {
+    await page.keyboard.press('z');
+    await page.clock.runFor(100);
+    expect(await poseOf(app.id('top-card'))).toMatchObject({ tilt });
+    await page.clock.runFor(400);
+  }
+});
+
+test('100 cards thrown by mouse on a slowed processor are all taken', async ({ app, page }) => {
+  await app.start('/review', shops(100));
   await app.expectTop(1);
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await page.touchscreen.tap(190, 330);
-  await page.clock.runFor(20);
-  await app.id('top-card').hover();
-  await app.swipe('right');
-  await page.clock.resume();
+  await (await app.devtools()).send('Emulation.setCPUThrottlingRate', { rate: 3 });
+  const tips = 19;
+  for (let thrown = 0; thrown < 100 + tips; thrown += 1) {
+    await page.mouse.move(100, 330);
+    await page.mouse.down();
+    await page.mouse.move(300, 330, { steps: 2 });
+    await page.mouse.up();
+  }
+  await expect(app.text('You rated 100 purchases.')).toBeVisible();
   await expect
-    .poll(app.ratings)
-    .toEqual({ 'Shop 1': 'neutral', 'Shop 2': 'worth_it', 'Shop 3': 'unrated' });
+    .poll(async () => Object.values(await app.ratings()))
+    .toEqual(Array(100).fill('worth_it'));
 });

@@ -20,6 +20,8 @@ export const shops = (count: number, extra: (index: number) => object = () => ({
     ...extra(index),
   }));
 
+type TouchType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
+
 interface Server {
   url: string;
   lines: string[];
@@ -130,12 +132,22 @@ export class App {
     return this.page.getByRole('tab', { name }).click();
   }
 
-  async touch(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', x?: number, y = 330) {
-    this.cdp ??= await this.page.context().newCDPSession(this.page);
-    await this.cdp.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: x === undefined ? [] : [{ x, y }],
-    });
+  async devtools() {
+    return (this.cdp ??= await this.page.context().newCDPSession(this.page));
+  }
+
+  /** The installed clock is then stepped by hand, so a gesture is as quick on any machine. */
+  stopClock() {
+    return this.page.clock.pauseAt(Date.now() + 60_000);
+  }
+
+  async touchWith(type: TouchType, ...fingers: [number, number][]) {
+    const touchPoints = fingers.map(([x, y]) => ({ x, y }));
+    await (await this.devtools()).send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+
+  touch(type: TouchType, x?: number, y = 330) {
+    return x === undefined ? this.touchWith(type) : this.touchWith(type, [x, y]);
   }
 
   /** Puts a finger on the card and moves it through the given offsets, leaving it down. */

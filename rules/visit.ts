@@ -5,10 +5,12 @@ import { newestFirst } from './purchases';
 
 export const PURCHASES_PER_TIP = 5;
 
+export type Outcome = Verdict | 'later';
+
 export interface HandledCard {
   /** The purchase as it was before, which is what Undo returns it to. */
   before: Purchase;
-  outcome: Verdict | 'later';
+  outcome: Outcome;
 }
 
 /** One sitting with the deck. */
@@ -80,7 +82,7 @@ export function stepBack(visit: Visit, returned?: Purchase): Visit {
 }
 
 export interface VisitSummary {
-  counts: Record<HandledCard['outcome'], number>;
+  counts: Record<Outcome, number>;
   rated: number;
   regretted: Totals;
 }

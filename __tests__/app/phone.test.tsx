@@ -5,6 +5,7 @@ import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testin
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { DURATIONS } from '@/constants/theme';
 import { localDay } from '@/rules/days';
 import { device } from '@/services/device';
 import { emptyState } from '@/services/storage/parts';
@@ -76,7 +77,10 @@ test('a purchase is added, swiped, undone, regretted by a screen-reader action, 
   fireEvent(await screen.findByTestId('top-card'), 'accessibilityAction', {
     nativeEvent: { actionName: 'regret' },
   });
-  fireEvent.press(await screen.findByLabelText('Bored'));
+  fireEvent.press(await screen.findByLabelText('Sad'));
+  expect(screen.getByLabelText('Sad')).not.toBeSelected();
+  await act(async () => jest.advanceTimersByTime(DURATIONS.doubleTap));
+  fireEvent.press(screen.getByLabelText('Bored'));
   fireEvent.press(screen.getByLabelText('Social media'));
   fireEvent.press(await screen.findByText('See Insights', {}, SLOW));
 

@@ -4,6 +4,7 @@ import {
   memo,
   useContext,
   useImperativeHandle,
+  useLayoutEffect,
   useMemo,
   useState,
   type ReactElement,
@@ -17,24 +18,27 @@ import {
 } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 import { SPACE } from '@/constants/theme';
+import type { Outcome } from '@/rules/visit';
 import type { Verdict } from '@/types/vocabulary';
 import { claimTouches } from '@/utils/claimTouches';
 import { usePrefersStillness } from '@/utils/motion';
 import { dealCards } from './dealCards';
 import {
+  bringBack,
   createDeckGesture,
   sendAway,
+  showPlace,
   useDeckMotion,
-  useDeckPlace,
   type Direction,
 } from './deckMotion';
 import { MovingCard, TopCardContext } from './MovingCard';
 import { useCurrentReview } from './useReview';
 
 const VERDICT_OF = { [-1]: 'regret', 0: 'neutral', 1: 'worth_it' } as const;
+const DIRECTION_OF = { regret: -1, neutral: 0, later: 0, worth_it: 1 } as const;
 
 export interface DeckHandle {
-  sendAway(direction: Direction, place: number): void;
+  sendAway(outcome: Outcome, place: number): void;
 }
 
 interface Props {
@@ -62,23 +66,30 @@ const TouchArea = memo(function TouchArea({ gesture }: { gesture: ComposedGestur
 /** One gesture serves the whole deck, so the next card takes input without anything being attached. */
 export function Deck({ ref, onRate }: Props): ReactElement {
   const review = useCurrentReview();
-  const { place } = review;
+  const { place, undone } = review;
   const isAsking = review.regret !== undefined;
   const isFocused = useIsFocused();
   const isStill = usePrefersStillness();
   const motion = useDeckMotion(place);
-  const [, setReleases] = useState(0);
+  const [releases, setReleases] = useState(0);
   const onRelease = useLatestCallback((direction: Direction, releasedPlace: number): void => {
     if (releasedPlace === place) review.decide(VERDICT_OF[direction]);
-    // A render opens the deck again, even when the release changed nothing.
     setReleases((count) => count + 1);
   });
   const [gesture] = useState(() => createDeckGesture(motion, onRelease));
 
-  useDeckPlace(motion, place, isFocused && !isAsking, isStill);
+  // After each release, even one that changed nothing, but not after every render: on a phone the
+  // gesture runs ahead of React, and a render in between would bring the card that left back.
+  useLayoutEffect(
+    () => showPlace(motion, place, isFocused && !isAsking),
+    [motion, place, isFocused, isAsking, releases],
+  );
+  useLayoutEffect(() => {
+    if (undone && !isStill) bringBack(motion, DIRECTION_OF[undone.outcome]);
+  }, [motion, undone, isStill]);
   useImperativeHandle(
     ref,
-    () => ({ sendAway: (direction, from) => sendAway(motion, direction, from) }),
+    () => ({ sendAway: (outcome, from) => sendAway(motion, DIRECTION_OF[outcome], from) }),
     [motion],
   );
 

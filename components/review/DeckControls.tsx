@@ -11,7 +11,7 @@ import { common, RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
 import { CORNERS, SPACE } from '@/constants/theme';
 import { LESSONS } from '@/data/lessons';
-import type { HandledCard } from '@/rules/visit';
+import type { Outcome } from '@/rules/visit';
 import { useAppSelector } from '@/store/hooks';
 import { selectPurchase } from '@/store/selectors/purchases';
 import type { Tip } from '@/types/content';
@@ -21,7 +21,7 @@ import { themed, useColors } from '@/utils/theme';
 interface ButtonsProps {
   /** On the first visit, each button has its gesture under it. */
   explains: boolean;
-  onPress: (outcome: HandledCard['outcome']) => void;
+  onPress: (outcome: Outcome) => void;
   onEdit: () => void;
 }
 

@@ -2,7 +2,7 @@ import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'r
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { RegretSheet } from '@/components/purchase/RegretSheet';
-import type { HandledCard } from '@/rules/visit';
+import type { Outcome } from '@/rules/visit';
 import { preferencesChanged } from '@/store/events';
 import { useAppDispatch, useAppStore } from '@/store/hooks';
 import { openPurchaseEditor } from '@/utils/navigation';
@@ -11,8 +11,6 @@ import type { DeckHandle } from './Deck';
 import { ReviewFrame } from './ReviewFrame';
 import { ReviewContext, useReview } from './useReview';
 import { VisitKeeper } from './VisitKeeper';
-
-const DIRECTIONS = { regret: -1, neutral: 0, later: 0, worth_it: 1 } as const;
 
 export const ReviewScreen = memo(function ReviewScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -24,9 +22,9 @@ export const ReviewScreen = memo(function ReviewScreen(): ReactElement {
   const top = visit.cards[0];
   const hasBegun = visit.handled.length > 0;
 
-  const press = useLatestCallback((outcome: HandledCard['outcome']): void => {
+  const press = useLatestCallback((outcome: Outcome): void => {
     if (!top || regret) return;
-    deck.current?.sendAway(DIRECTIONS[outcome], review.place);
+    deck.current?.sendAway(outcome, review.place);
     review.decide(outcome);
   });
   const passTip = useLatestCallback(() => tip && press('neutral'));

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useLayoutEffect } from 'react';
-import type { HandledCard } from '@/rules/visit';
+import type { Outcome } from '@/rules/visit';
 import { closeDeck, resumeDeck } from '@/store/actions/review';
 import { useAppDispatch } from '@/store/hooks';
 import { listenForKeys } from '@/utils/keys';
@@ -8,7 +8,7 @@ import { useIsPrepared } from '@/utils/preparedScreens';
 
 interface Props {
   takesKeys: boolean;
-  onPress: (outcome: HandledCard['outcome']) => void;
+  onPress: (outcome: Outcome) => void;
   onUndo: () => void;
 }
 

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
@@ -10,8 +10,9 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { DURATIONS } from '@/constants/theme';
+import { DURATIONS, TOUCH_TARGET } from '@/constants/theme';
 import { tick } from '@/utils/haptics';
+import { lastPress, type Press } from '@/utils/lastPress';
 
 // Every worklet of the app is here. They capture only numbers, shared values and stable callbacks.
 
@@ -24,7 +25,9 @@ const FLICK_SPEED = 650;
 /** A finger that rested this long before lifting was not flicking. */
 const REST_MS = 100;
 const TAP_SLOP = 6;
-const TAP_GUARD_MS = 300;
+const TAP_GUARD_MS = DURATIONS.doubleTap;
+/** Counted from the start of the first tap, so it allows for that tap too. */
+const SAME_SPOT_GUARD_MS = DURATIONS.tap + DURATIONS.doubleTap;
 const FLIGHT_DISTANCE = 620;
 const SUNK_BY = 24;
 const SHRUNK_BY = 0.06;
@@ -44,14 +47,10 @@ export interface DeckMotion {
   dragY: SharedValue<number>;
   flight: SharedValue<number>;
   leaving: SharedValue<{ x: number; y: number; direction: number; at: number }>;
-  touch: SharedValue<{
-    x: number;
-    y: number;
-    least: number;
-    most: number;
-    movedAt: number;
-    place: number;
-  }>;
+  /** Where and when the touch began, and on which card. */
+  touch: SharedValue<Press & { place: number; least: number; most: number; movedAt: number }>;
+  /** The press of a control that came before the top card. */
+  openedBy: SharedValue<Press>;
 }
 
 export function useDeckMotion(firstPlace: number): DeckMotion {
@@ -62,7 +61,8 @@ export function useDeckMotion(firstPlace: number): DeckMotion {
     dragY: useSharedValue(0),
     flight: useSharedValue(1),
     leaving: useSharedValue({ x: 0, y: 0, direction: 0, at: -TAP_GUARD_MS }),
-    touch: useSharedValue({ x: 0, y: 0, least: 0, most: 0, movedAt: 0, place: 0 }),
+    touch: useSharedValue({ x: 0, y: 0, at: 0, place: 0, least: 0, most: 0, movedAt: 0 }),
+    openedBy: useSharedValue(lastPress()),
   };
   return useState(values)[0];
 }
@@ -104,7 +104,7 @@ export function createDeckGesture(
   motion: DeckMotion,
   onRelease: (direction: Direction, place: number) => void,
 ): ComposedGesture {
-  const { top, isOpen, dragX, dragY, touch, leaving } = motion;
+  const { top, isOpen, dragX, dragY, touch, leaving, openedBy } = motion;
   // A button or Undo may change the card while a finger is down; that touch then counts for nothing.
   const isLive = (): boolean => {
     'worklet';
@@ -124,7 +124,8 @@ export function createDeckGesture(
     .maxPointers(1)
     .onBegin(({ absoluteX, absoluteY }) => {
       // Measured from here, since the library's own translation starts only once a drag is recognised.
-      touch.set({ x: absoluteX, y: absoluteY, least: 0, most: 0, movedAt: 0, place: top.get() });
+      const press = { x: absoluteX, y: absoluteY, at: performance.now() };
+      touch.set({ ...press, place: top.get(), least: 0, most: 0, movedAt: 0 });
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       if (!isLive()) return;
@@ -159,28 +160,33 @@ export function createDeckGesture(
 
   const tap = Gesture.Tap()
     .maxDistance(TAP_SLOP)
+    .onTouchesDown(({ numberOfTouches }) => {
+      if (numberOfTouches > 1) touch.set({ ...touch.get(), place: NaN });
+    })
     .onEnd((_event, wasTapped) => {
-      if (wasTapped && isOpen.get() === 1 && performance.now() - leaving.get().at >= TAP_GUARD_MS)
-        release(0);
+      const { x, y, at, movedAt } = touch.get();
+      const opener = openedBy.get();
+      const isSecondTap =
+        at - leaving.get().at < TAP_GUARD_MS ||
+        (at - opener.at < SAME_SPOT_GUARD_MS &&
+          Math.hypot(x - opener.x, y - opener.y) < TOUCH_TARGET);
+      // The library reports a finger that lands during a drag as a tap of its own.
+      if (wasTapped && isLive() && movedAt === 0 && !isSecondTap) release(0);
     });
   return Gesture.Race(pan, tap);
 }
 
-/** Brings the motion in line with the visit after every render, which includes Undo. */
-export function useDeckPlace(
-  motion: DeckMotion,
-  place: number,
-  takesInput: boolean,
-  isStill: boolean,
-): void {
-  useLayoutEffect(() => {
-    if (motion.top.get() > place && !isStill) {
-      motion.dragX.set(motion.leaving.get().direction * COMMIT_DISTANCE * 2);
-      motion.dragX.set(withTiming(0, FLIGHT));
-    }
-    motion.top.set(place);
-    motion.isOpen.set(takesInput ? 1 : 0);
-  });
+/** Brings the motion in line with the visit. */
+export function showPlace(motion: DeckMotion, place: number, takesInput: boolean): void {
+  motion.top.set(place);
+  motion.isOpen.set(takesInput ? 1 : 0);
+  motion.openedBy.set(lastPress());
+}
+
+/** Slides the top card in from the side that it left by. */
+export function bringBack(motion: DeckMotion, direction: Direction): void {
+  motion.dragX.set(direction * COMMIT_DISTANCE * 2);
+  motion.dragX.set(withTiming(0, { duration: DURATIONS.sheet }));
 }
 
 type Style = ReturnType<typeof useAnimatedStyle<ViewStyle>>;

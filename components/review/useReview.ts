@@ -5,7 +5,7 @@ import { reviewCopy as copy } from '@/constants/copy/review';
 import { DURATIONS } from '@/constants/theme';
 import { TIPS } from '@/data/tips';
 import { chooseTip } from '@/rules/tips';
-import type { HandledCard, Visit } from '@/rules/visit';
+import type { HandledCard, Outcome, Visit } from '@/rules/visit';
 import { dismissTip, handleCard, markTipSeen, openDeck, undoCard } from '@/store/actions/review';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectRecentTriggers } from '@/store/selectors/purchases';
@@ -27,6 +27,8 @@ interface Table {
   place: number;
   /** The card on its way out. */
   left?: Dealt;
+  /** The card that Undo has just returned. */
+  undone?: HandledCard;
   tip?: Tip;
   /** The regret whose sheet is open. */
   regret?: Purchase;
@@ -36,7 +38,7 @@ export interface Review extends Table {
   visit: Visit;
   /** The place at which the cards last lay still. */
   restedAt: number;
-  decide(outcome: HandledCard['outcome']): void;
+  decide(outcome: Outcome): void;
   undo(): void;
   closeSheet(): void;
   restart(): void;
@@ -73,7 +75,7 @@ export function useReview(): Review {
     return () => clearTimeout(timer);
   }, [place, left]);
 
-  const decide = (outcome: HandledCard['outcome']): void => {
+  const decide = (outcome: Outcome): void => {
     if (tip) {
       dispatch(dismissTip());
       setTable({ place: place + 1, left: { tip } });
@@ -104,7 +106,7 @@ export function useReview(): Review {
 
   const undo = useLatestCallback((): void => {
     const undone = dispatch(undoCard());
-    setTable({ place: undone ? place - 1 : place });
+    setTable({ place: undone ? place - 1 : place, undone });
     if (undone) announce(copy.undone(undone.before.merchant));
   });
 

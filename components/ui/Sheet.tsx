@@ -59,9 +59,15 @@ export function Sheet({
   const [closing, setClosing] = useState<{ afterwards?: () => void }>();
   const [isScrolled, setIsScrolled] = useState(false);
   const [isDragged, setIsDragged] = useState(false);
+  const [isNew, setIsNew] = useState(true);
   const close: CloseSheet = (afterwards) => setClosing((earlier) => earlier ?? { afterwards });
   const finish = useEffectEvent(() => (closing?.afterwards ?? onClosed)());
 
+  // It rises under the finger that opened it, where a double tap would press whatever passes by.
+  useEffect(() => {
+    const timer = setTimeout(() => setIsNew(false), DURATIONS.doubleTap);
+    return () => clearTimeout(timer);
+  }, []);
   useEffect(() => {
     Animated.timing(shown, {
       toValue: closing ? 0 : 1,
@@ -118,7 +124,7 @@ export function Sheet({
             styles.sheet,
             { paddingBottom: insets.bottom },
             motion,
-            (closing || isDragged) && styles.inert,
+            (isNew || closing || isDragged) && styles.inert,
           ]}
         >
           <View style={styles.handle} />

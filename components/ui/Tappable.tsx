@@ -7,8 +7,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/theme';
+import { notePress } from '@/utils/lastPress';
 
-export interface TappableProps extends Omit<PressableProps, 'style'> {
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,6 +19,7 @@ export function Tappable({ style, disabled, ...rest }: TappableProps): ReactElem
     <Pressable
       role="button"
       disabled={disabled}
+      onPressIn={notePress}
       {...rest}
       style={({ pressed }) => [
         styles.target,

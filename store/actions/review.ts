@@ -1,6 +1,6 @@
 import { TIPS } from '@/data/tips';
 import { withTipSeen } from '@/rules/tips';
-import { advance, refreshVisit, stepBack, type HandledCard } from '@/rules/visit';
+import { advance, refreshVisit, stepBack, type HandledCard, type Outcome } from '@/rules/visit';
 import { preferencesChanged } from '../events';
 import { selectPurchase, selectUnrated } from '../selectors/purchases';
 import { selectNewVisit } from '../selectors/review';
@@ -34,7 +34,7 @@ export function resumeDeck(): Thunk {
  * Rates the top card or puts it off. It names the purchase it means, so a gesture that is reported
  * twice cannot reach the next card. Says whether the purchase took the outcome.
  */
-export function handleCard(id: string, outcome: HandledCard['outcome']): Thunk<boolean> {
+export function handleCard(id: string, outcome: Outcome): Thunk<boolean> {
   return (dispatch, getState) => {
     const { visit } = getState();
     if (!visit || visit.showsTip || visit.cards[0]?.id !== id) return false;
