@@ -58,6 +58,28 @@ test('a card deleted elsewhere stays under the finger, and its swipe rates no ot
   expect(await app.ratings()).toEqual({ 'Shop 2': 'unrated', 'Shop 3': 'unrated' });
 });
 
+test('cards rated elsewhere leave the deck, but for the one under the finger', async ({
+  app,
+  page,
+}) => {
+  await app.start('/review', shops(3));
+  await app.expectTop(1);
+  await app.drag([30, 0], [150, 0]);
+  const { changes } = await app.call('GET', '/sync?since=');
+  for (const { id, data } of changes.filter(({ data }) => /Shop [12]/.test(data.merchant)))
+    await app.put('purchase', [{ ...data, rating: 'regret', mood: 'sad' }], id);
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await expect(app.text('1 of 2')).toBeVisible();
+  await app.expectTop(1);
+  await app.touch('touchEnd');
+  await app.expectTop(3);
+  await expect.poll(app.ratings).toMatchObject({ 'Shop 1': 'worth_it' });
+  await app.press('Undo');
+  await expect
+    .poll(() => app.records('purchase'))
+    .toContainEqual(expect.objectContaining({ merchant: 'Shop 1', rating: 'regret', mood: 'sad' }));
+});
+
 test('a tip answers the recent triggers, and the end sums up the visit, offline too', async ({
   app,
   page,
@@ -81,13 +103,42 @@ test('a tip answers the recent triggers, and the end sums up the visit, offline 
   await expect.poll(async () => Object.values(await app.ratings())).not.toContain('unrated');
 });
 
-test('cards put off until later can be taken up at the end', async ({ app }) => {
+test('cards put off until later can be taken up at the end, in the same visit', async ({ app }) => {
   await app.start('/review', shops(2));
   for (const name of ['Later', 'Worth it', 'Rate the 1 you put off']) await app.press(name);
   await app.expectTop(1);
   await app.swipe('right');
   await expect(app.text('All caught up')).toBeVisible();
+  await expect(app.text('You rated 2 purchases.')).toBeVisible();
   await expect.poll(app.ratings).toEqual({ 'Shop 1': 'worth_it', 'Shop 2': 'worth_it' });
+  for (const number of [1, 2]) {
+    await app.press('Undo');
+    await app.expectTop(number);
+  }
+});
+
+test('a card that was deleted and brought back is dealt again', async ({ app, page }) => {
+  await app.start('/review', shops(2));
+  for (const name of ['Edit', /^Delete/]) await app.press(name);
+  await expect(app.text('1 of 1')).toBeVisible();
+  await page.getByRole('alert').getByRole('button', { name: 'Undo' }).click();
+  await expect(app.text('1 of 2')).toBeVisible();
+  await page.keyboard.press('ArrowDown');
+  await app.expectTop(1);
+  await page.keyboard.press('l');
+  await expect(app.text('Done for now')).toBeVisible();
+  await expect.poll(app.ratings).toEqual({ 'Shop 1': 'unrated', 'Shop 2': 'neutral' });
+});
+
+test('a tip lies ready under the fifth card, and gives way to one for the trigger just named', async ({
+  app,
+  page,
+}) => {
+  await app.start('/review', shops(6));
+  for (let count = 0; count < 4; count += 1) await app.press('Neutral');
+  await expect(page.getByText('Name it to spot it')).toBeAttached();
+  for (const name of ['Regret', 'Happy', 'Sale']) await app.press(name);
+  await expect(app.id('tip-card')).toContainText('Would you pay full price?');
 });
 
 test('the prepared deck takes no input, and opens on the newest purchase', async ({

@@ -16,16 +16,20 @@ export function recentTriggers(purchases: readonly Purchase[]): Trigger[] {
   return recent.map(({ trigger }) => trigger);
 }
 
-/** The unseen tip that answers most of the recent triggers. `seen` never holds every tip. */
+/** The unseen tip that answers most of the recent triggers. */
 export function chooseTip(
   tips: readonly Tip[],
   seen: readonly string[],
   recentTriggers: readonly Trigger[],
-): Tip | undefined {
-  // A general tip beats one about a trigger that the user has not named.
-  const fit = ({ triggers }: Tip): number =>
-    triggers.length === 0 ? 0.5 : recentTriggers.filter((it) => triggers.includes(it)).length;
-  return tips.filter(({ id }) => !seen.includes(id)).sort((a, b) => fit(b) - fit(a))[0];
+): Tip {
+  const fit = ({ id, triggers }: Tip): number => {
+    if (seen.includes(id)) return -1;
+    // A general tip beats one about a trigger that the user has not named.
+    return triggers.length === 0
+      ? 0.5
+      : recentTriggers.filter((it) => triggers.includes(it)).length;
+  };
+  return tips.reduce((best, tip) => (fit(tip) > fit(best) ? tip : best));
 }
 
 /** Once all were seen a new round starts, remembering the last so it does not come twice running. */

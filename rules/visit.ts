@@ -40,13 +40,13 @@ export function refreshVisit(visit: Visit, unrated: readonly Purchase[], holdTop
   return { ...visit, cards, showsTip: visit.showsTip && cards.length > 0 };
 }
 
-function ratedCount(handled: readonly HandledCard[]): number {
-  return handled.filter(({ outcome }) => outcome !== 'later').length;
+export function ratedCards(handled: readonly HandledCard[]): HandledCard[] {
+  return handled.filter(({ outcome }) => outcome !== 'later');
 }
 
 /** Whether rating the top card would bring up a tip. */
-function isTipNext(visit: Visit): boolean {
-  const isDue = ratedCount(visit.handled) + 1 >= visit.ratedAtLastTip + PURCHASES_PER_TIP;
+export function isTipNext(visit: Visit): boolean {
+  const isDue = ratedCards(visit.handled).length + 1 >= visit.ratedAtLastTip + PURCHASES_PER_TIP;
   return isDue && !visit.showsTip && visit.cards.length > 1;
 }
 
@@ -57,7 +57,7 @@ export function advance(visit: Visit, handled?: HandledCard): Visit {
   return {
     cards: visit.cards.slice(1),
     handled: history,
-    ratedAtLastTip: showsTip ? ratedCount(history) : visit.ratedAtLastTip,
+    ratedAtLastTip: showsTip ? ratedCards(history).length : visit.ratedAtLastTip,
     showsTip,
   };
 }
@@ -93,7 +93,7 @@ export function summarizeVisit({ handled }: Visit): VisitSummary {
   const regrets = handled.filter(({ outcome }) => outcome === 'regret');
   return {
     counts,
-    rated: ratedCount(handled),
+    rated: ratedCards(handled).length,
     regretted: totalsOf(regrets.map(({ before }) => before)),
   };
 }

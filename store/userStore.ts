@@ -29,7 +29,7 @@ const rootReducer = combineReducers({
   visit: visitReducer,
 });
 const needsSending = isAnyOf(written, writesFound, writeWithdrawn, rejectionsRetried);
-const comesFromElsewhere = isAnyOf(pulled, writesFound);
+const mayChangeDeck = isAnyOf(pulled, writesFound, writeWithdrawn);
 
 /** Takes a state that has loaded: after a failed read there is no store, so nothing can overwrite. */
 export async function openUserStore(
@@ -65,7 +65,7 @@ export async function openUserStore(
       const before = getState().saved;
       const result = next(action);
       const after = getState().saved;
-      if (comesFromElsewhere(action) && after.tables.purchase !== before.tables.purchase) {
+      if (mayChangeDeck(action) && after.tables.purchase !== before.tables.purchase) {
         store.dispatch(refreshDeck({ holdTop: true }));
       }
       if (needsSending(action)) syncer.soon();

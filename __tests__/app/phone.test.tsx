@@ -110,9 +110,35 @@ test('the deck prepared behind Home opens, ticks once at the threshold and annou
   );
   expect(await screen.findByText('2 of 2')).toBeTruthy();
   expect(selectionAsync).toHaveBeenCalledTimes(1);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'Corner Shop: Worth it. Next: Corner Shop · $5.00',
+    { priority: 'high' },
   );
+}, 180_000);
+
+test("a screen reader's focus follows its action to the next card, and stays on a button", async () => {
+  await openApp(3);
+  fireEvent.press(screen.getByText('Start swiping'));
+  await screen.findByTestId('top-card', {}, SLOW);
+  const focus = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+  fireEvent.press(screen.getByLabelText('Neutral'));
+  await screen.findByText('2 of 3');
+  expect(focus).not.toHaveBeenCalled();
+  fireEvent(screen.getByTestId('top-card'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'worth_it' },
+  });
+  await screen.findByText('3 of 3');
+  expect(focus.mock.calls.map(([view, event]) => [view.props.testID, event])).toEqual([
+    ['top-card', 'focus'],
+  ]);
+}, 180_000);
+
+test('the back swipe is off on the review screen', async () => {
+  await openApp(1);
+  fireEvent.press(screen.getByText('Start swiping'));
+  let node = await screen.findByTestId('top-card', {}, SLOW);
+  while (node.type !== 'RNSScreen') node = node.parent!;
+  expect(node.props).toMatchObject({ gestureEnabled: false, fullScreenSwipeEnabled: 'false' });
 }, 180_000);
 
 test('every route renders', async () => {

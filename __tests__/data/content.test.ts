@@ -52,13 +52,13 @@ describe('tips', () => {
     const newer = Array.from({ length: 10 }, () =>
       purchaseOf('new', { trigger, ratedAt: '2026-03-02T10:00:00Z' }),
     );
-    expect(chooseTip(TIPS, [], recentTriggers([...older, ...newer]))?.triggers).toContain(trigger);
+    expect(chooseTip(TIPS, [], recentTriggers([...older, ...newer])).triggers).toContain(trigger);
   });
 
   it('all come before any comes again, and never twice running', () => {
     let seen: string[] = [];
     const shown = Array.from({ length: 3 * TIPS.length }, () => {
-      const { id } = chooseTip(TIPS, seen, ['sale'])!;
+      const { id } = chooseTip(TIPS, seen, ['sale']);
       seen = withTipSeen(TIPS, seen, id);
       return id;
     });

@@ -1,10 +1,18 @@
 import fc from 'fast-check';
 import { addPurchase, ratePurchase, tagRegret } from '@/store/actions/purchases';
 import { upcoming } from '@/rules/visit';
-import { dismissTip, handleCard, openDeck, undoCard } from '@/store/actions/review';
+import {
+  dismissTip,
+  handleCard,
+  openDeck,
+  resumeDeck,
+  takeUpPostponed,
+  undoCard,
+} from '@/store/actions/review';
+import { deleteRecord } from '@/store/actions/write';
 import { pulled } from '@/store/events';
 import type { PurchaseData } from '@/types/records';
-import type { Rating } from '@/types/vocabulary';
+import { MOODS, TRIGGERS, type Rating } from '@/types/vocabulary';
 import { COFFEE, purchaseOf, setUpWorld, type Phone } from '../harness/device';
 
 const world = setUpWorld();
@@ -73,19 +81,19 @@ it('never skips, repeats or loses a purchase', async () => {
         arbitrary: fc.constantFrom(
           'undo',
           'undo',
-          'tag',
           'arrives',
           'arrives',
           'ratedElsewhere',
           'deletedElsewhere',
         ),
       },
+      { weight: 3, arbitrary: fc.constantFrom('mood', 'trigger', 'undoneDelete', 'takeUpLater') },
       { weight: 1, arbitrary: fc.constantFrom('restart', 'undo', 'arrives') },
     ),
     pick: fc.nat(),
   });
   const property = fc.asyncProperty(
-    fc.array(step, { minLength: 40, maxLength: 70 }),
+    fc.array(step, { minLength: 55, maxLength: 90 }),
     async (steps) => {
       await world.reset();
       const phone = await withDeck(3);
@@ -97,6 +105,7 @@ it('never skips, repeats or loses a purchase', async () => {
       for (let index = 0; index < 12; index += 1) receive(`bank-${index}`);
       let history: { id: string; before: Rating; wasRated: boolean }[] = [];
       let tipsShown = 0;
+      const tags: Record<string, object | undefined> = {};
 
       for (const [index, { does, pick }] of steps.entries()) {
         const { cards, showsTip } = phone.state.visit!;
@@ -115,10 +124,23 @@ it('never skips, repeats or loses a purchase', async () => {
           const last = history.pop();
           expect(phone.dispatch(undoCard())?.before.id).toBe(last?.id);
           if (last?.wasRated) ratings.set(last.id, last.before);
+          if (last) delete tags[last.id];
           if (last) expect(topOf(phone)).toBe(last.id);
-        } else if (does === 'tag') {
+        } else if (does === 'mood' || does === 'trigger') {
           const id = history.at(-1)?.id ?? '';
-          if (ratings.get(id) === 'regret') phone.dispatch(tagRegret(id, { mood: 'bored' }));
+          const chips = does === 'mood' ? MOODS : TRIGGERS;
+          const chip = { [does]: chips[pick % chips.length] };
+          if (ratings.get(id) === 'regret') {
+            phone.dispatch(tagRegret(id, chip));
+            tags[id] = { ...tags[id], ...chip };
+          }
+        } else if (does === 'undoneDelete') {
+          const undoDelete = phone.dispatch(deleteRecord('purchase', top ?? ''));
+          phone.dispatch(resumeDeck());
+          undoDelete();
+        } else if (does === 'takeUpLater') {
+          phone.dispatch(takeUpPostponed());
+          history = history.filter(({ wasRated }) => wasRated);
         } else if (does === 'arrives' || does === 'ratedElsewhere' || does === 'deletedElsewhere') {
           if (does === 'arrives' || !other) receive(`bank-new-${index}`);
           else if (does === 'ratedElsewhere') {
@@ -152,6 +174,13 @@ it('never skips, repeats or loses a purchase', async () => {
         const isDue = (id: string) =>
           ratings.get(id) === 'unrated' && !history.some((it) => it.id === id);
         expect(new Map(phone.purchases.map(({ id, rating }) => [id, rating]))).toEqual(ratings);
+        const tagged = phone.purchases
+          .filter(({ mood, trigger }) => mood || trigger)
+          .map(({ id, mood, trigger }) => [
+            id,
+            { mood: mood ?? undefined, trigger: trigger ?? undefined },
+          ]);
+        expect(Object.fromEntries(tagged)).toEqual(tags);
         // Only the top card may be one that was settled elsewhere.
         expect(dealt.filter((id, position) => position > 0 || isDue(id)).sort()).toEqual(
           [...ratings.keys()].filter(isDue).sort(),

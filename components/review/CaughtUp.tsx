@@ -21,10 +21,10 @@ import { goBack } from '@/utils/navigation';
 
 export function CaughtUp({
   visit,
-  onRestart,
+  onTakeUpLater,
 }: {
   visit: Visit;
-  onRestart: () => void;
+  onTakeUpLater: () => void;
 }): ReactElement {
   const { counts, rated, regretted } = summarizeVisit(visit);
   const streak = useAppSelector(selectStreak);
@@ -59,7 +59,7 @@ export function CaughtUp({
         </>
       )}
       {counts.later > 0 && (
-        <Button kind="secondary" label={copy.rateLater(counts.later)} onPress={onRestart} />
+        <Button kind="secondary" label={copy.rateLater(counts.later)} onPress={onTakeUpLater} />
       )}
       {toUnlock > 0 ? (
         <>

@@ -22,6 +22,7 @@ import type { Outcome } from '@/rules/visit';
 import type { Verdict } from '@/types/vocabulary';
 import { claimTouches } from '@/utils/claimTouches';
 import { usePrefersStillness } from '@/utils/motion';
+import { TopCardContext } from './CardFront';
 import { dealCards } from './dealCards';
 import {
   bringBack,
@@ -31,7 +32,7 @@ import {
   useDeckMotion,
   type Direction,
 } from './deckMotion';
-import { MovingCard, TopCardContext } from './MovingCard';
+import { MovingCard } from './MovingCard';
 import { useCurrentReview } from './useReview';
 
 const VERDICT_OF = { [-1]: 'regret', 0: 'neutral', 1: 'worth_it' } as const;
@@ -94,9 +95,19 @@ export function Deck({ ref, onRate }: Props): ReactElement {
   );
 
   const cards = dealCards(review);
+  const [readerPlace, setReaderPlace] = useState<number>();
   const top = useMemo(
-    () => ({ place, isFocused, isAsking, onRate }),
-    [place, isFocused, isAsking, onRate],
+    () => ({
+      place,
+      isFocused,
+      isAsking,
+      takesReader: place === readerPlace,
+      onRate(verdict: Verdict): void {
+        setReaderPlace(place + 1);
+        onRate(verdict);
+      },
+    }),
+    [place, isFocused, isAsking, readerPlace, onRate],
   );
   return (
     <TopCardContext value={top}>

@@ -1,34 +1,16 @@
-import { createContext, memo, useContext, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { VERDICT_LOOKS, VERDICTS } from '@/components/purchase/verdicts';
+import { VERDICT_LOOKS } from '@/components/purchase/verdicts';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RATING_NAMES } from '@/constants/copy/common';
-import { reviewCopy as copy } from '@/constants/copy/review';
 import { CORNERS, SPACE } from '@/constants/theme';
-import type { Verdict } from '@/types/vocabulary';
 import { themed, useColors } from '@/utils/theme';
 import { PurchaseFace, TipFace } from './CardFaces';
+import { CardFront } from './CardFront';
 import type { DeckCard } from './dealCards';
 import { useCardStyle, useVerdictStyle, type DeckMotion } from './deckMotion';
-
-const RATING_ACTIONS = VERDICTS.map((name) => ({ name, label: RATING_NAMES[name] }));
-
-interface TopCard {
-  place: number;
-  isFocused: boolean;
-  /** The regret sheet is open. */
-  isAsking: boolean;
-  onRate?: (verdict: Verdict) => void;
-}
-
-/** Not props, so that turning a card does not render the animated views again. */
-export const TopCardContext = createContext<TopCard>({
-  place: 0,
-  isFocused: false,
-  isAsking: false,
-});
 
 interface WashProps {
   motion: DeckMotion;
@@ -58,44 +40,6 @@ function VerdictWash({ motion, place, side }: WashProps): ReactElement {
         </Text>
       </View>
     </Animated.View>
-  );
-}
-
-interface FrontProps {
-  place: number;
-  isRateable: boolean;
-  children: ReactNode;
-}
-
-/** Only the top card is there for a finger or a screen reader. */
-function CardFront({ place, isRateable, children }: FrontProps): ReactElement {
-  const styles = useStyles();
-  const top = useContext(TopCardContext);
-  const isTop = top.isFocused && place === top.place;
-  const rating: ViewProps = {
-    accessibilityHint: copy.cardHint,
-    accessibilityActions: RATING_ACTIONS,
-    onAccessibilityAction({ nativeEvent }) {
-      const verdict = VERDICTS.find((name) => name === nativeEvent.actionName);
-      if (verdict && isTop) top.onRate?.(verdict);
-    },
-  };
-  const testID = isRateable ? 'top-card' : 'tip-card';
-  return (
-    <View
-      accessible
-      aria-hidden={!isTop}
-      testID={isTop ? testID : undefined}
-      {...(isRateable && rating)}
-      style={[
-        styles.front,
-        place < top.place ? styles.untouchable : styles.touchable,
-        // Behind the sheet, the next purchase must not be taken for the one being asked about.
-        top.isAsking && place >= top.place && styles.blank,
-      ]}
-    >
-      {children}
-    </View>
   );
 }
 
@@ -143,17 +87,6 @@ const useStyles = themed((colors) => ({
     boxShadow: '0 6px 18px rgba(16, 20, 24, 0.08)',
     ...(Platform.OS === 'web' ? CARD_IN_BROWSER : CARD_ON_PHONE),
   },
-  front: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    padding: SPACE.inCard,
-    overflow: 'hidden',
-  },
-  blank: { opacity: 0 },
-  touchable: { pointerEvents: 'auto' },
-  untouchable: { pointerEvents: 'none' },
   wash: {
     position: 'absolute',
     top: -1,

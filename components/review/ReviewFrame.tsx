@@ -20,7 +20,7 @@ interface Props extends Omit<ControlsProps, 'purchaseId'> {
   purchaseId: string | undefined;
   deckRef: Ref<DeckHandle>;
   onUndo: () => void;
-  onRestart: () => void;
+  onTakeUpLater: () => void;
 }
 
 /** All that stands around the cards, and the summary that follows them. */
@@ -29,7 +29,7 @@ export const ReviewFrame = memo(function ReviewFrame({
   purchaseId,
   deckRef,
   onUndo,
-  onRestart,
+  onTakeUpLater,
   ...controls
 }: Props): ReactElement {
   const { module, retry } = useLazyCode(deckCode);
@@ -47,7 +47,7 @@ export const ReviewFrame = memo(function ReviewFrame({
   if (!purchaseId) {
     return (
       <Screen kind="modal" action={undo}>
-        <CaughtUp visit={visit} onRestart={onRestart} />
+        <CaughtUp visit={visit} onTakeUpLater={onTakeUpLater} />
       </Screen>
     );
   }

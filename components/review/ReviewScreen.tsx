@@ -50,7 +50,7 @@ export const ReviewScreen = memo(function ReviewScreen(): ReactElement {
           onPassTip={passTip}
           onEdit={edit}
           onUndo={undo}
-          onRestart={review.restart}
+          onTakeUpLater={review.takeUpLater}
         />
       </View>
       {regret && (

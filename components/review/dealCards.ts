@@ -3,7 +3,7 @@ import type { Dealt, Review } from './useReview';
 
 const MOUNTED_CARDS = 3;
 
-/** With neither a purchase nor a tip, the card is blank. */
+/** A tip's card is blank until the tip is chosen, which is before any of it shows. */
 export interface DeckCard extends Dealt {
   key: string;
   place: number;
@@ -17,14 +17,10 @@ function cardAt(place: number, dealt: Dealt): DeckCard {
  * At rest these are the top card and two more. A release only moves them along, so it has nothing
  * to mount, and the card that left makes way for a new one once it is out of sight.
  */
-export function dealCards({ visit, place, restedAt, left, tip }: Review): DeckCard[] {
-  // A tip is chosen only once the card before it is rated, so until then it lies blank.
+export function dealCards({ visit, place, restedAt, left, tip, nextTip }: Review): DeckCard[] {
   const waiting = upcoming(visit, MOUNTED_CARDS)
     .map((next, depth) =>
-      cardAt(
-        place + depth,
-        next === 'tip' ? { tip: depth === 0 ? tip : undefined } : { purchase: next },
-      ),
+      cardAt(place + depth, next === 'tip' ? { tip: tip ?? nextTip } : { purchase: next }),
     )
     .filter((card) => card.place === place || card.place < restedAt + MOUNTED_CARDS);
   const leaving = left ? [cardAt(place - 1, left)] : [];

@@ -1,16 +1,17 @@
 import { createContext, startTransition, useContext, useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
 import { DURATIONS } from '@/constants/theme';
-import { TIPS } from '@/data/tips';
-import { chooseTip } from '@/rules/tips';
-import type { HandledCard, Outcome, Visit } from '@/rules/visit';
-import { dismissTip, handleCard, markTipSeen, openDeck, undoCard } from '@/store/actions/review';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectRecentTriggers } from '@/store/selectors/purchases';
-import { selectVisit } from '@/store/selectors/review';
-import type { Thunk } from '@/store/types';
+import { isTipNext, type HandledCard, type Outcome, type Visit } from '@/rules/visit';
+import {
+  dismissTip,
+  handleCard,
+  markTipSeen,
+  takeUpPostponed,
+  undoCard,
+} from '@/store/actions/review';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
+import { selectNextTip, selectVisit } from '@/store/selectors/review';
 import type { Tip } from '@/types/content';
 import type { Purchase } from '@/types/records';
 import { announce } from '@/utils/announce';
@@ -30,6 +31,8 @@ interface Table {
   /** The card that Undo has just returned. */
   undone?: HandledCard;
   tip?: Tip;
+  /** The tip under the top card. Choosing it reads every purchase, so that is done at rest. */
+  nextTip?: Tip;
   /** The regret whose sheet is open. */
   regret?: Purchase;
 }
@@ -41,67 +44,69 @@ export interface Review extends Table {
   decide(outcome: Outcome): void;
   undo(): void;
   closeSheet(): void;
-  restart(): void;
+  takeUpLater(): void;
 }
 
-const currentVisit: Thunk<Visit | null> = (_dispatch, getState) => getState().visit;
-
-const dealTip: Thunk<Tip | undefined> = (dispatch, getState) => {
-  const tip = chooseTip(
-    TIPS,
-    getState().saved.preferences.seenTips,
-    selectRecentTriggers(getState()),
-  );
-  dispatch(tip ? markTipSeen(tip.id) : dismissTip());
-  return tip;
-};
+function whatIsNext({ cards: [next] }: Visit, tip: Tip | undefined): string {
+  return next ? copy.nextUp(tip?.title ?? dotted(next.merchant, priceText(next))) : copy.lastCard;
+}
 
 export function useReview(): Review {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const visit = useAppSelector(selectVisit);
   const [table, setTable] = useState<Table>({ place: 0 });
   const [restedAt, setRestedAt] = useState(-Infinity);
-  const { place, left } = table;
+  const { place, regret } = table;
   const tip = visit.showsTip ? table.tip : undefined;
 
   useEffect(() => {
     const rest = (): void => {
+      const state = store.getState();
+      const nextTip = isTipNext(selectVisit(state)) ? selectNextTip(state) : undefined;
       setRestedAt(place);
       setTable((current) =>
-        left && current.left === left ? { ...current, left: undefined } : current,
+        current.place === place ? { ...current, left: undefined, nextTip } : current,
       );
     };
     const timer = setTimeout(() => startTransition(rest), DURATIONS.sheet);
     return () => clearTimeout(timer);
-  }, [place, left]);
+  }, [store, place]);
+  useEffect(() => {
+    if (tip && !regret) dispatch(markTipSeen(tip.id));
+  }, [dispatch, tip, regret]);
 
   const decide = (outcome: Outcome): void => {
     if (tip) {
       dispatch(dismissTip());
       setTable({ place: place + 1, left: { tip } });
-      return;
+      return announce(whatIsNext(visit, undefined));
     }
     const purchase = visit.cards[0];
     if (!purchase) return;
     const wasTaken = dispatch(handleCard(purchase.id, outcome));
-    const after = dispatch(currentVisit);
+    const state = store.getState();
+    const after = selectVisit(state);
     if (after === visit) return;
-    const nextTip = after?.showsTip ? dispatch(dealTip) : undefined;
-    const next = after?.cards[0];
+    const dealtTip = after.showsTip ? (table.nextTip ?? selectNextTip(state)) : undefined;
+    const asks = wasTaken && outcome === 'regret';
     setTable({
       place: place + 1,
       left: { purchase },
-      tip: nextTip,
-      regret: wasTaken && outcome === 'regret' ? purchase : undefined,
+      tip: dealtTip,
+      regret: asks ? purchase : undefined,
     });
     if (!wasTaken) return showToast(copy.gone);
-    const done =
-      outcome === 'later'
-        ? copy.postponed(purchase.merchant)
-        : copy.rated(purchase.merchant, RATING_NAMES[outcome]);
-    announce(
-      `${done} ${next ? copy.nextUp(nextTip?.title ?? dotted(next.merchant, priceText(next))) : copy.doneTitle}`,
-    );
+    const done = copy.handled(purchase.merchant, outcome);
+    announce(asks ? done : `${done} ${whatIsNext(after, dealtTip)}`);
+  };
+
+  const closeSheet = (): void => {
+    if (!regret) return;
+    // The trigger just named may call for another tip than the one that is waiting.
+    const fitting = (waiting?: Tip): Tip | undefined => waiting && selectNextTip(store.getState());
+    setTable({ place, tip: fitting(tip), nextTip: fitting(table.nextTip) });
+    announce(`${copy.handled(regret.merchant, 'regret')} ${whatIsNext(visit, fitting(tip))}`);
   };
 
   const undo = useLatestCallback((): void => {
@@ -110,21 +115,9 @@ export function useReview(): Review {
     if (undone) announce(copy.undone(undone.before.merchant));
   });
 
-  const restart = useLatestCallback((): void => {
-    dispatch(openDeck());
-    setTable({ place: place + 1 });
-  });
+  const takeUpLater = useLatestCallback((): void => dispatch(takeUpPostponed()));
 
-  return {
-    ...table,
-    tip,
-    visit,
-    restedAt,
-    decide,
-    undo,
-    closeSheet: () => setTable((current) => ({ ...current, regret: undefined })),
-    restart,
-  };
+  return { ...table, tip, visit, restedAt, decide, undo, closeSheet, takeUpLater };
 }
 
 export const ReviewContext = createContext<Review | null>(null);

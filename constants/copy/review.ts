@@ -1,4 +1,5 @@
-import { counted } from './common';
+import type { Outcome } from '@/rules/visit';
+import { counted, RATING_NAMES } from './common';
 
 export const reviewCopy = {
   title: 'Rate your purchases',
@@ -6,10 +7,13 @@ export const reviewCopy = {
   later: 'Later',
   cardHint: 'Rate it with the actions, or with the buttons below.',
   gestures: { regret: 'Swipe left', neutral: 'Tap the card', worth_it: 'Swipe right' },
-  rated: (merchant: string, rating: string): string => `${merchant}: ${rating}.`,
-  postponed: (merchant: string): string => `${merchant} put off until later.`,
+  handled: (merchant: string, outcome: Outcome): string =>
+    outcome === 'later'
+      ? `${merchant} put off until later.`
+      : `${merchant}: ${RATING_NAMES[outcome]}.`,
   undone: (merchant: string): string => `Undone. ${merchant} is back.`,
   nextUp: (description: string): string => `Next: ${description}`,
+  lastCard: 'That was the last card.',
   gone: 'That purchase was deleted on another device.',
   tip: 'A tip',
   tipNext: 'Continue',

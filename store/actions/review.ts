@@ -1,6 +1,13 @@
 import { TIPS } from '@/data/tips';
 import { withTipSeen } from '@/rules/tips';
-import { advance, refreshVisit, stepBack, type HandledCard, type Outcome } from '@/rules/visit';
+import {
+  advance,
+  ratedCards,
+  refreshVisit,
+  stepBack,
+  type HandledCard,
+  type Outcome,
+} from '@/rules/visit';
 import { preferencesChanged } from '../events';
 import { selectPurchase, selectUnrated } from '../selectors/purchases';
 import { selectNewVisit } from '../selectors/review';
@@ -28,6 +35,16 @@ export function refreshDeck({ holdTop }: { holdTop: boolean }): Thunk {
 export function resumeDeck(): Thunk {
   return (dispatch, getState) =>
     dispatch(getState().visit ? refreshDeck({ holdTop: false }) : openDeck());
+}
+
+/** Deals again the cards that were put off. It is the same visit, for Undo and for the summary. */
+export function takeUpPostponed(): Thunk {
+  return (dispatch, getState) => {
+    const { visit } = getState();
+    if (!visit) return;
+    const rated = { ...visit, handled: ratedCards(visit.handled) };
+    dispatch(visitChanged(refreshVisit(rated, selectUnrated(getState()), false)));
+  };
 }
 
 /**

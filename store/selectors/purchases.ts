@@ -1,7 +1,5 @@
 import { knownMerchants, type KnownMerchant } from '@/rules/purchases';
-import { recentTriggers } from '@/rules/tips';
 import type { Account, Purchase } from '@/types/records';
-import type { Trigger } from '@/types/vocabulary';
 import { findEntity } from '../tables';
 import type { RootState } from '../types';
 import { allOf, memoised, type Selector } from './records';
@@ -19,11 +17,6 @@ export const selectUnratedCount: Selector<number> = (state) => selectUnrated(sta
 export const selectPurchaseCount: Selector<number> = (state) => selectPurchases(state).length;
 export const selectRatedCount: Selector<number> = (state) =>
   selectPurchaseCount(state) - selectUnratedCount(state);
-
-export const selectRecentTriggers: Selector<Trigger[]> = memoised(
-  [selectPurchases],
-  recentTriggers,
-);
 
 export const selectKnownMerchants: Selector<KnownMerchant[]> = memoised(
   [selectPurchases],
