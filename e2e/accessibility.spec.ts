@@ -103,8 +103,27 @@ for (const colorScheme of ['light', 'dark'] as const) {
   }) => {
     const picture = (name: string) =>
       page.screenshot({ path: test.info().outputPath(`small-${colorScheme}-${name}.png`) });
+    const expectOnCard = async (words: string) => {
+      await expect(app.id('top-card')).toBeInViewport({ ratio: 1 });
+      const margin = () =>
+        app
+          .id('top-card')
+          .getByText(words)
+          .evaluate((node) => {
+            const text = node.getBoundingClientRect();
+            const card = node.closest('[data-testid="top-card"]')!.getBoundingClientRect();
+            return Math.min(
+              text.top - card.top,
+              text.left - card.left,
+              card.bottom - text.bottom,
+              card.right - text.right,
+            );
+          });
+      await expect.poll(margin).toBeGreaterThan(0);
+    };
     const merchant =
       'ファミリーマート青葉駅前店 and the Very Long Name Trading Company of Bäckerei Möwe 🥐';
+    const unbroken = 'W'.repeat(80);
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width: 360, height: 640 });
     await app.start(
@@ -112,16 +131,19 @@ for (const colorScheme of ['light', 'dark'] as const) {
       shops(6, (index) =>
         index === 0
           ? { merchant, amountMinor: 99_999_999, note: 'A birthday present. '.repeat(9) }
-          : {},
+          : { ...(index === 1 && { merchant: unbroken }) },
       ),
     );
     await expect(app.id('top-card')).toBeVisible();
     await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
-    for (const words of [merchant, '$999,999.99', 'Dining'])
-      await expect(app.id('top-card').getByText(words)).toBeInViewport({ ratio: 1 });
+    for (const words of ['🍜', merchant, '$999,999.99', 'Dining', 'A birthday present.'])
+      await expectOnCard(words);
     await picture('long');
-    await page.evaluate(() => (document.documentElement.style.fontSize = ''));
     await app.press('Neutral');
+    await expectOnCard(unbroken);
+    await page.evaluate(() => (document.documentElement.style.fontSize = ''));
+    const heightOf = (id: string) => app.id(id).evaluate((card) => card.clientHeight);
+    const cardHeight = await heightOf('top-card');
     await app.drag([-30, 0], [-110, 0]);
     await picture('left');
     await app.touch('touchMove', 300);
@@ -129,6 +151,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await app.touch('touchEnd');
     for (let count = 0; count < 3; count += 1) await app.press('Worth it');
     await expect(app.id('tip-card')).toBeVisible();
+    await expect(app.button('Continue')).toBeVisible();
+    expect(await heightOf('tip-card')).toBe(cardHeight);
     await picture('tip');
     await app.press('Continue');
     await app.press('Worth it');

@@ -1,10 +1,10 @@
 import type { Locator } from '@playwright/test';
 import { expect, shops, test } from './harness';
 
-/** How a card's front is drawn, which its animated parent decides. */
-const poseOf = (front: Locator) =>
-  front.evaluate((node) => {
-    const { transform, opacity } = getComputedStyle(node.parentElement!);
+/** How the card that holds this part is drawn. */
+const poseOf = (part: Locator) =>
+  part.evaluate((node) => {
+    const { transform, opacity } = getComputedStyle(node.closest('[style*="translateX"]')!);
     const { a, b, e } = new DOMMatrix(transform);
     return { x: Math.round(e), tilt: Math.sign(b), scale: Math.hypot(a, b), opacity: +opacity };
   });
@@ -128,7 +128,7 @@ test('the card follows the finger and tilts, its verdict fades in and the next c
   await app.start('/review', shops(3));
   await app.expectTop(1);
   const card = app.id('top-card');
-  const next = page.getByText('Shop 2', { exact: true }).locator('..');
+  const next = page.getByText('Shop 2', { exact: true });
   const verdicts = () =>
     Promise.all(
       ['Regret', 'Worth it'].map((words) =>
@@ -166,7 +166,7 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
     await app.stopClock();
     await app.press('Worth it');
     await page.clock.runFor(130);
-    const { x, opacity } = await poseOf(page.getByText('Shop 1', { exact: true }).locator('..'));
+    const { x, opacity } = await poseOf(page.getByText('Shop 1', { exact: true }));
     if (reducedMotion === 'reduce') expect([x, opacity < 0.7]).toEqual([0, true]);
     else expect(x).toBeGreaterThan(100);
     await page.clock.resume();

@@ -39,6 +39,16 @@ test('a card shows its facts, newest first', async ({ app }) => {
     await expect(app.id('top-card')).toContainText(words);
 });
 
+test('a card from a bank names its account', async ({ app }) => {
+  let names: string[] = [];
+  await app.start('/review', [], async () => {
+    const { institutions } = await app.call('GET', '/accounts/institutions');
+    const linked = await app.call('POST', '/accounts/link', { institutionId: institutions[0].id });
+    names = linked.accounts.map(({ accountName }) => accountName);
+  });
+  await expect(app.id('top-card')).toContainText(new RegExp(`· (${names.join('|')}) · Demo`));
+});
+
 test('a card deleted elsewhere stays under the finger, and its swipe rates no other', async ({
   app,
   page,

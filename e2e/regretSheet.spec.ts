@@ -7,8 +7,13 @@ test('every way out of the regret sheet keeps the regret, and Undo takes it back
   await page.setViewportSize({ width: 360, height: 640 });
   await app.start('/review', shops(4));
   await app.press('Regret');
-  for (const name of ['Bored', 'Happy', 'Sale', 'Reward', 'Skip', 'Done'])
-    await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+  const chips = app.id('regret-sheet').getByRole('group').getByRole('button');
+  await expect(chips).toHaveText([
+    ...['Bored', 'Stressed', 'Sad', 'Tired', 'Excited', 'Happy'],
+    ...['Sale', 'Boredom', 'Social media', 'Stress', 'Ad', 'Friends', 'Convenience', 'Reward'],
+  ]);
+  for (const control of [...(await chips.all()), app.button('Skip'), app.button('Done')])
+    await expect(control).toBeInViewport({ ratio: 1 });
   await app.id('regret-sheet').getByRole('button', { name: 'Undo' }).click();
   await expect(app.id('regret-sheet')).toBeHidden();
   await app.expectTop(1);

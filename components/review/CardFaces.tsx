@@ -1,11 +1,12 @@
 import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CategoryTile } from '@/components/ui/CategoryTile';
-import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Marks';
 import { Text } from '@/components/ui/Text';
 import { CATEGORY_NAMES, common } from '@/constants/copy/common';
 import { purchasesCopy } from '@/constants/copy/purchases';
 import { reviewCopy as copy } from '@/constants/copy/review';
+import { TEXT_STEPS } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 import { selectAccountName, selectPurchase } from '@/store/selectors/purchases';
 import { selectToday } from '@/store/selectors/records';
@@ -13,9 +14,9 @@ import type { Tip } from '@/types/content';
 import type { Purchase } from '@/types/records';
 import { dotted, priceText, whenText } from '@/utils/format';
 
-const LONG_NAME = 22;
-const VERY_LONG_NAME = 48;
+const LONG_NAME = 36;
 const LONG_PRICE = 10;
+const TILE_SIZE = 56;
 const SHOWN = [
   'merchant',
   'amountMinor',
@@ -43,33 +44,24 @@ export function PurchaseFace({ purchase: dealt }: { purchase: Purchase }): React
   const account = useAppSelector((state) => selectAccountName(state, purchase.accountId));
   const { merchant, category, note, demo, countedRepeats } = purchase;
   const price = priceText(purchase);
-  const isLong = merchant.length > LONG_NAME;
-  const isVeryLong = merchant.length > VERY_LONG_NAME;
   return (
     <>
-      {!isVeryLong && (
-        <View style={styles.tile}>
-          <CategoryTile category={category} size={56} />
-        </View>
-      )}
+      <CategoryTile category={category} size={TILE_SIZE} />
       <Text
-        variant={isVeryLong ? 'label' : isLong ? 'control' : 'subtitle'}
+        variant={merchant.length > LONG_NAME ? 'amount' : 'subtitle'}
         centered
-        style={styles.whole}
+        maxFontSizeMultiplier={TEXT_STEPS.subtitle.cap}
+        style={[styles.line, styles.apart]}
       >
         {merchant}
       </Text>
-      <Text
-        variant={isLong || price.length > LONG_PRICE ? 'figure' : 'hero'}
-        centered
-        style={styles.whole}
-      >
+      <Text variant={price.length > LONG_PRICE ? 'figure' : 'hero'} centered style={styles.line}>
         {price}
       </Text>
-      <Text variant="label" centered style={styles.whole}>
+      <Text variant="label" centered style={styles.line}>
         {whenText(purchase.date, purchase.time, today)}
       </Text>
-      <Text variant="label" color="textMuted" centered style={styles.whole}>
+      <Text variant="label" color="textMuted" centered style={styles.line}>
         {dotted(
           CATEGORY_NAMES[category],
           account,
@@ -82,8 +74,9 @@ export function PurchaseFace({ purchase: dealt }: { purchase: Purchase }): React
           variant="caption"
           color="textMuted"
           centered
-          numberOfLines={isVeryLong ? 1 : 3}
-          maxFontSizeMultiplier={1.5}
+          numberOfLines={3}
+          maxFontSizeMultiplier={TEXT_STEPS.label.cap}
+          style={[styles.line, styles.apart]}
         >
           {note}
         </Text>
@@ -95,14 +88,19 @@ export function PurchaseFace({ purchase: dealt }: { purchase: Purchase }): React
 export function TipFace({ tip }: { tip: Tip }): ReactElement {
   return (
     <>
-      <Icon name="Lightbulb" color="accent" size={28} />
-      <Text variant="overline" color="accent">
+      <IconTile icon="Lightbulb" tone="accent" size={TILE_SIZE} />
+      <Text variant="overline" color="accent" style={styles.apart}>
         {copy.tip}
       </Text>
-      <Text variant="subtitle" centered style={styles.whole}>
+      <Text variant="subtitle" centered style={styles.line}>
         {tip.title}
       </Text>
-      <Text color="textMuted" centered maxFontSizeMultiplier={1.4}>
+      <Text
+        color="textMuted"
+        centered
+        maxFontSizeMultiplier={TEXT_STEPS.label.cap}
+        style={styles.line}
+      >
         {tip.body}
       </Text>
     </>
@@ -110,7 +108,7 @@ export function TipFace({ tip }: { tip: Tip }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // With large text the tile and the note give way, and never the facts.
-  tile: { flexShrink: 100, overflow: 'hidden', marginBottom: 4 },
-  whole: { flexShrink: 0, maxWidth: '100%' },
+  // A name without spaces has to break too.
+  line: { flexShrink: 0, maxWidth: '100%' },
+  apart: { marginTop: 6 },
 });

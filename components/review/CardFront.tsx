@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ViewProps } from 'react-native';
 import { VERDICTS } from '@/components/purchase/verdicts';
+import { ShrinkToFit } from '@/components/ui/ShrinkToFit';
 import { RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
 import { SPACE } from '@/constants/theme';
@@ -72,20 +73,14 @@ export function CardFront({ place, isRateable, children }: FrontProps): ReactEle
         top.isAsking && place >= top.place && styles.blank,
       ]}
     >
-      {children}
+      <ShrinkToFit style={styles.face}>{children}</ShrinkToFit>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  front: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    padding: SPACE.inCard,
-    overflow: 'hidden',
-  },
+  front: { flex: 1, padding: SPACE.inCard, overflow: 'hidden' },
+  face: { alignItems: 'center', gap: 6 },
   blank: { opacity: 0 },
   touchable: { pointerEvents: 'auto' },
   untouchable: { pointerEvents: 'none' },

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { VERDICTS } from '@/components/purchase/verdicts';
+import { VERDICT_LOOKS, VERDICTS } from '@/components/purchase/verdicts';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import { Stat } from '@/components/ui/Marks';
+import { IconTile, Stat } from '@/components/ui/Marks';
 import { Text } from '@/components/ui/Text';
 import { common, RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
+import { SPACE } from '@/constants/theme';
 import { RATINGS_TO_UNLOCK } from '@/rules/insights/tally';
 import { summarizeVisit, type Visit } from '@/rules/visit';
 import { useAppSelector } from '@/store/hooks';
@@ -33,7 +33,7 @@ export function CaughtUp({
   return (
     <Column grow style={styles.middle}>
       <Column gap={4} style={styles.words}>
-        <Icon name="Check" color="accent" size={40} />
+        <IconTile icon="Check" tone="accent" size={56} />
         <Text variant="figure" role="heading" centered>
           {counts.later > 0 ? copy.doneForNowTitle : copy.doneTitle}
         </Text>
@@ -44,11 +44,15 @@ export function CaughtUp({
       {rated > 0 && (
         <>
           <Card>
-            <Row>
-              {VERDICTS.map((verdict) => (
-                <Stat key={verdict} label={RATING_NAMES[verdict]} value={String(counts[verdict])} />
-              ))}
-            </Row>
+            {VERDICTS.map((verdict) => (
+              <Row key={verdict} gap={SPACE.gap} accessible>
+                <IconTile {...VERDICT_LOOKS[verdict]} size={32} />
+                <Text variant="strong" style={styles.name}>
+                  {RATING_NAMES[verdict]}
+                </Text>
+                <Text variant="subtitle">{counts[verdict]}</Text>
+              </Row>
+            ))}
           </Card>
           <Card>
             <Row>
@@ -79,5 +83,6 @@ export function CaughtUp({
 
 const styles = StyleSheet.create({
   middle: { justifyContent: 'center', flexBasis: 'auto' },
+  name: { flex: 1 },
   words: { alignItems: 'center', marginBottom: 8 },
 });

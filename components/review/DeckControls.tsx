@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Repeats } from '@/components/purchase/Repeats';
-import { VERDICT_LOOKS, VERDICTS } from '@/components/purchase/verdicts';
+import { VERDICT_LOOKS, VERDICTS, type VerdictLook } from '@/components/purchase/verdicts';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { common, RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
 import { CORNERS, SPACE } from '@/constants/theme';
-import { LESSONS } from '@/data/lessons';
 import type { Outcome } from '@/rules/visit';
 import { useAppSelector } from '@/store/hooks';
 import { selectPurchase } from '@/store/selectors/purchases';
@@ -25,64 +24,107 @@ interface ButtonsProps {
   onEdit: () => void;
 }
 
+interface Choice extends VerdictLook {
+  label: string;
+  gesture: string;
+  onPress: () => void;
+}
+
+interface RowsProps {
+  choices: Choice[];
+  explains: boolean;
+  /** The lesser buttons, above the choices. */
+  children: ReactNode;
+}
+
+/** A tip and a purchase have the same rows, so that the cards keep their size and place. */
+function ButtonRows({ choices, explains, children }: RowsProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <>
+      <Row style={styles.centered}>{children}</Row>
+      <Row style={styles.even}>
+        {choices.map(({ label, icon, tone, tint, onPress }) => (
+          <Tappable
+            key={label}
+            aria-label={label}
+            onPress={onPress}
+            style={[styles.choice, { backgroundColor: colors[tint] }]}
+          >
+            <Icon name={icon} color={tone} size={22} />
+            <Text variant="control" color={tone} centered>
+              {label}
+            </Text>
+          </Tappable>
+        ))}
+      </Row>
+      {explains && (
+        <Row>
+          {choices.map(({ gesture }) => (
+            <Text key={gesture} variant="tiny" color="textMuted" centered style={styles.gesture}>
+              {gesture}
+            </Text>
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
 /** The same for every purchase, so turning a card leaves them alone. */
 const PurchaseButtons = memo(function PurchaseButtons({
   explains,
   onPress,
   onEdit,
 }: ButtonsProps): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
+  const choices = VERDICTS.map((verdict) => ({
+    ...VERDICT_LOOKS[verdict],
+    label: RATING_NAMES[verdict],
+    gesture: copy.gestures[verdict],
+    onPress: () => onPress(verdict),
+  }));
   return (
-    <>
-      <Row style={styles.centered}>
-        <Button kind="plain" icon="Pencil" label={common.edit} onPress={onEdit} />
-        <Button kind="plain" icon="Clock" label={copy.later} onPress={() => onPress('later')} />
-      </Row>
-      <Row style={styles.even}>
-        {VERDICTS.map((verdict) => {
-          const { icon, tone, tint } = VERDICT_LOOKS[verdict];
-          return (
-            <Tappable
-              key={verdict}
-              aria-label={RATING_NAMES[verdict]}
-              onPress={() => onPress(verdict)}
-              style={[styles.verdict, { backgroundColor: colors[tint] }]}
-            >
-              <Icon name={icon} color={tone} size={22} />
-              <Text variant="control" color={tone} centered>
-                {RATING_NAMES[verdict]}
-              </Text>
-            </Tappable>
-          );
-        })}
-      </Row>
-      {explains && (
-        <Row>
-          {VERDICTS.map((verdict) => (
-            <Column key={verdict} grow>
-              <Text variant="tiny" color="textMuted" centered>
-                {copy.gestures[verdict]}
-              </Text>
-            </Column>
-          ))}
-        </Row>
-      )}
-    </>
+    <ButtonRows choices={choices} explains={explains}>
+      <Button kind="plain" icon="Pencil" label={common.edit} onPress={onEdit} />
+      <Button kind="plain" icon="Clock" label={copy.later} onPress={() => onPress('later')} />
+    </ButtonRows>
   );
 });
 
-function TipButtons({ tip, onNext }: { tip: Tip; onNext: () => void }): ReactElement {
-  const lesson = LESSONS.find((candidate) => candidate.id === tip.lessonId);
+interface TipProps {
+  tip: Tip;
+  explains: boolean;
+  onNext: () => void;
+}
+
+function TipButtons({ tip: { lessonId }, explains, onNext }: TipProps): ReactElement {
+  const next: Choice = {
+    icon: 'ChevronRight',
+    tone: 'accent',
+    tint: 'accentTint',
+    label: copy.tipNext,
+    gesture: copy.gestures.tip,
+    onPress: onNext,
+  };
   return (
-    <>
-      <Button
-        kind="plain"
-        label={lesson ? common.readLesson(lesson.title) : common.startPause}
-        onPress={() => (lesson ? openLesson(lesson.id) : router.navigate('/pause'))}
-      />
-      <Button label={copy.tipNext} onPress={onNext} />
-    </>
+    <ButtonRows choices={[next]} explains={explains}>
+      {lessonId ? (
+        <Button
+          kind="plain"
+          icon="GraduationCap"
+          label={copy.tipLesson}
+          onPress={() => openLesson(lessonId)}
+        />
+      ) : (
+        <Button
+          kind="plain"
+          icon="Pause"
+          label={common.startPause}
+          onPress={() => router.navigate('/pause')}
+        />
+      )}
+    </ButtonRows>
   );
 }
 
@@ -102,7 +144,7 @@ export const DeckControls = memo(function DeckControls({
   return (
     <Column gap={SPACE.tight} style={useStyles().controls}>
       {tip ? (
-        <TipButtons tip={tip} onNext={onPassTip} />
+        <TipButtons tip={tip} explains={buttons.explains} onNext={onPassTip} />
       ) : (
         <>
           {purchase && <Repeats purchase={purchase} />}
@@ -114,11 +156,11 @@ export const DeckControls = memo(function DeckControls({
 });
 
 const useStyles = themed((colors) => ({
-  // As tall for a tip as for a purchase, so the cards keep their size.
-  controls: { minHeight: 136, justifyContent: 'flex-end', paddingBottom: SPACE.inCard },
+  controls: { paddingBottom: SPACE.inCard },
   centered: { justifyContent: 'center' },
   even: { alignItems: 'stretch' },
-  verdict: {
+  gesture: { flex: 1 },
+  choice: {
     flex: 1,
     minHeight: 68,
     alignItems: 'center',

@@ -12,6 +12,9 @@ import { CardFront } from './CardFront';
 import type { DeckCard } from './dealCards';
 import { useCardStyle, useVerdictStyle, type DeckMotion } from './deckMotion';
 
+/** The alpha of the verdict's colour, which lies over the card so that no name covers its words. */
+const SEE_THROUGH = '24';
+
 interface WashProps {
   motion: DeckMotion;
   place: number;
@@ -22,13 +25,13 @@ function VerdictWash({ motion, place, side }: WashProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const verdict = side > 0 ? 'worth_it' : 'regret';
-  const { icon, tone, tint } = VERDICT_LOOKS[verdict];
+  const { icon, tone } = VERDICT_LOOKS[verdict];
   return (
     <Animated.View
       aria-hidden
       style={[
         styles.wash,
-        { backgroundColor: colors[tint], borderColor: colors[tone] },
+        { backgroundColor: colors[tone] + SEE_THROUGH, borderColor: colors[tone] },
         side < 0 && styles.toEnd,
         useVerdictStyle(motion, place, side),
       ]}
@@ -60,14 +63,14 @@ export const MovingCard = memo(function MovingCard({
     <Animated.View
       style={[StyleSheet.absoluteFill, styles.card, useCardStyle(motion, place, isStill)]}
     >
-      {purchase &&
-        ([-1, 1] as const).map((side) => (
-          <VerdictWash key={side} motion={motion} place={place} side={side} />
-        ))}
       <CardFront place={place} isRateable={purchase !== undefined}>
         {purchase && <PurchaseFace purchase={purchase} />}
         {tip && <TipFace tip={tip} />}
       </CardFront>
+      {purchase &&
+        ([-1, 1] as const).map((side) => (
+          <VerdictWash key={side} motion={motion} place={place} side={side} />
+        ))}
     </Animated.View>
   );
 });

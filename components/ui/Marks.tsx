@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CORNERS } from '@/constants/theme';
 import { themed } from '@/utils/theme';
+import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -14,6 +15,23 @@ export function Badge({ label, tone = 'textMuted' }: { label: string; tone?: Ton
       <Text variant="label" color={tone}>
         {label}
       </Text>
+    </View>
+  );
+}
+
+export function IconTile({
+  icon,
+  tone,
+  size,
+}: {
+  icon: IconName;
+  tone: Tone;
+  size: number;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tile, styles[tone], { width: size, height: size }]}>
+      <Icon name={icon} color={tone} size={size / 2} />
     </View>
   );
 }
@@ -62,6 +80,7 @@ const useStyles = themed((colors) => ({
     borderRadius: CORNERS.round,
     maxWidth: '100%',
   },
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNERS.round },
   accent: { backgroundColor: colors.accentTint },
   regret: { backgroundColor: colors.regretTint },
   textMuted: { backgroundColor: colors.page },

@@ -15,16 +15,17 @@ export function Text({
   variant = 'body',
   color = 'text',
   centered,
+  maxFontSizeMultiplier: cap,
   style,
   ...rest
 }: Props): ReactElement {
   const inks = useInks();
   return (
     <NativeText
-      maxFontSizeMultiplier={TEXT_STEPS[variant].cap}
+      maxFontSizeMultiplier={cap ?? TEXT_STEPS[variant].cap}
       {...rest}
       style={[
-        steps[variant],
+        cap ? textStyle({ ...TEXT_STEPS[variant], cap }) : steps[variant],
         inks[color],
         styles.base,
         (variant === 'label' || variant === 'tiny') && styles.tabular,

@@ -6,7 +6,12 @@ export const reviewCopy = {
   position: (position: number, total: number): string => `${position} of ${total}`,
   later: 'Later',
   cardHint: 'Rate it with the actions, or with the buttons below.',
-  gestures: { regret: 'Swipe left', neutral: 'Tap the card', worth_it: 'Swipe right' },
+  gestures: {
+    regret: 'Swipe left',
+    neutral: 'Tap the card',
+    worth_it: 'Swipe right',
+    tip: 'Swipe either way',
+  },
   handled: (merchant: string, outcome: Outcome): string =>
     outcome === 'later'
       ? `${merchant} put off until later.`
@@ -16,6 +21,7 @@ export const reviewCopy = {
   lastCard: 'That was the last card.',
   gone: 'That purchase was deleted on another device.',
   tip: 'A tip',
+  tipLesson: 'Read the lesson',
   tipNext: 'Continue',
   doneTitle: 'All caught up',
   doneForNowTitle: 'Done for now',
