@@ -1,4 +1,4 @@
-import { daysAgo, expect, shops, test } from './harness';
+import { App, daysAgo, expect, shops, test } from './harness';
 
 test('a sync never changes the card under the finger', async ({ app, page }) => {
   await app.start('/review', [{ merchant: 'Shop 1', date: daysAgo(3) }]);
@@ -180,4 +180,20 @@ test('closing the deck ends the visit, by its button or by Back', async ({ app, 
     await leave();
     await expect(app.id('home-unrated')).toContainText(String(2 - index));
   }
+});
+
+test('a prepared deck leaves nothing for the next person who signs in', async ({ app, page }) => {
+  await app.start('/', [{ merchant: 'Pharmacy' }]);
+  await expect(page.getByText('Pharmacy')).toBeAttached();
+  for (const name of ['Settings', /^Sign out/]) await app.press(name);
+  await expect(app.id('email')).toBeVisible();
+  await expect(page.getByText('Pharmacy')).not.toBeAttached();
+
+  const next = new App(page, app.server);
+  await next.register(shops(1));
+  await next.signInAgain();
+  await next.openPreparedDeck();
+  await next.expectTop(1);
+  await expect(next.text('1 of 1')).toBeVisible();
+  await expect(page.getByText('Pharmacy')).not.toBeAttached();
 });

@@ -79,16 +79,11 @@ test('data is exported as a file, and deleting the account wipes the device', as
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
 
-test('signing out and in again leads to Home with the same data', async ({ app, page }) => {
+test('signing out and in again leads to Home with the same data', async ({ app }) => {
   await app.start('/', shops(2));
   await app.press('Settings');
   await app.press(/^Sign out/);
-  await app.id('email').fill(app.email);
-  await app.id('send-code').click();
-  await expect
-    .poll(() => app.server.lines.filter((line) => line.includes(app.email)).length)
-    .toBe(2);
-  await page.getByLabel('Sign-in code').fill(await app.code());
+  await app.signInAgain();
   await expect(app.id('home-unrated')).toHaveText(/^2/);
   await expect(app.id('home-unrated')).toBeVisible();
 });

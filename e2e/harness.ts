@@ -79,8 +79,8 @@ export class App {
     );
   }
 
-  /** Signs in behind the screens, as someone who has finished onboarding. */
-  async start(route: string, purchases: object[] = [], before?: () => Promise<unknown>) {
+  /** Makes the account of someone who has finished onboarding, and gives its session. */
+  async register(purchases: object[], before?: () => Promise<unknown>) {
     await this.call('POST', '/auth/otp/request', { email: this.email });
     const { token, userId } = await this.call('POST', '/auth/otp/verify', {
       email: this.email,
@@ -94,12 +94,25 @@ export class App {
       [{ currency: 'USD', reminderTime: '20:00', focusCategories: ['dining'], onboarded: true }],
       'settings',
     );
+    return { userId, token, email: this.email };
+  }
+
+  /** Signs in behind the screens. */
+  async start(route: string, purchases: object[] = [], before?: () => Promise<unknown>) {
+    const session = JSON.stringify(await this.register(purchases, before));
     await this.page.goto(`${this.server.url}/health`);
-    await this.page.evaluate(
-      (session) => localStorage.setItem('coach.session', session),
-      JSON.stringify({ userId, token, email: this.email }),
-    );
+    await this.page.evaluate((stored) => localStorage.setItem('coach.session', stored), session);
     await this.open(route);
+  }
+
+  /** Signs in to an account that `register` has made, on the sign-in screen. */
+  async signInAgain() {
+    await this.id('email').fill(this.email);
+    await this.id('send-code').click();
+    await expect
+      .poll(() => this.server.lines.filter((line) => line.includes(this.email)).length)
+      .toBe(2);
+    await this.page.getByLabel('Sign-in code').fill(await this.code());
   }
 
   async open(route: string) {
