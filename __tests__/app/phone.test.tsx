@@ -13,6 +13,7 @@ import { Saver } from '@/services/storage/saver';
 import { applyChanges } from '@/store/tables';
 
 const SLOW = { timeout: 20_000 };
+const HOUR = 3_600_000;
 
 /** Opens the app in airplane mode, with nine rated purchases on the phone and any unrated ones. */
 async function openApp(unrated = 0) {
@@ -131,6 +132,37 @@ test("a screen reader's focus follows its action to the next card, and stays on 
   expect(focus.mock.calls.map(([view, event]) => [view.props.testID, event])).toEqual([
     ['top-card', 'focus'],
   ]);
+}, 180_000);
+
+const lastAnnouncement = () =>
+  jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.lastCall?.[0];
+
+/** On an iPhone, the UI thread's `performance.now` is ahead by all the time spent asleep. */
+async function tapCardAfterSleep() {
+  const uiClock = jest.spyOn(performance, 'now').mockReturnValue(performance.now() + HOUR);
+  const spot = { absoluteX: 200, absoluteY: 300 };
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId('deck-pan'), [
+      { state: State.BEGAN, ...spot },
+      { state: State.FAILED, ...spot },
+    ]);
+    fireGestureHandler(getByGestureTestId('deck-tap'), [spot]);
+    uiClock.mockRestore();
+    jest.advanceTimersByTime(DURATIONS.doubleTap);
+  });
+}
+
+test('a double tap is told from a tap on a phone that has slept, or whose clock was set back', async () => {
+  await openApp(4);
+  fireEvent.press(screen.getByText('Start swiping'));
+  await screen.findByTestId('top-card', {}, SLOW);
+  fireEvent.press(screen.getByLabelText('Worth it'));
+  await tapCardAfterSleep();
+  expect(lastAnnouncement()).toMatch(/^Corner Shop: Worth it/);
+
+  jest.setSystemTime(Date.now() - HOUR);
+  await tapCardAfterSleep();
+  expect(lastAnnouncement()).toMatch(/^Corner Shop: Neutral/);
 }, 180_000);
 
 test('the back swipe is off on the review screen', async () => {

@@ -15,6 +15,7 @@ import { tick } from '@/utils/haptics';
 import { lastPress, type Press } from '@/utils/lastPress';
 
 // Every worklet of the app is here. They capture only numbers, shared values and stable callbacks.
+// Times come from `Date`: on iOS, each thread's `performance.now` reads a different clock.
 
 /** -1 is left, 1 is right and 0 is a tap. */
 export type Direction = -1 | 0 | 1;
@@ -60,7 +61,7 @@ export function useDeckMotion(firstPlace: number): DeckMotion {
     dragX: useSharedValue(0),
     dragY: useSharedValue(0),
     flight: useSharedValue(1),
-    leaving: useSharedValue({ x: 0, y: 0, direction: 0, at: -TAP_GUARD_MS }),
+    leaving: useSharedValue({ x: 0, y: 0, direction: 0, at: 0 }),
     touch: useSharedValue({ x: 0, y: 0, at: 0, place: 0, least: 0, most: 0, movedAt: 0 }),
     openedBy: useSharedValue(lastPress()),
   };
@@ -74,7 +75,7 @@ export function sendAway(motion: DeckMotion, direction: number, place: number): 
     x: motion.dragX.get(),
     y: motion.dragY.get(),
     direction,
-    at: performance.now(),
+    at: Date.now(),
   });
   motion.dragX.set(0);
   motion.dragY.set(0);
@@ -98,6 +99,12 @@ function commits(
   if (distance >= COMMIT_DISTANCE) return true;
   const wasBroughtBack = farthestBack > FLICK_DISTANCE || farthest - distance > TAP_SLOP * 2;
   return distance >= FLICK_DISTANCE && outward >= FLICK_SPEED && !wasBroughtBack;
+}
+
+/** Either way round, so that a clock that was set back does not hold off taps. */
+function isWithin(ms: number, one: number, other: number): boolean {
+  'worklet';
+  return Math.abs(one - other) < ms;
 }
 
 export function createDeckGesture(
@@ -124,7 +131,7 @@ export function createDeckGesture(
     .maxPointers(1)
     .onBegin(({ absoluteX, absoluteY }) => {
       // Measured from here, since the library's own translation starts only once a drag is recognised.
-      const press = { x: absoluteX, y: absoluteY, at: performance.now() };
+      const press = { x: absoluteX, y: absoluteY, at: Date.now() };
       touch.set({ ...press, place: top.get(), least: 0, most: 0, movedAt: 0 });
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
@@ -137,7 +144,7 @@ export function createDeckGesture(
         ...start,
         least: Math.min(start.least, x),
         most: Math.max(start.most, x),
-        movedAt: performance.now(),
+        movedAt: Date.now(),
       });
       dragX.set(x);
       dragY.set((absoluteY - start.y) * 0.3);
@@ -145,7 +152,7 @@ export function createDeckGesture(
     .onEnd(({ absoluteX, absoluteY, velocityX }, wasLifted) => {
       const { x: startX, y: startY, least, most, movedAt } = touch.get();
       const x = absoluteX - startX;
-      const speed = performance.now() - movedAt > REST_MS ? 0 : velocityX;
+      const speed = Date.now() - movedAt > REST_MS ? 0 : velocityX;
       if (
         wasLifted &&
         isLive() &&
@@ -159,6 +166,7 @@ export function createDeckGesture(
     });
 
   const tap = Gesture.Tap()
+    .withTestId('deck-tap')
     .maxDistance(TAP_SLOP)
     .onTouchesDown(({ numberOfTouches }) => {
       if (numberOfTouches > 1) touch.set({ ...touch.get(), place: NaN });
@@ -167,8 +175,8 @@ export function createDeckGesture(
       const { x, y, at, movedAt } = touch.get();
       const opener = openedBy.get();
       const isSecondTap =
-        at - leaving.get().at < TAP_GUARD_MS ||
-        (at - opener.at < SAME_SPOT_GUARD_MS &&
+        isWithin(TAP_GUARD_MS, at, leaving.get().at) ||
+        (isWithin(SAME_SPOT_GUARD_MS, at, opener.at) &&
           Math.hypot(x - opener.x, y - opener.y) < TOUCH_TARGET);
       // The library reports a finger that lands during a drag as a tap of its own.
       if (wasTapped && isLive() && movedAt === 0 && !isSecondTap) release(0);
