@@ -4,7 +4,8 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { CORNERS, SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { CORNERS, DURATIONS, SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { usePrefersStillness } from '@/utils/motion';
 import { themed } from '@/utils/theme';
 import type { ToastAction } from '@/utils/toast';
 
@@ -45,11 +46,16 @@ const CONFIG: ToastConfig = {
   notice: (params) => params.isVisible && <Pill {...params} />,
 };
 
+// Left to spring away unseen, it would render on every frame, under a finger that may be dragging.
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+const RISING = { enter: { ...AT_ONCE, duration: DURATIONS.sheet }, exit: AT_ONCE };
+
 export function Toasts(): ReactElement {
   return (
     <Toast
       config={CONFIG}
       position="bottom"
+      animationConfig={usePrefersStillness() ? AT_ONCE : RISING}
       bottomOffset={useSafeAreaInsets().bottom + ABOVE_CONTROLS}
     />
   );
