@@ -148,3 +148,25 @@ test('demo purchases are named as such, and removed in one step', async ({ app, 
   await expect(app.text('No linked accounts')).toBeVisible();
   expect(await app.ratings()).toEqual({ 'Shop 1': 'unrated' });
 });
+
+test('a switch to dark mode is followed while the router is rendering', async ({ app, page }) => {
+  // Each render of a route reads the page's first scheme query. This reads it in every frame.
+  await page.addInitScript(() => {
+    const { matchMedia } = window;
+    window.matchMedia = (media) => {
+      const query = matchMedia(media);
+      if (media.includes('color-scheme')) {
+        window.matchMedia = matchMedia;
+        setInterval(() => query.matches);
+      }
+      return query;
+    };
+  });
+  await app.start('/');
+  const title = page.getByRole('heading').first();
+  for (const colorScheme of ['dark', 'light', 'dark', 'light', 'dark'] as const) {
+    const before = await title.evaluate((node) => getComputedStyle(node).color);
+    await page.emulateMedia({ colorScheme });
+    await expect(title).not.toHaveCSS('color', before);
+  }
+});

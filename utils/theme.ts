@@ -1,20 +1,8 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
-import { Appearance, Platform, StyleSheet, type TextStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import { COLORS, FONTS, type Colors, type Scheme, type TextStep } from '@/constants/theme';
 
 export const SchemeContext = createContext<Scheme>('light');
-
-function onSchemeChange(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
-/** In a browser, `useColorScheme` misses a change that comes in the same frame as a render. */
-export function useSystemScheme(): Scheme {
-  return useSyncExternalStore(onSchemeChange, () =>
-    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
-  );
-}
 
 export function useColors(): Colors {
   return COLORS[useContext(SchemeContext)];

@@ -9,7 +9,8 @@ import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLORS, COLUMN_WIDTH } from '@/constants/theme';
 import { followMotionSetting } from '@/utils/motion';
-import { SchemeContext, useSystemScheme } from '@/utils/theme';
+import { useSystemScheme } from '@/utils/systemScheme';
+import { SchemeContext } from '@/utils/theme';
 import { SwitcherCover } from './SwitcherCover';
 import { Toasts } from './Toasts';
 
