@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { LessonOrPause } from '@/components/purchase/LessonOrPause';
 import { Button } from '@/components/ui/Button';
 import { Card, SectionTitle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -14,7 +14,6 @@ import type { Period } from '@/rules/insights/facets';
 import { whyNoPattern, type Pattern } from '@/rules/insights/patterns';
 import type { Counts } from '@/rules/insights/tally';
 import { totalsText } from '@/utils/format';
-import { openLesson } from '@/utils/navigation';
 import { opener, patternSentence } from './facetText';
 
 const SHOWN_AT_FIRST = 3;
@@ -57,21 +56,11 @@ function PatternCard({
           </Row>
         </Column>
       </Tappable>
-      {lesson ? (
-        <Button
-          kind="secondary"
-          icon="GraduationCap"
-          label={common.readLesson(lesson.title)}
-          onPress={() => openLesson(lesson.id)}
-        />
-      ) : (
-        <Button
-          kind="secondary"
-          icon="Pause"
-          label={copy.pauseNextTime}
-          onPress={() => router.navigate('/pause')}
-        />
-      )}
+      <LessonOrPause
+        kind="secondary"
+        lessonId={lesson?.id}
+        label={lesson ? common.readLesson(lesson.title) : copy.pauseNextTime}
+      />
     </Card>
   );
 }

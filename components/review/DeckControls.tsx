@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement, type ReactNode } from 'react';
+import { LessonOrPause } from '@/components/purchase/LessonOrPause';
 import { Repeats } from '@/components/purchase/Repeats';
 import { VERDICT_LOOKS, VERDICTS, type VerdictLook } from '@/components/purchase/verdicts';
 import { Button } from '@/components/ui/Button';
@@ -14,7 +14,6 @@ import type { Outcome } from '@/rules/visit';
 import { useAppSelector } from '@/store/hooks';
 import { selectPurchase } from '@/store/selectors/purchases';
 import type { Tip } from '@/types/content';
-import { openLesson } from '@/utils/navigation';
 import { themed, useColors } from '@/utils/theme';
 
 interface ButtonsProps {
@@ -109,21 +108,11 @@ function TipButtons({ tip: { lessonId }, explains, onNext }: TipProps): ReactEle
   };
   return (
     <ButtonRows choices={[next]} explains={explains}>
-      {lessonId ? (
-        <Button
-          kind="plain"
-          icon="GraduationCap"
-          label={copy.tipLesson}
-          onPress={() => openLesson(lessonId)}
-        />
-      ) : (
-        <Button
-          kind="plain"
-          icon="Pause"
-          label={common.startPause}
-          onPress={() => router.navigate('/pause')}
-        />
-      )}
+      <LessonOrPause
+        kind="plain"
+        lessonId={lessonId}
+        label={lessonId ? copy.tipLesson : common.startPause}
+      />
     </ButtonRows>
   );
 }

@@ -105,8 +105,9 @@ export function useReview(): Review {
     if (!regret) return;
     // The trigger just named may call for another tip than the one that is waiting.
     const fitting = (waiting?: Tip): Tip | undefined => waiting && selectNextTip(store.getState());
-    setTable({ place, tip: fitting(tip), nextTip: fitting(table.nextTip) });
-    announce(`${copy.handled(regret.merchant, 'regret')} ${whatIsNext(visit, fitting(tip))}`);
+    const dealtTip = fitting(tip);
+    setTable({ place, tip: dealtTip, nextTip: fitting(table.nextTip) });
+    announce(`${copy.handled(regret.merchant, 'regret')} ${whatIsNext(visit, dealtTip)}`);
   };
 
   const undo = useLatestCallback((): void => {
