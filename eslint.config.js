@@ -41,8 +41,8 @@ const zones = [
   ...componentFolders.map((name) => ({
     target: `components/${name}`,
     from: 'components',
-    except: name === 'ui' ? ['ui'] : [...new Set(['ui', 'purchase', name])],
-    message: 'Features share only components/ui and components/purchase.',
+    except: name === 'ui' ? ['ui'] : [...new Set(['ui', 'shared', name])],
+    message: 'Features share only components/ui and components/shared.',
   })),
 ];
 

@@ -1,4 +1,4 @@
-import type { Money } from '@/types/records';
+import type { Money } from '@/types/values';
 import { decimalsOf, isCurrency } from './currencies';
 import { LIMITS } from './limits';
 import { largestAmountMinor, toUnits } from './money';

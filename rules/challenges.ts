@@ -1,4 +1,5 @@
-import type { ChallengeData, Day } from '@/types/records';
+import type { ChallengeData } from '@/rules/records';
+import type { Day } from '@/types/values';
 import type { ChallengeChoice } from '@/types/vocabulary';
 import { daysBetween } from './days';
 

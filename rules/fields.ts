@@ -1,5 +1,5 @@
 import { mixed, number, string, type NumberSchema, type StringSchema } from 'yup';
-import type { Day } from '@/types/records';
+import type { Day } from '@/types/values';
 import { AMOUNT_PROBLEMS } from './amountText';
 import { isCurrency } from './currencies';
 import { isClockTime, isDay } from './days';

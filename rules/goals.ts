@@ -1,4 +1,5 @@
-import type { Day, GoalData, PurchaseData } from '@/types/records';
+import type { GoalData, PurchaseData } from '@/rules/records';
+import type { Day } from '@/types/values';
 import type { GoalPeriod, GoalType } from '@/types/vocabulary';
 import { daysBetween, shiftDays, shiftMonths, type DaySpan } from './days';
 import { addTo, type Totals } from './money';

@@ -1,5 +1,6 @@
-import type { DataByKind, Day, Entity, Kind, PurchaseData } from '@/types/records';
-import type { Change } from '@/types/wire';
+import type { DataByKind, Entity, Kind, PurchaseData } from '@/rules/records';
+import type { Change } from '@/rules/wire';
+import type { Day } from '@/types/values';
 import { latestDayOnEarth } from './days';
 
 /** An edit must beat the version it was made on, even on a device whose clock is slow. */

@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
-import type { Instant, Money, PauseSessionData } from '@/types/records';
+import type { PauseSessionData } from '@/rules/records';
+import type { Instant, Money } from '@/types/values';
 import type { PauseOutcome } from '@/types/vocabulary';
 import { totalsOf, type Totals } from './money';
 

@@ -1,4 +1,5 @@
-import type { Day, Purchase, PurchaseData } from '@/types/records';
+import type { Purchase, PurchaseData } from '@/rules/records';
+import type { Day } from '@/types/values';
 import type { Category, Rating } from '@/types/vocabulary';
 import { fold } from './text';
 

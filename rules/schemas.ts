@@ -1,5 +1,5 @@
 import { array, boolean, object, ValidationError, type AnyObjectSchema } from 'yup';
-import type { DataByKind, WritableKind } from '@/types/records';
+import type { DataByKind, WritableKind } from '@/rules/records';
 import {
   CADENCES,
   CATEGORIES,

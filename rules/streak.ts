@@ -1,4 +1,4 @@
-import type { Day } from '@/types/records';
+import type { Day } from '@/types/values';
 import { dayNumber } from './days';
 
 export interface Streak {

@@ -1,5 +1,5 @@
+import type { Purchase } from '@/rules/records';
 import type { Tip } from '@/types/content';
-import type { Purchase } from '@/types/records';
 import type { Trigger } from '@/types/vocabulary';
 
 const RECENT_REGRETS = 10;

@@ -1,4 +1,4 @@
-import type { Purchase } from '@/types/records';
+import type { Purchase } from '@/rules/records';
 import type { Verdict } from '@/types/vocabulary';
 import { totalsOf, type Totals } from './money';
 import { newestFirst } from './purchases';

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ValidationError } from 'yup';
-import type { ErrorAnswer } from '@/types/wire';
+import type { ErrorAnswer } from '@/rules/wire';
 
 /** A refusal with a fixed code for programs and a message for a person. */
 export class ApiError extends Error {

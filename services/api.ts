@@ -1,5 +1,5 @@
-import type { Day } from '@/types/records';
-import type * as wire from '@/types/wire';
+import type * as wire from '@/rules/wire';
+import type { Day } from '@/types/values';
 
 export const TIMEOUT_MS = 15_000;
 

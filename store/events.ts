@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
-import type { Preferences, QueuedWrite } from '@/types/device';
-import type { Change, PullAnswer, Rejection } from '@/types/wire';
+import type { Change, PullAnswer, Rejection } from '@/rules/wire';
+import type { Preferences, QueuedWrite } from '@/services/storage/state';
 
 // Everything that changes what a device saves.
 

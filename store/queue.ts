@@ -1,6 +1,6 @@
 import { LIMITS } from '@/rules/limits';
-import type { QueuedWrite } from '@/types/device';
-import type { Change, Write } from '@/types/wire';
+import type { Change, Write } from '@/rules/wire';
+import type { QueuedWrite } from '@/services/storage/state';
 
 export const UNDO_MS = 6000;
 /** A little longer than Undo is shown, so that a last-moment tap still works. */

@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { emptyState } from '@/services/storage/parts';
-import type { QueuedWrite, SavedState } from '@/types/device';
+import type { QueuedWrite, SavedState } from '@/services/storage/state';
 import * as events from './events';
 import { enqueue, isUnsent, recordKey } from './queue';
 import { applyChanges, findEntity } from './tables';

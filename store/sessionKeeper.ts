@@ -3,7 +3,7 @@ import type { Device } from '@/services/device';
 import { parseStored } from '@/services/storage/keyValue';
 import { LoadFailure, loadSavedState, type LoadProblem } from '@/services/storage/load';
 import { wipeUserData } from '@/services/storage/saver';
-import type { Session } from '@/types/device';
+import type { Session } from '@/services/storage/state';
 import type { AppStore } from './types';
 import { openUserStore, type UserStore } from './userStore';
 

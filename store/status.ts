@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { localDay } from '@/rules/days';
-import type { Day } from '@/types/records';
+import type { Day } from '@/types/values';
 import { written } from './events';
 
 export type SyncOutcome = 'synced' | 'offline' | 'failed';

@@ -1,8 +1,8 @@
 import { toEntity } from '@/rules/merge';
+import type { Entity, Kind } from '@/rules/records';
+import type { Change } from '@/rules/wire';
 import { partOf } from '@/services/storage/parts';
-import type { Table, Tables } from '@/types/device';
-import type { Entity, Kind } from '@/types/records';
-import type { Change } from '@/types/wire';
+import type { Table, Tables } from '@/services/storage/state';
 
 export function findEntity<K extends Kind>(
   tables: Tables,

@@ -2,7 +2,7 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import type { Visit } from '@/rules/visit';
 import type { Api } from '@/services/api';
 import type { Device } from '@/services/device';
-import type { SavedState } from '@/types/device';
+import type { SavedState } from '@/services/storage/state';
 import type { Status, SyncOutcome } from './status';
 
 export interface RootState {

@@ -5,7 +5,7 @@ import type { Device } from '@/services/device';
 import { userPrefix } from '@/services/storage/keyValue';
 import { queueKey, readQueuedWrite } from '@/services/storage/layout';
 import { Saver } from '@/services/storage/saver';
-import type { SavedState } from '@/types/device';
+import type { SavedState } from '@/services/storage/state';
 import { refreshDeck } from './actions/review';
 import { discardWrite } from './actions/write';
 import { pulled, pushed, rejectionsRetried, writesFound, writeWithdrawn, written } from './events';

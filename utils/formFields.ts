@@ -9,7 +9,7 @@ import type { AnyObjectSchema, StringSchema } from 'yup';
 import { readAmount } from '@/rules/amountText';
 import { localDay } from '@/rules/days';
 import { text } from '@/rules/fields';
-import { decimalMark } from './locale';
+import { decimalMark } from './platform/locale';
 
 /** The rule for an amount that is still text. */
 export function amountText(currency: string): StringSchema {

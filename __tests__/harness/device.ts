@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { runInThisContext } from 'node:vm';
+import type { Purchase, PurchaseData } from '@/rules/records';
+import type { Change } from '@/rules/wire';
 import type { Device } from '@/services/device';
 import type { KeyValueStore } from '@/services/storage/keyValue';
 import { syncNow } from '@/store/actions/online';
@@ -8,8 +10,6 @@ import { selectPurchase, selectPurchases } from '@/store/selectors/purchases';
 import { SessionKeeper } from '@/store/sessionKeeper';
 import type { SyncOutcome } from '@/store/status';
 import type { AppDispatch, AppStore, RootState } from '@/store/types';
-import type { Purchase, PurchaseData } from '@/types/records';
-import type { Change } from '@/types/wire';
 import { startServer, type TestServer } from './server';
 
 export const NOON = Date.parse('2026-03-10T12:00:00Z');

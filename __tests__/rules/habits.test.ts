@@ -2,8 +2,8 @@ import { standingOf } from '@/rules/challenges';
 import { DAY_MS, isDay, isoWeekday, shiftDays } from '@/rules/days';
 import { countTargetProblem, currentResult, endedResults, withTerms } from '@/rules/goals';
 import { minutesOfWork, outcomeAt, reminderAfterWait, savedTotals } from '@/rules/pauses';
+import type { ChallengeData, GoalData, PauseSessionData, Purchase } from '@/rules/records';
 import { streakOf } from '@/rules/streak';
-import type { ChallengeData, GoalData, PauseSessionData, Purchase } from '@/types/records';
 import { NOON, purchaseOf, setZone } from '../harness/device';
 
 const march = (day: number): string => shiftDays('2026-02-28', day);

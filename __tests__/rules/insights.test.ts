@@ -4,7 +4,7 @@ import { PERIODS, purchasesBehind, spanOf, type Period } from '@/rules/insights/
 import { findPatterns, whyNoPattern } from '@/rules/insights/patterns';
 import { binomialTail, fisherTail } from '@/rules/insights/statistics';
 import { regretPercent, tallyRatings } from '@/rules/insights/tally';
-import type { Purchase } from '@/types/records';
+import type { Purchase } from '@/rules/records';
 import { RATINGS } from '@/types/vocabulary';
 import { purchaseOf, setZone } from '../harness/device';
 

@@ -1,8 +1,8 @@
 import { cancelPageOf } from '@/data/cancelGuides';
 import { shiftDays, shiftMonths } from '@/rules/days';
 import { merchantKey, readableMerchant } from '@/rules/merchants';
+import type { Purchase, Subscription } from '@/rules/records';
 import { detectSeries, subscriptionRows, type SubscriptionRow } from '@/rules/subscriptions/rows';
-import type { Purchase, Subscription } from '@/types/records';
 import type { SubscriptionChoice } from '@/types/vocabulary';
 import { purchaseOf } from '../harness/device';
 

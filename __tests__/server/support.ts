@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import type { Change, Rejection } from '@/rules/wire';
 import { readConfig } from '@/server/config';
 import { openDatabase } from '@/server/db/open';
-import type { Change, Rejection } from '@/types/wire';
 import { clientOf, type Answer, type Client, type Settings } from '../harness/server';
 
 export const ROOT = path.join(__dirname, '..', '..');

@@ -1,6 +1,6 @@
+import type { Kind } from '@/rules/records';
 import { selectStage } from '@/store/selectors/settings';
 import { findEntity } from '@/store/tables';
-import type { Kind } from '@/types/records';
 import fixture from '../fixtures/device-v1.json';
 import { Disk, setUpWorld } from '../harness/device';
 

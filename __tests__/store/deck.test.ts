@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { addPurchase, ratePurchase, tagRegret } from '@/store/actions/purchases';
+import type { PurchaseData } from '@/rules/records';
 import { upcoming } from '@/rules/visit';
+import { addPurchase, ratePurchase, tagRegret } from '@/store/actions/purchases';
 import {
   dismissTip,
   handleCard,
@@ -11,7 +12,6 @@ import {
 } from '@/store/actions/review';
 import { deleteRecord } from '@/store/actions/write';
 import { pulled } from '@/store/events';
-import type { PurchaseData } from '@/types/records';
 import { MOODS, TRIGGERS, type Rating } from '@/types/vocabulary';
 import { COFFEE, purchaseOf, setUpWorld, type Phone } from '../harness/device';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { Change } from '@/rules/wire';
 import { addPurchase, ratePurchase } from '@/store/actions/purchases';
 import { pulled } from '@/store/events';
-import type { Change } from '@/types/wire';
 import {
   COFFEE,
   Disk,

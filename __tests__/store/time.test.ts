@@ -1,13 +1,14 @@
 import { remindersCopy } from '@/constants/copy/reminders';
 import { DAY_MS, HOUR_MS, shiftDays } from '@/rules/days';
 import { STREAK_ID } from '@/rules/limits';
-import { decidePause, startPause } from '@/store/actions/habits';
+import { decidePause, startPause } from '@/store/actions/pauses';
 import { addPurchase, ratePurchase } from '@/store/actions/purchases';
 import { beginSettings, changeSettings } from '@/store/actions/settings';
 import { putRecord } from '@/store/actions/write';
+import { followClock } from '@/store/clock';
+import { keepReminders } from '@/store/reminderKeeper';
 import { selectStreak } from '@/store/selectors/habits';
 import { selectRejected } from '@/store/selectors/sync';
-import { keepTime } from '@/store/timekeeper';
 import { COFFEE, settle, setUpWorld, setZone, type Phone } from '../harness/device';
 
 const world = setUpWorld();
@@ -16,7 +17,12 @@ let fired: string[];
 let stop = (): void => undefined;
 
 async function openApp(): Promise<void> {
-  stop = keepTime(phone.store, phone.device, phone.session.userId, (texts) => fired.push(...texts));
+  const { store, device, session } = phone;
+  const stops = [
+    followClock(store, device),
+    keepReminders(store, device, session.userId, (texts) => fired.push(...texts)),
+  ];
+  stop = () => stops.forEach((each) => each());
   await settle();
 }
 

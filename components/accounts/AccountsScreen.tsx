@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { accountsCopy as copy } from '@/constants/copy/accounts';
 import { common } from '@/constants/copy/common';
+import type { Account } from '@/rules/records';
 import {
   linkInstitution,
   refreshAccounts,
@@ -20,8 +21,8 @@ import {
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectDemoCount, selectLinkedAccounts } from '@/store/selectors/purchases';
 import { selectToday } from '@/store/selectors/records';
-import type { Account } from '@/types/records';
-import { momentText, priceText } from '@/utils/format';
+import { momentText } from '@/utils/format/dates';
+import { priceText } from '@/utils/format/prices';
 import { useRequest } from '@/utils/useRequest';
 import { Institutions } from './Institutions';
 

@@ -5,9 +5,9 @@ import { RequestProblem } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { accountsCopy as copy } from '@/constants/copy/accounts';
 import { common } from '@/constants/copy/common';
+import type { Institution } from '@/rules/wire';
 import { linkInstitution, listInstitutions } from '@/store/actions/online';
 import { useAppDispatch } from '@/store/hooks';
-import type { Institution } from '@/types/wire';
 import { useRequest } from '@/utils/useRequest';
 
 export function Institutions({ onLinked }: { onLinked: () => void }): ReactElement {

@@ -7,10 +7,10 @@ import { Question } from '@/components/ui/Question';
 import { Text } from '@/components/ui/Text';
 import { challengesCopy as copy } from '@/constants/copy/goals';
 import { CHALLENGE_TEMPLATES } from '@/data/challenges';
-import { abandonChallenge, checkIn, startChallenge } from '@/store/actions/habits';
+import { abandonChallenge, checkIn, startChallenge } from '@/store/actions/challenges';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectChallenges, type ChallengeWithStanding } from '@/store/selectors/habits';
-import { dotted } from '@/utils/format';
+import { dotted } from '@/utils/format/dotted';
 
 function ActiveChallenge({
   challenge: { id, title, templateId, durationDays },

@@ -7,11 +7,11 @@ import { CATEGORY_NAMES } from '@/constants/copy/common';
 import { goalsCopy as copy } from '@/constants/copy/goals';
 import { amountToText, readAmount } from '@/rules/amountText';
 import { countTargetProblem, type GoalTerms } from '@/rules/goals';
+import type { Goal } from '@/rules/records';
 import { withAsciiDigits } from '@/rules/text';
-import { addGoal, editGoal } from '@/store/actions/habits';
+import { addGoal, editGoal } from '@/store/actions/goals';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/selectors/settings';
-import type { Goal } from '@/types/records';
 import {
   CATEGORIES,
   GOAL_PERIODS,
@@ -21,7 +21,7 @@ import {
   type GoalType,
 } from '@/types/vocabulary';
 import { bindField, useForm } from '@/utils/formFields';
-import { decimalMark } from '@/utils/locale';
+import { decimalMark } from '@/utils/platform/locale';
 
 interface Values {
   type: GoalType;

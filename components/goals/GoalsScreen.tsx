@@ -10,13 +10,14 @@ import { Text } from '@/components/ui/Text';
 import { common } from '@/constants/copy/common';
 import { goalsCopy as copy } from '@/constants/copy/goals';
 import { currentResult, endedResults } from '@/rules/goals';
+import type { Goal } from '@/rules/records';
 import { useAppSelector } from '@/store/hooks';
 import { selectGoals } from '@/store/selectors/habits';
 import { selectPurchases } from '@/store/selectors/purchases';
 import { selectToday } from '@/store/selectors/records';
-import type { Goal } from '@/types/records';
-import { dotted, spanText } from '@/utils/format';
-import { goalCounts, goalPercent } from '@/utils/goalText';
+import { spanText } from '@/utils/format/dates';
+import { dotted } from '@/utils/format/dotted';
+import { goalCounts, goalPercent } from '@/utils/format/goals';
 import { Challenges } from './Challenges';
 import { StreakCalendar } from './StreakCalendar';
 

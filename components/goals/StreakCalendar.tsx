@@ -18,8 +18,8 @@ import {
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveDays, selectStreak } from '@/store/selectors/habits';
 import { selectToday } from '@/store/selectors/records';
-import { monthAndYear, weekdayName } from '@/utils/format';
-import { firstWeekday } from '@/utils/locale';
+import { monthAndYear, weekdayName } from '@/utils/format/dates';
+import { firstWeekday } from '@/utils/platform/locale';
 import { themed } from '@/utils/theme';
 
 export function StreakCalendar(): ReactElement {

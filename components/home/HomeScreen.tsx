@@ -20,7 +20,7 @@ import {
   selectUnratedCount,
 } from '@/store/selectors/purchases';
 import { selectToday } from '@/store/selectors/records';
-import { weekdayAndDate } from '@/utils/format';
+import { weekdayAndDate } from '@/utils/format/dates';
 import { openLesson } from '@/utils/navigation';
 import { usePrepareScreen } from '@/utils/preparedScreens';
 import { themed } from '@/utils/theme';

@@ -6,7 +6,7 @@ import { common } from '@/constants/copy/common';
 import { syncCopy as copy } from '@/constants/copy/shell';
 import { useAppSelector } from '@/store/hooks';
 import { selectRejected, selectUnsentCount } from '@/store/selectors/sync';
-import { dotted } from '@/utils/format';
+import { dotted } from '@/utils/format/dotted';
 
 export function SyncLine(): ReactElement {
   const outcome = useAppSelector((state) => state.status.syncOutcome);

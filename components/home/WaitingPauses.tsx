@@ -6,11 +6,12 @@ import { Text } from '@/components/ui/Text';
 import { common } from '@/constants/copy/common';
 import { homeCopy as copy } from '@/constants/copy/home';
 import { priceOf } from '@/rules/pauses';
-import { decidePause } from '@/store/actions/habits';
+import { decidePause } from '@/store/actions/pauses';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectWaitingPauses } from '@/store/selectors/habits';
 import { selectNow, selectToday } from '@/store/selectors/records';
-import { momentText, priceText } from '@/utils/format';
+import { momentText } from '@/utils/format/dates';
+import { priceText } from '@/utils/format/prices';
 
 export function WaitingPauses(): ReactElement[] {
   const dispatch = useAppDispatch();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { PurchaseList } from '@/components/purchase/PurchaseList';
+import { PurchaseList } from '@/components/shared/PurchaseList';
 import { Message } from '@/components/ui/Message';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';

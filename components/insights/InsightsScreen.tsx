@@ -16,7 +16,7 @@ import { selectSaved } from '@/store/selectors/habits';
 import { selectFigures, selectPatterns } from '@/store/selectors/insights';
 import { selectDemoCount, selectRatedCount, selectUnratedCount } from '@/store/selectors/purchases';
 import { selectCurrency } from '@/store/selectors/settings';
-import { totalsText } from '@/utils/format';
+import { totalsText } from '@/utils/format/prices';
 import { useAfterPaint } from '@/utils/useAfterPaint';
 import { Breakdown } from './Breakdown';
 import { MonthCard } from './MonthCard';

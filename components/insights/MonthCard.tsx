@@ -5,7 +5,8 @@ import { Stat } from '@/components/ui/Marks';
 import { Text } from '@/components/ui/Text';
 import { insightsCopy as copy } from '@/constants/copy/insights';
 import { regretPercent, type Tally } from '@/rules/insights/tally';
-import { monthName, totalsText } from '@/utils/format';
+import { monthName } from '@/utils/format/dates';
+import { totalsText } from '@/utils/format/prices';
 import { ColumnChart } from './Charts';
 import { opener, percentText, rateReading } from './facetText';
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { LessonOrPause } from '@/components/purchase/LessonOrPause';
+import { LessonOrPause } from '@/components/shared/LessonOrPause';
 import { Button } from '@/components/ui/Button';
 import { Card, SectionTitle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -13,7 +13,7 @@ import { LESSONS } from '@/data/lessons';
 import type { Period } from '@/rules/insights/facets';
 import { whyNoPattern, type Pattern } from '@/rules/insights/patterns';
 import type { Counts } from '@/rules/insights/tally';
-import { totalsText } from '@/utils/format';
+import { totalsText } from '@/utils/format/prices';
 import { opener, patternSentence } from './facetText';
 
 const SHOWN_AT_FIRST = 3;

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { RegretSheet } from '@/components/purchase/RegretSheet';
+import { RegretSheet } from '@/components/shared/RegretSheet';
 import { Button } from '@/components/ui/Button';
 import { insightsCopy as copy } from '@/constants/copy/insights';
 import { spanOf, type Period } from '@/rules/insights/facets';
 import { lacksTags, newestFirst } from '@/rules/purchases';
+import type { Purchase } from '@/rules/records';
 import { useAppStore } from '@/store/hooks';
 import { selectPurchases } from '@/store/selectors/purchases';
 import { selectToday } from '@/store/selectors/records';
-import type { Purchase } from '@/types/records';
 
 /** Goes through the regrets that lack a mood or trigger, one after another. */
 export function TagRegrets({ count, period }: { count: number; period: Period }): ReactElement {

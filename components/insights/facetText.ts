@@ -4,7 +4,7 @@ import { insightsCopy as copy } from '@/constants/copy/insights';
 import { WINDOW_HOURS, type Facet, type Period } from '@/rules/insights/facets';
 import type { Pattern } from '@/rules/insights/patterns';
 import { regretPercent, type Counts, type Tally } from '@/rules/insights/tally';
-import { hourText, monthAndYear, weekdayName } from '@/utils/format';
+import { hourText, monthAndYear, weekdayName } from '@/utils/format/dates';
 
 function windowEnds(value: string): [string, string] {
   return [hourText(Number(value)), hourText(Number(value) + WINDOW_HOURS)];

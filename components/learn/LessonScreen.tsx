@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { common } from '@/constants/copy/common';
 import { learnCopy as copy } from '@/constants/copy/learn';
 import { LESSONS } from '@/data/lessons';
-import { moveInLesson } from '@/store/actions/habits';
+import { moveInLesson } from '@/store/actions/lessons';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectLessonProgress } from '@/store/selectors/habits';
 import type { Lesson } from '@/types/content';

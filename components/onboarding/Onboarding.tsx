@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectGoals } from '@/store/selectors/habits';
 import { selectHasSettings } from '@/store/selectors/settings';
 import { CATEGORIES, type Category } from '@/types/vocabulary';
-import { deviceCurrency } from '@/utils/locale';
+import { deviceCurrency } from '@/utils/platform/locale';
 
 const STEPS = 3;
 const MOST = LIMITS.focusCategories;

@@ -1,13 +1,13 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { object } from 'yup';
 import { Button } from '@/components/ui/Button';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { pauseCopy as copy } from '@/constants/copy/pause';
 import * as field from '@/rules/fields';
-import { startPause } from '@/store/actions/habits';
+import { startPause } from '@/store/actions/pauses';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCurrency } from '@/store/selectors/settings';
 import { amountText, bindField, minorUnitsOf, useForm, whenValid } from '@/utils/formFields';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { PurchaseList } from '@/components/purchase/PurchaseList';
-import { tagsText } from '@/components/purchase/PurchaseRow';
+import { PurchaseList } from '@/components/shared/PurchaseList';
+import { tagsText } from '@/components/shared/PurchaseRow';
 import { Button, RoundButton } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Message } from '@/components/ui/Message';
@@ -11,12 +11,12 @@ import { CATEGORY_NAMES, common, RATING_NAMES } from '@/constants/copy/common';
 import { purchasesCopy as copy } from '@/constants/copy/purchases';
 import { amountToText } from '@/rules/amountText';
 import { matcherFor } from '@/rules/purchases';
+import type { Purchase } from '@/rules/records';
 import { useAppSelector } from '@/store/hooks';
 import { selectPurchases } from '@/store/selectors/purchases';
-import type { Purchase } from '@/types/records';
 import { RATINGS } from '@/types/vocabulary';
-import { dotted } from '@/utils/format';
-import { decimalMark } from '@/utils/locale';
+import { dotted } from '@/utils/format/dotted';
+import { decimalMark } from '@/utils/platform/locale';
 
 const FILTERS = ['all', ...RATINGS] as const;
 const FILTER_NAMES = { all: copy.all, ...RATING_NAMES };

@@ -5,14 +5,14 @@ import { purchasesCopy } from '@/constants/copy/purchases';
 import { amountToText } from '@/rules/amountText';
 import { localDay, localTime } from '@/rules/days';
 import * as field from '@/rules/fields';
+import type { Purchase } from '@/rules/records';
 import { addPurchase, editPurchase, type PurchaseDetails } from '@/store/actions/purchases';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/selectors/settings';
-import type { Purchase } from '@/types/records';
 import type { Category } from '@/types/vocabulary';
-import { priceText } from '@/utils/format';
+import { priceText } from '@/utils/format/prices';
 import { amountText, minorUnitsOf, useForm, whenValid } from '@/utils/formFields';
-import { decimalMark } from '@/utils/locale';
+import { decimalMark } from '@/utils/platform/locale';
 import { showToast } from '@/utils/toast';
 
 export interface PurchaseValues {

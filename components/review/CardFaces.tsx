@@ -7,12 +7,14 @@ import { CATEGORY_NAMES, common } from '@/constants/copy/common';
 import { purchasesCopy } from '@/constants/copy/purchases';
 import { reviewCopy as copy } from '@/constants/copy/review';
 import { TEXT_STEPS } from '@/constants/theme';
+import type { Purchase } from '@/rules/records';
 import { useAppSelector } from '@/store/hooks';
 import { selectAccountName, selectPurchase } from '@/store/selectors/purchases';
 import { selectToday } from '@/store/selectors/records';
 import type { Tip } from '@/types/content';
-import type { Purchase } from '@/types/records';
-import { dotted, priceText, whenText } from '@/utils/format';
+import { whenText } from '@/utils/format/dates';
+import { dotted } from '@/utils/format/dotted';
+import { priceText } from '@/utils/format/prices';
 
 const LONG_NAME = 36;
 const LONG_PRICE = 10;

@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ViewProps } from 'react-native';
-import { VERDICTS } from '@/components/purchase/verdicts';
+import { VERDICTS } from '@/components/shared/verdicts';
 import { ShrinkToFit } from '@/components/ui/ShrinkToFit';
 import { RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { VERDICT_LOOKS, VERDICTS } from '@/components/purchase/verdicts';
+import { VERDICT_LOOKS, VERDICTS } from '@/components/shared/verdicts';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
@@ -16,7 +16,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectStreak } from '@/store/selectors/habits';
 import { selectRatedCount } from '@/store/selectors/purchases';
 import { selectCurrency } from '@/store/selectors/settings';
-import { totalsText } from '@/utils/format';
+import { totalsText } from '@/utils/format/prices';
 import { goBack } from '@/utils/navigation';
 
 export function CaughtUp({

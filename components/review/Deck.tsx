@@ -20,8 +20,8 @@ import useLatestCallback from 'use-latest-callback';
 import { SPACE } from '@/constants/theme';
 import type { Outcome } from '@/rules/visit';
 import type { Verdict } from '@/types/vocabulary';
-import { claimTouches } from '@/utils/claimTouches';
-import { usePrefersStillness } from '@/utils/motion';
+import { claimTouches } from '@/utils/platform/claimTouches';
+import { usePrefersStillness } from '@/utils/platform/motion';
 import { TopCardContext } from './CardFront';
 import { dealCards } from './dealCards';
 import {

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { LessonOrPause } from '@/components/purchase/LessonOrPause';
-import { Repeats } from '@/components/purchase/Repeats';
-import { VERDICT_LOOKS, VERDICTS, type VerdictLook } from '@/components/purchase/verdicts';
+import { LessonOrPause } from '@/components/shared/LessonOrPause';
+import { Repeats } from '@/components/shared/Repeats';
+import { VERDICT_LOOKS, VERDICTS, type VerdictLook } from '@/components/shared/verdicts';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';

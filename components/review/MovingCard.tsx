@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { VERDICT_LOOKS } from '@/components/purchase/verdicts';
+import { VERDICT_LOOKS } from '@/components/shared/verdicts';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RATING_NAMES } from '@/constants/copy/common';

@@ -1,7 +1,7 @@
 import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { RegretSheet } from '@/components/purchase/RegretSheet';
+import { RegretSheet } from '@/components/shared/RegretSheet';
 import type { Outcome } from '@/rules/visit';
 import { preferencesChanged } from '@/store/events';
 import { useAppDispatch, useAppStore } from '@/store/hooks';

@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect } from 'react';
 import type { Outcome } from '@/rules/visit';
 import { closeDeck, resumeDeck } from '@/store/actions/review';
 import { useAppDispatch } from '@/store/hooks';
-import { listenForKeys } from '@/utils/keys';
+import { listenForKeys } from '@/utils/platform/keys';
 import { useIsPrepared } from '@/utils/preparedScreens';
 
 interface Props {

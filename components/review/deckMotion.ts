@@ -11,8 +11,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { DURATIONS, TOUCH_TARGET } from '@/constants/theme';
-import { tick } from '@/utils/haptics';
 import { lastPress, type Press } from '@/utils/lastPress';
+import { tick } from '@/utils/platform/haptics';
 
 // Every worklet of the app is here. They capture only numbers, shared values and stable callbacks.
 // Times come from `Date`: on iOS, each thread's `performance.now` reads a different clock.

@@ -2,6 +2,7 @@ import { createContext, startTransition, useContext, useEffect, useState } from 
 import useLatestCallback from 'use-latest-callback';
 import { reviewCopy as copy } from '@/constants/copy/review';
 import { DURATIONS } from '@/constants/theme';
+import type { Purchase } from '@/rules/records';
 import { isTipNext, type HandledCard, type Outcome, type Visit } from '@/rules/visit';
 import {
   dismissTip,
@@ -13,9 +14,9 @@ import {
 import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import { selectNextTip, selectVisit } from '@/store/selectors/review';
 import type { Tip } from '@/types/content';
-import type { Purchase } from '@/types/records';
-import { announce } from '@/utils/announce';
-import { dotted, priceText } from '@/utils/format';
+import { dotted } from '@/utils/format/dotted';
+import { priceText } from '@/utils/format/prices';
+import { announce } from '@/utils/platform/announce';
 import { showToast } from '@/utils/toast';
 
 export interface Dealt {

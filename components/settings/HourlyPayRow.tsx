@@ -10,8 +10,8 @@ import { amountToText, readAmount } from '@/rules/amountText';
 import { changeSettings } from '@/store/actions/settings';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCurrency, selectHourlyPay } from '@/store/selectors/settings';
-import { priceText } from '@/utils/format';
-import { decimalMark } from '@/utils/locale';
+import { priceText } from '@/utils/format/prices';
+import { decimalMark } from '@/utils/platform/locale';
 
 export function HourlyPayRow(): ReactElement {
   const dispatch = useAppDispatch();

@@ -8,7 +8,7 @@ import { discardWrite } from '@/store/actions/write';
 import { rejectionsRetried } from '@/store/events';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectRejected } from '@/store/selectors/sync';
-import { dotted } from '@/utils/format';
+import { dotted } from '@/utils/format/dotted';
 
 export function RejectedWrites(): ReactElement | null {
   const dispatch = useAppDispatch();

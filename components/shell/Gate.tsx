@@ -15,10 +15,11 @@ import { StandingWarningContext } from '@/components/ui/Notice';
 import { common } from '@/constants/copy/common';
 import { shellCopy } from '@/constants/copy/shell';
 import { device } from '@/services/device';
+import { followClock } from '@/store/clock';
 import { SessionContext, useAppSelector, useAppStore } from '@/store/hooks';
+import { keepReminders } from '@/store/reminderKeeper';
 import { selectStage } from '@/store/selectors/settings';
 import { SessionKeeper, type SignedOutReason } from '@/store/sessionKeeper';
-import { keepTime } from '@/store/timekeeper';
 import { hideToast, showToast } from '@/utils/toast';
 import { FirstSync } from './FirstSync';
 import { Trouble } from './Trouble';
@@ -43,8 +44,9 @@ function SignedIn({
     if (stage === 'app' && wasOnboarding.current) router.dismissTo('/');
     wasOnboarding.current = stage === 'onboarding';
   }, [stage]);
+  useEffect(() => followClock(store, device), [store]);
   useEffect(() => {
-    const stop = keepTime(store, device, userId, (texts) =>
+    const stop = keepReminders(store, device, userId, (texts) =>
       showToast(texts.join('\n'), { action: { label: common.ok }, lasts: 'untilDismissed' }),
     );
     return () => {

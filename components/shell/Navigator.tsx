@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { device } from '@/services/device';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrency } from '@/store/selectors/settings';
-import { priceText } from '@/utils/format';
+import { priceText } from '@/utils/format/prices';
 import type { LazyCode } from '@/utils/lazyCode';
 import { screenLayout } from './WhileFocused';
 

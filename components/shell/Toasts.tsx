@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { CORNERS, DURATIONS, SPACE, TOUCH_TARGET } from '@/constants/theme';
-import { usePrefersStillness } from '@/utils/motion';
+import { usePrefersStillness } from '@/utils/platform/motion';
 import { themed } from '@/utils/theme';
 import type { ToastAction } from '@/utils/toast';
 

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { signInCopy as copy } from '@/constants/copy/signIn';
 import { CORNERS, TEXT_STEPS } from '@/constants/theme';
 import { CODE_LENGTH, codeDigits } from '@/rules/signIn';
+import type { CodeAnswer } from '@/rules/wire';
 import { useSessionKeeper } from '@/store/hooks';
-import type { CodeAnswer } from '@/types/wire';
 import { textStyle, themed, useColors } from '@/utils/theme';
 import { useRequest } from '@/utils/useRequest';
 

@@ -11,11 +11,13 @@ import { common } from '@/constants/copy/common';
 import { subscriptionsCopy as copy } from '@/constants/copy/subscriptions';
 import { cancelPageOf, GENERIC_CANCEL_STEPS } from '@/data/cancelGuides';
 import type { SubscriptionRow } from '@/rules/subscriptions/rows';
-import { reviewSubscription } from '@/store/actions/habits';
+import { reviewSubscription } from '@/store/actions/subscriptions';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors/records';
 import type { SubscriptionChoice } from '@/types/vocabulary';
-import { dateText, dotted, priceText } from '@/utils/format';
+import { dateText } from '@/utils/format/dates';
+import { dotted } from '@/utils/format/dotted';
+import { priceText } from '@/utils/format/prices';
 import { useRequest } from '@/utils/useRequest';
 
 function CancelSteps({

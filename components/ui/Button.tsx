@@ -7,7 +7,7 @@ import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
 type Kind = 'primary' | 'secondary' | 'plain' | 'danger';
-const INK: Record<Kind, keyof Colors> = {
+const LABEL_COLORS: Record<Kind, keyof Colors> = {
   primary: 'onAccent',
   secondary: 'text',
   plain: 'textMuted',
@@ -39,11 +39,11 @@ export const Button = memo(function Button({
       style={[styles.button, styles[kind], grow && styles.grow]}
     >
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors[INK[kind]]} />
+        <ActivityIndicator aria-hidden color={colors[LABEL_COLORS[kind]]} />
       ) : (
-        icon && <Icon name={icon} color={INK[kind]} size={18} />
+        icon && <Icon name={icon} color={LABEL_COLORS[kind]} size={18} />
       )}
-      <Text variant="control" color={INK[kind]} centered>
+      <Text variant="control" color={LABEL_COLORS[kind]} centered>
         {label}
       </Text>
     </Tappable>

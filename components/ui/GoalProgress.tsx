@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { goalsCopy } from '@/constants/copy/goals';
 import type { GoalResult } from '@/rules/goals';
-import type { Day, GoalData } from '@/types/records';
-import { spanText, totalsText } from '@/utils/format';
-import { goalCounts, goalPercent, goalTitle } from '@/utils/goalText';
+import type { GoalData } from '@/rules/records';
+import type { Day } from '@/types/values';
+import { spanText } from '@/utils/format/dates';
+import { goalCounts, goalPercent, goalTitle } from '@/utils/format/goals';
+import { totalsText } from '@/utils/format/prices';
 import { Row } from './Layout';
 import { ProgressBar } from './Marks';
 import { Text } from './Text';

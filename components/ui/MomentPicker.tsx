@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { localDay, localMoment, localTime } from '@/rules/days';
-import { dateText, timeText } from '@/utils/format';
+import { dateText, timeText } from '@/utils/format/dates';
 import { Button } from './Button';
 
 export interface MomentPickerProps {

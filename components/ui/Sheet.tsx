@@ -21,7 +21,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, CORNERS, DURATIONS, SPACE } from '@/constants/theme';
-import { usePrefersStillness } from '@/utils/motion';
+import { usePrefersStillness } from '@/utils/platform/motion';
 import { themed } from '@/utils/theme';
 import { Column, Row } from './Layout';
 import { StandingWarning } from './Notice';

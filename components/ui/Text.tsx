@@ -19,14 +19,14 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const inks = useInks();
+  const textColors = useTextColors();
   return (
     <NativeText
       maxFontSizeMultiplier={cap ?? TEXT_STEPS[variant].cap}
       {...rest}
       style={[
         cap ? textStyle({ ...TEXT_STEPS[variant], cap }) : steps[variant],
-        inks[color],
+        textColors[color],
         styles.base,
         (variant === 'label' || variant === 'tiny') && styles.tabular,
         variant === 'overline' && styles.capitals,
@@ -47,7 +47,7 @@ function mapValues<Key extends string, Value>(
 }
 
 const steps = StyleSheet.create(mapValues(TEXT_STEPS, textStyle));
-const useInks = themed((colors) => mapValues(colors, (color) => ({ color })));
+const useTextColors = themed((colors) => mapValues(colors, (color) => ({ color })));
 const styles = StyleSheet.create({
   base: { flexShrink: 1 },
   // For figures that sit above one another. In running text it would widen hyphens too.

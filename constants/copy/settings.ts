@@ -1,4 +1,4 @@
-import type { WritableKind } from '@/types/records';
+import type { WritableKind } from '@/rules/records';
 import { counted } from './common';
 
 export const settingsCopy = {

@@ -1,5 +1,6 @@
 import hash from '@emotion/hash';
-import type { ClockTime, Day, Purchase } from '@/types/records';
+import type { Purchase } from '@/rules/records';
+import type { ClockTime, Day } from '@/types/values';
 import { isoWeekday, monthStart, shiftDays, shiftMonths, type DaySpan } from '../days';
 import { fold } from '../text';
 

@@ -1,4 +1,5 @@
-import type { Day, Purchase } from '@/types/records';
+import type { Purchase } from '@/rules/records';
+import type { Day } from '@/types/values';
 import { CATEGORIES, MOODS, TRIGGERS } from '@/types/vocabulary';
 import { isoWeekday, monthStart, shiftMonths } from '../days';
 import { addTo, type Totals } from '../money';

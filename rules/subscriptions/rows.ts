@@ -1,5 +1,6 @@
 import hash from '@emotion/hash';
-import type { Day, Money, Purchase, Subscription } from '@/types/records';
+import type { Purchase, Subscription } from '@/rules/records';
+import type { Day, Money } from '@/types/values';
 import type { Cadence, SubscriptionChoice } from '@/types/vocabulary';
 import { daysBetween, shiftDays, shiftMonths } from '../days';
 import { merchantKey, readableMerchant } from '../merchants';

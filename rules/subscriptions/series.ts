@@ -1,4 +1,4 @@
-import type { Purchase } from '@/types/records';
+import type { Purchase } from '@/rules/records';
 import { CADENCES, type Cadence } from '@/types/vocabulary';
 import { dayNumber } from '../days';
 

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import type { CodeAnswer } from '@/types/wire';
+import type { CodeAnswer } from '@/rules/wire';
 import type { Config } from '../config';
 import { CODE_MINUTES } from './codes';
 

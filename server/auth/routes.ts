@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { object } from 'yup';
 import * as field from '@/rules/fields';
 import { CODE_LENGTH, codeDigits } from '@/rules/signIn';
-import type { CodeAnswer, SignInAnswer } from '@/types/wire';
+import type { CodeAnswer, SignInAnswer } from '@/rules/wire';
 import { ApiError, describeFailure } from '../errors';
 import { readBody } from '../readBody';
 import type { Services } from '../services';

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS } from '@/rules/days';
-import type { SignInAnswer } from '@/types/wire';
+import type { SignInAnswer } from '@/rules/wire';
 import type { Database } from '../db/tables';
 import { digest } from '../digest';
 import { ApiError } from '../errors';

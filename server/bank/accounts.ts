@@ -1,5 +1,5 @@
 import { dataOf, stampAfter, toEntity } from '@/rules/merge';
-import type { Account, AccountData, Purchase } from '@/types/records';
+import type { Account, AccountData, Purchase } from '@/rules/records';
 import { digest } from '../digest';
 import { ApiError } from '../errors';
 import type { Services } from '../services';

@@ -1,8 +1,8 @@
 import { latestDayOnEarth } from '@/rules/days';
 import { LIMITS } from '@/rules/limits';
 import { merchantKey, readableMerchant } from '@/rules/merchants';
+import type { PurchaseData } from '@/rules/records';
 import { shorten } from '@/rules/text';
-import type { PurchaseData } from '@/types/records';
 import { digest } from '../digest';
 import { ApiError } from '../errors';
 import type { Ledger } from '../sync/ledger';

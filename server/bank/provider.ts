@@ -1,6 +1,6 @@
-import type { ClockTime, Day } from '@/types/records';
+import type { Institution } from '@/rules/wire';
+import type { ClockTime, Day } from '@/types/values';
 import type { AccountType, Category } from '@/types/vocabulary';
-import type { Institution } from '@/types/wire';
 
 export const TRANSACTION_KINDS = ['purchase', 'refund', 'transfer', 'income'] as const;
 

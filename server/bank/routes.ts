@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 import * as field from '@/rules/fields';
-import type { AccountsAnswer } from '@/types/wire';
+import type { AccountsAnswer } from '@/rules/wire';
 import { readBody } from '../readBody';
 import type { Services } from '../services';
 import { linkInstitution, refreshAccount, removeDemoData, unlinkAccount } from './accounts';

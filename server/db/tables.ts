@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import type { Kind } from '@/types/records';
+import type { Kind } from '@/rules/records';
 
 export interface Tables {
   users: {

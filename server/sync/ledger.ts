@@ -1,7 +1,7 @@
-import { toEntity } from '@/rules/merge';
 import { LIMITS } from '@/rules/limits';
-import type { DataByKind, Entity, Kind } from '@/types/records';
-import type { Change } from '@/types/wire';
+import { toEntity } from '@/rules/merge';
+import type { DataByKind, Entity, Kind } from '@/rules/records';
+import type { Change } from '@/rules/wire';
 import { accountDeleted } from '../auth/sessions';
 import type { Database, Tables } from '../db/tables';
 import { transact } from '../db/transact';

@@ -1,4 +1,4 @@
-import type { PullAnswer } from '@/types/wire';
+import type { PullAnswer } from '@/rules/wire';
 import type { Database } from '../db/tables';
 import { CHANGE_COLUMNS, changeOfRow } from './ledger';
 

@@ -1,10 +1,10 @@
 import { latestDayOnEarth } from '@/rules/days';
+import { IDENTIFIER_RULE, isIdentifier } from '@/rules/fields';
 import { LIMITS, SETTINGS_ID, STREAK_ID } from '@/rules/limits';
 import { mergeWrite } from '@/rules/merge';
+import type { Kind } from '@/rules/records';
 import { checkRecord, WRITABLE_KINDS } from '@/rules/schemas';
-import { IDENTIFIER_RULE, isIdentifier } from '@/rules/fields';
-import type { Kind } from '@/types/records';
-import type { Rejection, Write } from '@/types/wire';
+import type { Rejection, Write } from '@/rules/wire';
 import type { Database } from '../db/tables';
 import { Ledger } from './ledger';
 

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { LIMITS } from '@/rules/limits';
-import type { PullAnswer, PushAnswer, Write } from '@/types/wire';
+import type { PullAnswer, PushAnswer, Write } from '@/rules/wire';
 import { ApiError } from '../errors';
 import type { Services } from '../services';
 import { pullChanges } from './pull';

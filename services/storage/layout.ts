@@ -1,6 +1,6 @@
 import { toEntity } from '@/rules/merge';
-import type { Preferences, QueuedWrite, SavedState } from '@/types/device';
-import type { Entity, Kind } from '@/types/records';
+import type { Entity, Kind } from '@/rules/records';
+import type { Preferences, QueuedWrite, SavedState } from '@/services/storage/state';
 import { parseStored } from './keyValue';
 import { KINDS } from './parts';
 import { fromRow, toRow } from './rows';

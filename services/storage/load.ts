@@ -1,6 +1,6 @@
 import { dataOf } from '@/rules/merge';
-import type { QueuedWrite, SavedState } from '@/types/device';
-import type { Entity, Kind, WritableKind } from '@/types/records';
+import type { Entity, Kind, WritableKind } from '@/rules/records';
+import type { QueuedWrite, SavedState } from '@/services/storage/state';
 import { userPrefix, type KeyValueStore } from './keyValue';
 import * as layout from './layout';
 import { emptyState, KINDS, partOf } from './parts';

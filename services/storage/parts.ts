@@ -1,6 +1,6 @@
 import hash from '@emotion/hash';
-import type { SavedState, Tables } from '@/types/device';
-import type { Kind } from '@/types/records';
+import type { Kind } from '@/rules/records';
+import type { SavedState, Tables } from '@/services/storage/state';
 
 /** A rating rewrites one part, about 15 kB at 20,000 purchases. Part of the stored format. */
 const PART_COUNTS: Record<Kind, number> = {

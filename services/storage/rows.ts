@@ -1,4 +1,4 @@
-import type { EarlierTarget, Entity, Kind } from '@/types/records';
+import type { EarlierTarget, Entity, Kind } from '@/rules/records';
 import * as words from '@/types/vocabulary';
 
 // A record is stored as an array of cells, without field names, and checked cell by cell on the

@@ -1,5 +1,5 @@
-import type { QueuedWrite, SavedState, Table } from '@/types/device';
-import type { Entity, Kind } from '@/types/records';
+import type { Entity, Kind } from '@/rules/records';
+import type { QueuedWrite, SavedState, Table } from '@/services/storage/state';
 import { parseStored, userPrefix, type KeyValueStore } from './keyValue';
 import * as layout from './layout';
 import { KINDS } from './parts';

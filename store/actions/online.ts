@@ -1,6 +1,6 @@
 import { localDay } from '@/rules/days';
+import type { Institution } from '@/rules/wire';
 import { ApiFailure, type Api } from '@/services/api';
-import type { Institution } from '@/types/wire';
 import type { SyncOutcome } from '../status';
 import type { Thunk } from '../types';
 

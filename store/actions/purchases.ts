@@ -1,5 +1,5 @@
 import { countingAllRepeats, ratingFields } from '@/rules/purchases';
-import type { PurchaseData } from '@/types/records';
+import type { PurchaseData } from '@/rules/records';
 import type { Rating } from '@/types/vocabulary';
 import type { Thunk } from '../types';
 import { addRecord, updateRecord } from './write';

@@ -1,5 +1,5 @@
 import { SETTINGS_ID } from '@/rules/limits';
-import type { SettingsData } from '@/types/records';
+import type { SettingsData } from '@/rules/records';
 import { selectHasSettings } from '../selectors/settings';
 import type { Thunk } from '../types';
 import { putRecord, updateRecord } from './write';

@@ -1,8 +1,8 @@
 import { localDay } from '@/rules/days';
 import { STREAK_ID } from '@/rules/limits';
 import { dataOf, stampAfter } from '@/rules/merge';
-import type { QueuedWrite } from '@/types/device';
-import type { DataByKind, WritableKind } from '@/types/records';
+import type { DataByKind, WritableKind } from '@/rules/records';
+import type { QueuedWrite } from '@/services/storage/state';
 import { writeWithdrawn, written } from '../events';
 import { HOLD_MS, isHeld } from '../queue';
 import { findEntity } from '../tables';
@@ -18,6 +18,8 @@ export interface WriteOptions {
   /** Counts as the day's action for the streak. */
   isDailyAction?: boolean;
 }
+
+export const DAILY_ACTION: WriteOptions = { isDailyAction: true };
 
 function commit(edit: Edit, { isDailyAction }: WriteOptions): Thunk<QueuedWrite> {
   return (dispatch, getState, { device }) => {

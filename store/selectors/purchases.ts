@@ -1,5 +1,5 @@
 import { knownMerchants, type KnownMerchant } from '@/rules/purchases';
-import type { Account, Purchase } from '@/types/records';
+import type { Account, Purchase } from '@/rules/records';
 import { findEntity } from '../tables';
 import type { RootState } from '../types';
 import { allOf, memoised, type Selector } from './records';

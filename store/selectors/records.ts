@@ -1,6 +1,7 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
-import type { Table } from '@/types/device';
-import type { Day, Entity, Kind } from '@/types/records';
+import type { Entity, Kind } from '@/rules/records';
+import type { Table } from '@/services/storage/state';
+import type { Day } from '@/types/values';
 import type { RootState } from '../types';
 
 export type Selector<Result> = (state: RootState) => Result;

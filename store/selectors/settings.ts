@@ -1,4 +1,5 @@
-import type { Money, SettingsData } from '@/types/records';
+import type { SettingsData } from '@/rules/records';
+import type { Money } from '@/types/values';
 import { memoised, type Selector } from './records';
 
 /** Shown until the real settings arrive, and never written. */

@@ -1,4 +1,4 @@
-import type { QueuedWrite } from '@/types/device';
+import type { QueuedWrite } from '@/services/storage/state';
 import { isUnsent } from '../queue';
 import { memoised, type Selector } from './records';
 

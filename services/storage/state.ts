@@ -1,5 +1,5 @@
-import type { Entity, Kind } from './records';
-import type { Write } from './wire';
+import type { Entity, Kind } from '@/rules/records';
+import type { Write } from '@/rules/wire';
 
 /** A kind's records, split into parts that are stored under one key each. */
 export type Table<K extends Kind = Kind> = readonly (readonly Entity<K>[])[];

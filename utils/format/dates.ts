@@ -1,38 +1,7 @@
 import { common, MONTH_NAMES, WEEKDAY_NAMES } from '@/constants/copy/common';
-import { decimalsOf } from '@/rules/currencies';
 import { daysBetween, isoWeekday, localDay, localTime, type DaySpan } from '@/rules/days';
-import { linesOf, toUnits, type Totals } from '@/rules/money';
-import type { ClockTime, Day, Instant, Money } from '@/types/records';
-import { languageTag, uses24HourClock } from './locale';
-
-const formatters = new Map<string, Intl.NumberFormat>();
-
-function priceIn(digits: number, { amountMinor, currency }: Money): string {
-  const key = currency + digits;
-  let formatter = formatters.get(key);
-  if (!formatter) {
-    const decimals = { minimumFractionDigits: digits, maximumFractionDigits: digits };
-    formatter = new Intl.NumberFormat(languageTag(), { style: 'currency', currency, ...decimals });
-    formatters.set(key, formatter);
-  }
-  return formatter.format(toUnits(amountMinor, currency));
-}
-
-export function priceText(money: Money): string {
-  return priceIn(decimalsOf(money.currency), money);
-}
-
-/** Without decimals when they are all zero, as people say a target: "$200". */
-export function roundPriceText(money: Money): string {
-  return Number.isInteger(toUnits(money.amountMinor, money.currency))
-    ? priceIn(0, money)
-    : priceText(money);
-}
-
-/** Each currency by itself, since they are never added together. */
-export function totalsText(totals: Totals, ownCurrency: string, separator: string = '\n'): string {
-  return linesOf(totals, ownCurrency).map(priceText).join(separator);
-}
+import type { ClockTime, Day, Instant } from '@/types/values';
+import { uses24HourClock } from '../platform/locale';
 
 export function weekdayName(weekday: number): string {
   return WEEKDAY_NAMES[weekday - 1] ?? '';
@@ -87,9 +56,4 @@ export function whenText(day: Day, time: ClockTime | null | undefined, today: Da
 export function momentText(instant: Instant, today: Day): string {
   const moment = new Date(instant);
   return whenText(localDay(moment), localTime(moment), today);
-}
-
-/** Joins the parts that are there with a middle dot. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

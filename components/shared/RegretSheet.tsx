@@ -5,13 +5,14 @@ import { Row } from '@/components/ui/Layout';
 import { Sheet, type CloseSheet } from '@/components/ui/Sheet';
 import { common, MOOD_NAMES, TRIGGER_NAMES } from '@/constants/copy/common';
 import { regretCopy as copy } from '@/constants/copy/purchases';
+import type { Purchase } from '@/rules/records';
 import { tagRegret } from '@/store/actions/purchases';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectPurchase } from '@/store/selectors/purchases';
-import type { Purchase } from '@/types/records';
 import { MOODS, TRIGGERS } from '@/types/vocabulary';
-import { dotted, priceText } from '@/utils/format';
-import { tick } from '@/utils/haptics';
+import { dotted } from '@/utils/format/dotted';
+import { priceText } from '@/utils/format/prices';
+import { tick } from '@/utils/platform/haptics';
 
 interface Props {
   purchase: Purchase;

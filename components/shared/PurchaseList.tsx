@@ -3,10 +3,11 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { groupByDay, newestFirst } from '@/rules/purchases';
+import type { Purchase } from '@/rules/records';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors/records';
-import type { Day, Purchase } from '@/types/records';
-import { dayText } from '@/utils/format';
+import type { Day } from '@/types/values';
+import { dayText } from '@/utils/format/dates';
 import { PurchaseRow } from './PurchaseRow';
 import { PurchaseSheet } from './PurchaseSheet';
 

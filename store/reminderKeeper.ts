@@ -2,13 +2,10 @@ import { remindersCopy } from '@/constants/copy/reminders';
 import { localDay, localMoment, localTime, shiftDays } from '@/rules/days';
 import type { Device } from '@/services/device';
 import { LocalReminders } from '@/services/reminders';
+import { TICK_MS } from './clock';
 import { selectWaitingPauses } from './selectors/habits';
 import { selectSettings } from './selectors/settings';
-import { clockTicked } from './status';
 import type { AppStore, RootState } from './types';
-
-/** Looks at the clock each second, which also notices a change of time or zone. */
-const TICK_MS = 1000;
 
 function wantedReminders(state: RootState, now: number): Map<string, { at: number; text: string }> {
   const { dailyReminder, pauseReminders, reminderTime } = selectSettings(state);
@@ -26,11 +23,8 @@ function wantedReminders(state: RootState, now: number): Map<string, { at: numbe
   return wanted;
 }
 
-/**
- * Moves the store's clock, and keeps reminders in step with the records, wherever those were
- * changed. Returns the way to stop.
- */
-export function keepTime(
+/** Keeps reminders in step with the records, wherever those changed. Returns the way to stop. */
+export function keepReminders(
   store: AppStore,
   device: Device,
   userId: string,
@@ -55,13 +49,7 @@ export function keepTime(
 
   function tick(): void {
     const now = device.now();
-    const { status, saved } = store.getState();
-    if (
-      Math.floor(now / 60_000) !== Math.floor(status.now / 60_000) ||
-      localDay(now) !== status.today
-    ) {
-      store.dispatch(clockTicked(now));
-    }
+    const { saved } = store.getState();
     const sources = [saved.tables.pauseSession, saved.tables.settings];
     if (isBusy || (now < nextDue && sources.every((source, index) => source === seen[index])))
       return;

@@ -1,9 +1,9 @@
 import { common } from '@/constants/copy/common';
 import { purchasesCopy } from '@/constants/copy/purchases';
+import type { Purchase } from '@/rules/records';
 import { deleteRecord } from '@/store/actions/write';
 import { UNDO_MS } from '@/store/queue';
 import type { Thunk } from '@/store/types';
-import type { Purchase } from '@/types/records';
 import { showToast } from '@/utils/toast';
 
 export function deletePurchase({ id, merchant }: Purchase): Thunk {

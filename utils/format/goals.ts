@@ -2,8 +2,8 @@ import { CATEGORY_NAMES } from '@/constants/copy/common';
 import { goalsCopy } from '@/constants/copy/goals';
 import type { GoalResult } from '@/rules/goals';
 import { regretPercent } from '@/rules/insights/tally';
-import type { GoalData } from '@/types/records';
-import { priceText, roundPriceText } from './format';
+import type { GoalData } from '@/rules/records';
+import { priceText, roundPriceText } from './prices';
 
 export function goalTitle({ type, target, period, category, currency }: GoalData): string {
   if (type === 'no_spend_days') return goalsCopy.noSpend(target, period);

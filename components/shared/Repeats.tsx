@@ -4,9 +4,9 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { purchasesCopy as copy } from '@/constants/copy/purchases';
 import { hasUncountedRepeats } from '@/rules/purchases';
+import type { Purchase } from '@/rules/records';
 import { countRepeats } from '@/store/actions/purchases';
 import { useAppDispatch } from '@/store/hooks';
-import type { Purchase } from '@/types/records';
 
 /** Equal bank rows are merged, but two equal fares in a day are real. */
 export function Repeats({ purchase }: { purchase: Purchase }): ReactElement | null {

@@ -11,8 +11,10 @@ import {
   TRIGGER_NAMES,
 } from '@/constants/copy/common';
 import { CORNERS, SPACE } from '@/constants/theme';
-import type { Purchase } from '@/types/records';
-import { dotted, priceText, timeText } from '@/utils/format';
+import type { Purchase } from '@/rules/records';
+import { timeText } from '@/utils/format/dates';
+import { dotted } from '@/utils/format/dotted';
+import { priceText } from '@/utils/format/prices';
 import { themed } from '@/utils/theme';
 import { VERDICT_LOOKS } from './verdicts';
 

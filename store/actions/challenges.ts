@@ -1,0 +1,37 @@
+import { localDay } from '@/rules/days';
+import type { ChallengeTemplate } from '@/types/content';
+import type { Thunk } from '../types';
+import { addRecord, DAILY_ACTION, updateRecord } from './write';
+
+export function startChallenge({
+  id: templateId,
+  title,
+  durationDays,
+}: ChallengeTemplate): Thunk<string> {
+  return (dispatch, _getState, { device }) => {
+    const startDate = localDay(device.now());
+    return dispatch(
+      addRecord('challenge', {
+        templateId,
+        title,
+        durationDays,
+        startDate,
+        status: 'active',
+        dailyChecks: [],
+      }),
+    );
+  };
+}
+
+export function checkIn(challengeId: string): Thunk {
+  return updateRecord(
+    'challenge',
+    challengeId,
+    ({ dailyChecks }, now) => ({ dailyChecks: [...new Set([...dailyChecks, localDay(now)])] }),
+    DAILY_ACTION,
+  );
+}
+
+export function abandonChallenge(id: string): Thunk {
+  return updateRecord('challenge', id, () => ({ status: 'abandoned' as const }));
+}
