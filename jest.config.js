@@ -13,6 +13,13 @@ const ESM_PACKAGES = [
   'unicode-segmenter',
   'uuid',
   'cookie',
+  '@noble',
+  '@exodus',
+  'htmlparser2',
+  'dom(elementtype|handler|utils|-serializer)',
+  'entities',
+  'read-excel-file',
+  'nanoid',
 ];
 
 const shared = {

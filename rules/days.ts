@@ -20,6 +20,11 @@ export function localTime(moment: number | Date): ClockTime {
   return lightFormat(moment, 'HH:mm');
 }
 
+/** Minutes that the local clock is ahead of UTC. */
+export function localOffset(moment: number): number {
+  return 0 - new Date(moment).getTimezoneOffset();
+}
+
 export function localMoment(day: Day, time: ClockTime = '12:00'): Date {
   return parseISO(`${day}T${time}`);
 }

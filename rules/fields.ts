@@ -1,11 +1,22 @@
-import { mixed, number, string, type NumberSchema, type StringSchema } from 'yup';
+import {
+  array,
+  boolean,
+  mixed,
+  number,
+  string,
+  type AnyObject,
+  type ArraySchema,
+  type NumberSchema,
+  type Schema,
+  type StringSchema,
+} from 'yup';
 import type { Day } from '@/types/values';
 import { AMOUNT_PROBLEMS } from './amountText';
 import { isCurrency } from './currencies';
 import { isClockTime, isDay } from './days';
 import { LIMITS } from './limits';
 import { largestAmountMinor } from './money';
-import { fitsLength, MOST_UNITS_PER_CHARACTER } from './text';
+import { byteLength, fitsLength, MOST_UNITS_PER_CHARACTER } from './text';
 
 // The rules for single fields, declared once for the forms and the server.
 
@@ -15,10 +26,27 @@ export interface FieldContext {
 }
 
 /** Yup's own type messages quote the value, which may be private. */
-const WRONG_TYPE = '${path} has the wrong type.';
+export const WRONG_TYPE = '${path} has the wrong type.';
 
 export function text(): StringSchema {
   return string().typeError(WRONG_TYPE);
+}
+
+export const flag = boolean().typeError('${path} must be true or false.');
+
+export function choice<Value extends string>(
+  values: readonly Value[],
+): StringSchema<Value | undefined> {
+  return text().oneOf(values).meta({ choices: values });
+}
+
+export function listOf<Entry>(
+  entry: Schema<Entry>,
+  most: number,
+): ArraySchema<Entry[] | undefined, AnyObject> {
+  const holds = (value: unknown): boolean =>
+    Array.isArray(value) && value.every((each) => entry.isValidSync(each, { strict: true }));
+  return array(entry).typeError(WRONG_TYPE).max(most).meta({ holds });
 }
 
 export function wholeNumber(): NumberSchema {
@@ -32,11 +60,18 @@ function textWhere(message: string, accepts: (value: string) => boolean): String
   return text().test({ message, skipAbsent: true, test: (value) => accepts(value ?? '') });
 }
 
+function looksLike(pattern: RegExp): (value: unknown) => boolean {
+  return (value) => typeof value === 'string' && pattern.test(value);
+}
+
 export function limitedText(subject: string, limit: number): StringSchema {
   return textWhere(
     `${subject} can be at most ${limit} characters.`,
     (value) => fitsLength(value.trim(), limit) && value.length <= limit * MOST_UNITS_PER_CHARACTER,
-  );
+  ).test({
+    message: `${subject} is too long to store.`,
+    test: (value) => byteLength(value ?? '') <= LIMITS.bytesPerText,
+  });
 }
 
 export function requiredName(subject: string, whenMissing: string): StringSchema<string> {
@@ -55,11 +90,16 @@ export function amountMinor(currencyField: string = 'currency'): NumberSchema {
     });
 }
 
+export const typedAmount = amountMinor().required();
+export const anyAmount = wholeNumber().positive(AMOUNT_PROBLEMS.notPositive).required();
 export const merchant = requiredName('The merchant', 'Enter where you bought it.');
 export const item = requiredName('The item', 'Enter what you want to buy.');
 export const note = limitedText('The note', LIMITS.note);
 export const link = limitedText('The link', LIMITS.link);
-export const currency = textWhere('That currency is not known.', isCurrency);
+export const bankText = limitedText('The bank’s text', LIMITS.bankText);
+export const currency = textWhere('That currency is not known.', isCurrency).meta({
+  holds: looksLike(/^[A-Z]{3}$/),
+});
 export const clockTime = textWhere('Enter a time like 21:40.', isClockTime);
 export const instant = text().datetime({ allowOffset: true, message: '${path} is not a time.' });
 export const IDENTIFIER_RULE = 'must be 1 to 128 letters, digits or the signs _ . : @ -';
@@ -69,10 +109,14 @@ export function isIdentifier(value: unknown): boolean {
   return typeof value === 'string' && /^[\w.:@-]{1,128}$/.test(value);
 }
 
+const looksLikeDay = looksLike(/^\d{4}-\d\d-\d\d$/);
+
 export const day = textWhere(
   `Choose a real date from ${LIMITS.earliestDay.slice(0, 4)} on.`,
   (value) => isDay(value) && value >= LIMITS.earliestDay,
-).required('Choose a date.');
+)
+  .required('Choose a date.')
+  .meta({ holds: looksLikeDay });
 
 export const pastDay = day.test({
   message: 'The date cannot be in the future.',
@@ -80,19 +124,30 @@ export const pastDay = day.test({
   test: (value, { options }) => value <= (options.context as FieldContext).latestDay,
 });
 
-const MOST_DAYS = 40_000;
+/** Days that cannot have happened yet came from a wrong clock, and are dropped. */
+function unionOfDays(
+  stored: Day[] | undefined,
+  sent: Day[] | undefined,
+  latest: Day,
+): Day[] | undefined {
+  if (!stored && !sent) return undefined;
+  return [...new Set([...(stored ?? []), ...(sent ?? [])])].filter((each) => each <= latest).sort();
+}
 
-/** One test for the whole list, since a streak holds years of days. */
+/** It only grows. One test for the whole list, since a streak holds years of days. */
 export const dayList = mixed<Day[]>()
-  .required()
-  .test(
-    'days',
-    '${path} must be a list of dates.',
-    (value) =>
+  .test({
+    message: `\${path} must be a list of at most ${LIMITS.days} dates.`,
+    skipAbsent: true,
+    test: (value) =>
       Array.isArray(value) &&
-      value.length <= MOST_DAYS &&
+      value.length <= LIMITS.days &&
       value.every((entry) => typeof entry === 'string' && isDay(entry)),
-  );
+  })
+  .meta({
+    grows: unionOfDays,
+    holds: (value) => Array.isArray(value) && value.every(looksLikeDay),
+  });
 
 export const email = text()
   .transform((value: unknown) =>

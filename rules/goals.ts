@@ -1,25 +1,7 @@
 import type { GoalData, PurchaseData } from '@/rules/records';
 import type { Day } from '@/types/values';
-import type { GoalPeriod, GoalType } from '@/types/vocabulary';
 import { daysBetween, shiftDays, shiftMonths, type DaySpan } from './days';
 import { addTo, type Totals } from './money';
-
-/** February is the shortest month that a monthly target has to fit. */
-const FEWEST_DAYS: Record<GoalPeriod, number> = { week: 7, month: 28 };
-
-/** What is wrong with a target that is a count of days or a percentage, if anything. */
-export function countTargetProblem(
-  type: GoalType,
-  period: GoalPeriod,
-  target: number,
-): string | undefined {
-  const isRate = type === 'regret_rate_below';
-  const most = isRate ? 100 : FEWEST_DAYS[period];
-  if (Number.isInteger(target) && target >= 1 && target <= most) return undefined;
-  return isRate
-    ? 'Enter a whole percentage from 1 to 100.'
-    : `Enter a whole number of days from 1 to ${most}.`;
-}
 
 export interface GoalResult extends DaySpan {
   target: number;

@@ -1,4 +1,4 @@
-import type { Money } from '@/types/values';
+import type { Day, Money } from '@/types/values';
 import { decimalsOf } from './currencies';
 import { LIMITS } from './limits';
 
@@ -8,6 +8,11 @@ export function toUnits(amountMinor: number, currency: string): number {
 
 export function largestAmountMinor(currency: string): number {
   return LIMITS.amount * 10 ** decimalsOf(currency);
+}
+
+/** What a purchase adds to a spending total: nothing once it is refunded. */
+export function spentOn(purchase: Money & { refundedOn?: Day | null }): Money {
+  return purchase.refundedOn ? { amountMinor: 0, currency: purchase.currency } : purchase;
 }
 
 /** Minor units by currency code. Amounts in different currencies are never added together. */

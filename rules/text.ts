@@ -17,6 +17,10 @@ export function fitsLength(text: string, limit: number): boolean {
   return text.length <= limit || firstCharacters(text, limit).join('').length === text.length;
 }
 
+export function byteLength(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 export function shorten(text: string, limit: number): string {
   return fitsLength(text, limit) ? text : `${firstCharacters(text, limit - 1).join('')}…`;
 }

@@ -9,7 +9,12 @@ export interface Change<K extends Kind = Kind> {
   data: DataByKind[K] | null;
 }
 
-export interface Write<K extends WritableKind = WritableKind> extends Change<K> {
+export interface Edit<K extends Kind = Kind> extends Change<K> {
+  /** The fields that it claims; without this, all. With none, it only creates a missing record. */
+  changed?: string[];
+}
+
+export interface Write<K extends WritableKind = WritableKind> extends Edit<K> {
   writeId: string;
 }
 
@@ -20,6 +25,8 @@ export interface Rejection {
 
 export interface PushAnswer {
   rejected: Rejection[];
+  /** If asked for, and anything was stored: shown at a pull, it finds out whether that was lost. */
+  receipt?: string;
 }
 
 export interface PullAnswer {
@@ -28,6 +35,8 @@ export interface PullAnswer {
   hasMore: boolean;
   /** How many changes follow this page, for showing progress. */
   remaining: number;
+  /** Set when the server may have lost what it had confirmed: the time of the latest of that. */
+  lostUpTo?: number;
 }
 
 export interface CodeAnswer {

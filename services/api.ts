@@ -28,7 +28,7 @@ export interface Api {
   verifyCode(email: string, code: string): Promise<wire.SignInAnswer>;
   logOut(): Promise<unknown>;
   push(writes: wire.Write[]): Promise<wire.PushAnswer>;
-  pull(since: string): Promise<wire.PullAnswer>;
+  pull(since: string, receipts?: readonly string[]): Promise<wire.PullAnswer>;
   institutions(): Promise<{ institutions: wire.Institution[] }>;
   link(institutionId: string): Promise<wire.AccountsAnswer>;
   refresh(accountId: string): Promise<wire.AccountsAnswer>;
@@ -77,8 +77,12 @@ export function createApi(
     requestCode: (email) => call('POST', '/auth/otp/request', { email }),
     verifyCode: (email, code) => call('POST', '/auth/otp/verify', { email, code }),
     logOut: () => call('POST', '/auth/logout'),
-    push: (writes) => call('POST', '/sync', { writes }),
-    pull: (since) => call('GET', `/sync?since=${encodeURIComponent(since)}`),
+    push: (writes) => call('POST', '/sync', { writes, wantsReceipt: true }),
+    pull: (since, receipts = []) =>
+      call(
+        'GET',
+        `/sync?${new URLSearchParams([['since', since], ...receipts.map((receipt) => ['receipt', receipt])])}`,
+      ),
     institutions: () => call('GET', '/accounts/institutions'),
     link: (institutionId) => call('POST', '/accounts/link', { institutionId }),
     refresh: (id) => call('POST', `${account(id)}/refresh`),

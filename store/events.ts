@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
-import type { Change, PullAnswer, Rejection } from '@/rules/wire';
-import type { Preferences, QueuedWrite } from '@/services/storage/state';
+import type { Change, PullAnswer, PushAnswer } from '@/rules/wire';
+import type { Preferences } from '@/services/storage/preferences';
+import type { QueuedWrite } from '@/services/storage/state';
 
 // Everything that changes what a device saves.
 
@@ -15,6 +16,8 @@ export const writeWithdrawn = createAction<{
   pullAgain?: boolean;
 }>('writeWithdrawn');
 export const rejectionsRetried = createAction('rejectionsRetried');
-export const pushed = createAction<{ writeIds: string[]; rejected: Rejection[] }>('pushed');
+export const pushed = createAction<PushAnswer & { writeIds: string[] }>('pushed');
 export const pulled = createAction<PullAnswer & { since: string }>('pulled');
+/** The server had lost writes and now has them again, apart from those it refused. */
+export const serverRefilled = createAction<{ refused: QueuedWrite[] }>('serverRefilled');
 export const preferencesChanged = createAction<Partial<Preferences>>('preferencesChanged');

@@ -21,16 +21,35 @@ export function isUnsent({ rejection }: QueuedWrite): boolean {
   return rejection === undefined;
 }
 
-/** A write holds its whole record, so it replaces earlier ones. A delete may be undone, so does not. */
+export function nextOrder(queue: readonly QueuedWrite[], now: number): number {
+  return Math.max(now, (queue.at(-1)?.order ?? 0) + 1);
+}
+
+function claimsAllOf({ changed }: Write, earlier: Write): boolean {
+  return !changed || (earlier.changed?.every((name) => changed.includes(name)) ?? false);
+}
+
+/**
+ * A write replaces an earlier one whose every field it claims. Others keep their place, and with it
+ * the time at which they were made. A refused one is tried again as part of the new write, which may
+ * have mended it. A delete may be undone, so it replaces nothing.
+ */
 export function enqueue(
   queue: readonly QueuedWrite[],
   writes: readonly QueuedWrite[],
 ): QueuedWrite[] {
-  const isReplaced = (earlier: QueuedWrite): boolean =>
-    writes.some(
-      ({ kind, id, data }) => data !== null && id === earlier.id && kind === earlier.kind,
-    );
-  return [...queue.filter((earlier) => !isReplaced(earlier)), ...writes];
+  const ids = new Set(writes.map(({ id }) => id));
+  const added = new Map(writes.map((write) => [recordKey(write), write]));
+  const kept = queue.filter((earlier) => {
+    const write = ids.has(earlier.id) && added.get(recordKey(earlier));
+    if (!write || write.data === null) return true;
+    if (isUnsent(earlier)) return !claimsAllOf(write, earlier);
+    const changed = earlier.changed &&
+      write.changed && [...new Set([...earlier.changed, ...write.changed])];
+    added.set(recordKey(write), { ...write, changed, chunk: undefined });
+    return false;
+  });
+  return [...kept, ...added.values()];
 }
 
 export function nextBatch(queue: readonly QueuedWrite[], now: number): Write[] {
@@ -38,8 +57,8 @@ export function nextBatch(queue: readonly QueuedWrite[], now: number): Write[] {
   let characters = 0;
   for (const queued of queue) {
     if (!isUnsent(queued) || isHeld(queued, now)) continue;
-    const { writeId, kind, id, updatedAt, data } = queued;
-    batch.push({ writeId, kind, id, updatedAt, data });
+    const { writeId, kind, id, updatedAt, data, changed } = queued;
+    batch.push({ writeId, kind, id, updatedAt, data, changed });
     characters += JSON.stringify(data).length;
     if (batch.length === LIMITS.writesPerPush || characters > CHARACTERS_PER_PUSH) break;
   }

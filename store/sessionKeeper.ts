@@ -2,7 +2,7 @@ import { createApi, type Api, type ApiFailure } from '@/services/api';
 import type { Device } from '@/services/device';
 import { parseStored } from '@/services/storage/keyValue';
 import { LoadFailure, loadSavedState, type LoadProblem } from '@/services/storage/load';
-import { wipeUserData } from '@/services/storage/saver';
+import { wipeUserData } from '@/services/storage/wipe';
 import type { Session } from '@/services/storage/state';
 import type { AppStore } from './types';
 import { openUserStore, type UserStore } from './userStore';

@@ -1,7 +1,10 @@
+import type { Change, PullAnswer } from '@/rules/wire';
 import { ApiFailure, type Api } from '@/services/api';
 import type { Device } from '@/services/device';
-import { pulled, pushed } from './events';
-import { HOLD_MS, isHeld, nextBatch } from './queue';
+import type { QueuedWrite } from '@/services/storage/state';
+import { pulled, pushed, serverRefilled } from './events';
+import { HOLD_MS, isHeld, isUnsent, nextBatch, recordKey } from './queue';
+import { lostRecords } from './restore';
 import { downloadProgressed, syncEnded, type SyncOutcome } from './status';
 import type { AppStore } from './types';
 
@@ -93,9 +96,9 @@ export class Syncer {
     while (!this.isStopped) {
       const writes = nextBatch(this.store.getState().saved.queue, this.device.now());
       if (writes.length === 0) return;
-      const { rejected } = await this.api.push(writes);
+      const answer = await this.api.push(writes);
       if (this.isStopped) return;
-      this.store.dispatch(pushed({ writeIds: writes.map(({ writeId }) => writeId), rejected }));
+      this.store.dispatch(pushed({ ...answer, writeIds: writes.map(({ writeId }) => writeId) }));
     }
   }
 
@@ -103,13 +106,41 @@ export class Syncer {
     let since = this.store.getState().saved.cursor;
     let done = 0;
     while (!this.isStopped) {
-      const answer = await this.api.pull(since);
+      const answer = await this.api.pull(since, this.store.getState().saved.receipts);
       if (this.isStopped) return;
+      if (answer.lostUpTo !== undefined) {
+        await this.refill(answer.lostUpTo);
+        return this.pull();
+      }
       this.store.dispatch(pulled({ ...answer, since }));
       if (!answer.hasMore) return;
       done += answer.changes.length;
       this.store.dispatch(downloadProgressed({ done, total: done + answer.remaining }));
       since = answer.cursor;
     }
+  }
+
+  /** Sends what the server lost. Nothing is queued: if this is cut off, the next pull asks again. */
+  private async refill(lostUpTo: number): Promise<void> {
+    const onServer: Change[] = [];
+    for (let page: PullAnswer | undefined; page?.hasMore !== false && !this.isStopped;) {
+      page = await this.api.pull(page?.cursor ?? '');
+      onServer.push(...page.changes);
+    }
+    const { tables, queue } = this.store.getState().saved;
+    const setAside = new Set(queue.filter((write) => !isUnsent(write)).map(recordKey));
+    let lost = lostRecords(tables, onServer, lostUpTo)
+      .filter((record) => !setAside.has(recordKey(record)))
+      .map((record): QueuedWrite => ({ ...record, writeId: this.device.newId(), order: 0 }));
+    const refused: QueuedWrite[] = [];
+    while (lost.length > 0 && !this.isStopped) {
+      const writes = nextBatch(lost, this.device.now());
+      for (const { writeId, reason } of (await this.api.push(writes)).rejected) {
+        const write = lost.find((each) => each.writeId === writeId);
+        if (write) refused.push({ ...write, rejection: reason });
+      }
+      lost = lost.slice(writes.length);
+    }
+    if (!this.isStopped) this.store.dispatch(serverRefilled({ refused }));
   }
 }

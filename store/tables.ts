@@ -1,8 +1,9 @@
-import { toEntity } from '@/rules/merge';
-import type { Entity, Kind } from '@/rules/records';
+import { KINDS, type Entity, type Kind } from '@/rules/records';
+import { isSameRecord, readEntity } from '@/rules/records/entity';
 import type { Change } from '@/rules/wire';
 import { partOf } from '@/services/storage/parts';
 import type { Table, Tables } from '@/services/storage/state';
+import { recordKey } from './queue';
 
 export function findEntity<K extends Kind>(
   tables: Tables,
@@ -12,31 +13,38 @@ export function findEntity<K extends Kind>(
   return (tables[kind] as Table<K>)[partOf(kind, id)]?.find((entity) => entity.id === id);
 }
 
-function isSame(a: Entity, b: Entity): boolean {
-  if (a.updatedAt !== b.updatedAt) return false;
-  const text = (entity: Entity, name: string): string =>
-    JSON.stringify(Reflect.get(entity, name) ?? null);
-  return Object.keys({ ...a, ...b }).every((name) => text(a, name) === text(b, name));
-}
-
 /**
  * Parts that nothing changed in keep their reference, which is how storage and selectors know to
- * skip them. That includes the server's echo of this device's own write.
+ * skip them. That includes the server's echo of this device's own write. Of changes that the server
+ * has `confirmed`, those that leave nothing to show leave a remnant.
  */
-export function applyChanges(tables: Tables, changes: readonly Change[]): Tables {
+export function applyChanges(
+  tables: Tables,
+  changes: readonly Change[],
+  { confirmed = false } = {},
+): Tables {
   const copies: Partial<Record<Kind, (readonly Entity[])[]>> = {};
-  for (const change of changes) {
-    const { kind, id, data } = change;
-    // A newer server may know kinds that this version does not.
-    const table = copies[kind] ?? (tables[kind] as Table | undefined);
-    if (!table) continue;
+  function place(kind: Kind, id: string, entity: Entity | undefined): void {
+    const original = tables[kind] as Table;
     const index = partOf(kind, id);
-    const part = table[index] ?? [];
-    const existing = part.find((entity) => entity.id === id);
-    const entity = data && toEntity(change, data);
-    if (existing && entity ? isSame(existing, entity) : !existing && !entity) continue;
-    const others = existing ? part.filter((other) => other !== existing) : part;
-    (copies[kind] ??= [...table])[index] = entity ? [...others, entity] : others;
+    const part = (copies[kind] ?? original)[index] ?? [];
+    const at = part.findIndex((other) => other.id === id);
+    const existing = at < 0 ? undefined : part[at];
+    if (existing && entity ? isSameRecord(existing, entity) : existing === entity) return;
+    const copy = part === original[index] ? [...part] : (part as Entity[]);
+    if (existing) copy.splice(at, 1);
+    if (entity) copy.push(entity);
+    (copies[kind] ??= [...original])[index] = copy;
+  }
+
+  for (const change of changes) {
+    const { kind, id, updatedAt, data } = change;
+    const isKnown = KINDS.includes(kind);
+    const entity = isKnown && data ? readEntity(kind, change, data) : undefined;
+    if (isKnown) place(kind, id, entity);
+    if (!confirmed) continue;
+    const key = recordKey(change);
+    place('remnant', key, entity ? undefined : { id: key, updatedAt, data });
   }
   return Object.keys(copies).length > 0 ? ({ ...tables, ...copies } as Tables) : tables;
 }

@@ -2,7 +2,7 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import type { Visit } from '@/rules/visit';
 import type { Api } from '@/services/api';
 import type { Device } from '@/services/device';
-import type { SavedState } from '@/services/storage/state';
+import type { QueuedWrite, SavedState } from '@/services/storage/state';
 import type { Status, SyncOutcome } from './status';
 
 export interface RootState {
@@ -18,6 +18,8 @@ export interface Tools {
   api: Api;
   /** Resolves once all that was queued before the call has been tried. */
   sync(): Promise<SyncOutcome>;
+  /** Stores writes whole or not at all, before they enter the state. */
+  saveBundle(writes: readonly QueuedWrite[]): Promise<void>;
 }
 
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Tools, UnknownAction>;

@@ -2,14 +2,11 @@ import { combineReducers, configureStore, isAnyOf, type Middleware } from '@redu
 import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import type { Api } from '@/services/api';
 import type { Device } from '@/services/device';
-import { userPrefix } from '@/services/storage/keyValue';
-import { queueKey, readQueuedWrite } from '@/services/storage/layout';
 import { Saver } from '@/services/storage/saver';
 import type { SavedState } from '@/services/storage/state';
 import { refreshDeck } from './actions/review';
-import { discardWrite } from './actions/write';
 import { pulled, pushed, rejectionsRetried, writesFound, writeWithdrawn, written } from './events';
-import { isHeld } from './queue';
+import { followOtherTabs } from './otherTabs';
 import { savedReducer } from './savedReducer';
 import { saveEnded, statusAt, statusReducer } from './status';
 import { Syncer } from './syncer';
@@ -74,7 +71,14 @@ export async function openUserStore(
       return result;
     };
 
-  const tools: Tools = { device, api, sync: () => syncer.now() };
+  let isClosed = false;
+  const tools: Tools = {
+    device,
+    api,
+    sync: () => syncer.now(),
+    saveBundle: (writes) =>
+      isClosed ? Promise.reject(new Error('The store is closed')) : saver.saveBundle(writes),
+  };
   // Unserialized, the engine is handed the state itself and can write only what changed.
   const asObjects = { serialize: false, deserialize: false };
   const reduxStore = configureStore({
@@ -104,29 +108,20 @@ export async function openUserStore(
       void retryFailedSave();
       void syncer.now();
     }),
-    device.events.onStorageChange((key, text) => {
-      const write = key.startsWith(`${userPrefix(userId)}queue/`)
-        ? readQueuedWrite(text)
-        : undefined;
-      // A held delete is left to the tab that can still undo it.
-      if (write && !isHeld(write, device.now())) store.dispatch(writesFound([write]));
-      // This tab was opened while a delete was held, and the other tab has just undone it.
-      const undone =
-        text === null &&
-        store.getState().saved.queue.find((queued) => key.endsWith(queueKey(queued)));
-      if (undone && isHeld(undone, device.now())) store.dispatch(discardWrite(undone));
-    }),
+    followOtherTabs(store, device, userId),
   ];
   void syncer.now();
 
   return {
     store,
     async close() {
+      isClosed = true;
       syncer.stop();
       for (const stop of stopListening) stop();
       persistor.pause();
       await persistor.flush();
       await retryFailedSave();
+      await saver.idle();
     },
   };
 }

@@ -39,6 +39,8 @@ export type Verdict = Exclude<Rating, 'unrated'>;
 export const SOURCES = ['manual', 'linked'] as const;
 export type Source = (typeof SOURCES)[number];
 
+export const DATE_KINDS = ['posted'] as const;
+
 export const PAUSE_OUTCOMES = ['abandoned', 'skipped', 'bought', 'waiting'] as const;
 export type PauseOutcome = (typeof PAUSE_OUTCOMES)[number];
 

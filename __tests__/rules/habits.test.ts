@@ -1,8 +1,9 @@
 import { standingOf } from '@/rules/challenges';
 import { DAY_MS, isDay, isoWeekday, shiftDays } from '@/rules/days';
-import { countTargetProblem, currentResult, endedResults, withTerms } from '@/rules/goals';
+import { currentResult, endedResults, withTerms } from '@/rules/goals';
 import { minutesOfWork, outcomeAt, reminderAfterWait, savedTotals } from '@/rules/pauses';
 import type { ChallengeData, GoalData, PauseSessionData, Purchase } from '@/rules/records';
+import { countTargetProblem } from '@/rules/records/goal';
 import { streakOf } from '@/rules/streak';
 import { NOON, purchaseOf, setZone } from '../harness/device';
 
@@ -126,7 +127,10 @@ it.each([
 ])(
   'active days %j give, on day %i, a streak of %i and a longest of %i',
   (days, today, current, longest) => {
-    expect(streakOf(days.map(march), march(today))).toMatchObject({ current, longest });
+    expect(streakOf({ activeDays: days.map(march) }, march(today))).toMatchObject({
+      current,
+      longest,
+    });
   },
 );
 

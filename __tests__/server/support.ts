@@ -72,7 +72,7 @@ export async function textAtRest(settings: Settings): Promise<string> {
     readFileSync(path.join(config.dataDir, name), 'latin1'),
   );
   const db = await openDatabase(config);
-  const tables = ['users', 'sessions', 'sign_ins', 'records', 'applied_writes'] as const;
+  const tables = ['users', 'sessions', 'sign_ins', 'records', 'applied_writes', 'commits'] as const;
   const rows = await Promise.all(tables.map((name) => db.selectFrom(name).selectAll().execute()));
   await db.destroy();
   return JSON.stringify(rows) + files.join();

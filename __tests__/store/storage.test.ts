@@ -216,7 +216,7 @@ describe('damage', () => {
 
   it('storage from a newer version is never repaired', async () => {
     const { phone } = await withUnsentPurchase();
-    phone.disk.values.set(keyWith(phone, '/head', 'version'), '{"version":2}');
+    phone.disk.values.set(keyWith(phone, '/head', 'version'), '{"version":3}');
     const before = new Map(phone.disk.values);
     await phone.restart();
     await phone.keeper.start();

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { DAY_MS, HOUR_MS } from '@/rules/days';
 import { TIMEOUT_MS } from '@/services/api';
+import { exportData } from '@/store/actions/export';
 import * as online from '@/store/actions/online';
 import { addPurchase, editPurchase, ratePurchase, tagRegret } from '@/store/actions/purchases';
 import { deleteRecord, discardWrite } from '@/store/actions/write';
 import { rejectionsRetried } from '@/store/events';
 import { HOLD_MS, UNDO_MS } from '@/store/queue';
-import { selectStreak } from '@/store/selectors/habits';
+import { selectStreak } from '@/store/selectors/streak';
 import { selectLinkedAccounts } from '@/store/selectors/purchases';
 import { selectRejected, selectUnsentCount } from '@/store/selectors/sync';
 import {
@@ -190,10 +191,10 @@ it('stores and exports odd names as typed, and exports nothing while offline', a
   for (const merchant of names) a.dispatch(addPurchase({ ...COFFEE, merchant }));
   a.network = 'offline';
   await a.restart();
-  await expect(a.dispatch(online.exportData())).rejects.toMatchObject({ code: 'offline' });
+  await expect(a.dispatch(exportData())).rejects.toMatchObject({ code: 'offline' });
   expect(a.purchases.map(({ merchant }) => merchant).sort()).toEqual(names);
   a.network = 'online';
-  await a.dispatch(online.exportData());
+  await a.dispatch(exportData());
   expect(a.exports).toHaveLength(1);
   for (const name of names) expect(a.exports[0]).toContain(name);
 });

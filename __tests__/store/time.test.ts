@@ -7,7 +7,7 @@ import { beginSettings, changeSettings } from '@/store/actions/settings';
 import { putRecord } from '@/store/actions/write';
 import { followClock } from '@/store/clock';
 import { keepReminders } from '@/store/reminderKeeper';
-import { selectStreak } from '@/store/selectors/habits';
+import { selectStreak } from '@/store/selectors/streak';
 import { selectRejected } from '@/store/selectors/sync';
 import { COFFEE, settle, setUpWorld, setZone, type Phone } from '../harness/device';
 

@@ -16,7 +16,7 @@ import {
   weekdaysFrom,
 } from '@/rules/days';
 import { useAppSelector } from '@/store/hooks';
-import { selectActiveDays, selectStreak } from '@/store/selectors/habits';
+import { selectActiveDays, selectStreak } from '@/store/selectors/streak';
 import { selectToday } from '@/store/selectors/records';
 import { monthAndYear, weekdayName } from '@/utils/format/dates';
 import { firstWeekday } from '@/utils/platform/locale';

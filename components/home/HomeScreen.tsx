@@ -12,8 +12,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { common } from '@/constants/copy/common';
 import { homeCopy as copy } from '@/constants/copy/home';
-import { useAppSelector } from '@/store/hooks';
-import { selectNewestGoal, selectStreak, selectSuggestedLesson } from '@/store/selectors/habits';
+import { syncNow } from '@/store/actions/online';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectNewestGoal, selectSuggestedLesson } from '@/store/selectors/habits';
+import { selectStreak } from '@/store/selectors/streak';
 import {
   selectLinkedAccounts,
   selectPurchaseCount,
@@ -82,6 +84,7 @@ function NewestGoal({ today }: { today: string }): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const lesson = useAppSelector(selectSuggestedLesson);
   const accounts = useAppSelector(selectLinkedAccounts);
@@ -102,7 +105,13 @@ export function HomeScreen(): ReactElement {
     />
   );
   return (
-    <Screen kind="tab" title={common.today} overline={weekdayAndDate(today, today)}>
+    <Screen
+      kind="tab"
+      title={common.today}
+      overline={weekdayAndDate(today, today)}
+      onRefresh={() => dispatch(syncNow())}
+    >
+      <SyncLine />
       {[...expired].map((name) => (
         <Notice
           key={name}
@@ -157,7 +166,6 @@ export function HomeScreen(): ReactElement {
           />
         </Card>
       )}
-      <SyncLine />
     </Screen>
   );
 }

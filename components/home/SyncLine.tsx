@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { common } from '@/constants/copy/common';
-import { syncCopy as copy } from '@/constants/copy/shell';
+import { syncCopy as copy } from '@/constants/copy/sync';
 import { useAppSelector } from '@/store/hooks';
 import { selectRejected, selectUnsentCount } from '@/store/selectors/sync';
 import { dotted } from '@/utils/format/dotted';

@@ -13,7 +13,7 @@ import { SPACE } from '@/constants/theme';
 import { RATINGS_TO_UNLOCK } from '@/rules/insights/tally';
 import { summarizeVisit, type Visit } from '@/rules/visit';
 import { useAppSelector } from '@/store/hooks';
-import { selectStreak } from '@/store/selectors/habits';
+import { selectStreak } from '@/store/selectors/streak';
 import { selectRatedCount } from '@/store/selectors/purchases';
 import { selectCurrency } from '@/store/selectors/settings';
 import { totalsText } from '@/utils/format/prices';

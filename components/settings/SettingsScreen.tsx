@@ -8,7 +8,7 @@ import { Question } from '@/components/ui/Question';
 import { Screen } from '@/components/ui/Screen';
 import { common } from '@/constants/copy/common';
 import { settingsCopy as copy } from '@/constants/copy/settings';
-import { exportData } from '@/store/actions/online';
+import { exportData } from '@/store/actions/export';
 import { changeSettings } from '@/store/actions/settings';
 import { useAppDispatch, useAppSelector, useSessionKeeper } from '@/store/hooks';
 import { selectCurrency } from '@/store/selectors/settings';

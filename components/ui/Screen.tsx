@@ -9,6 +9,7 @@ import { themed } from '@/utils/theme';
 import { RoundButton } from './Button';
 import { Column, Row } from './Layout';
 import { StandingWarning } from './Notice';
+import { PullToRefresh } from './PullToRefresh';
 import { Text } from './Text';
 
 interface Props {
@@ -21,6 +22,8 @@ interface Props {
   footer?: ReactNode;
   /** For content that scrolls by itself, or must not. */
   isFixed?: boolean;
+  /** Pulling the content down runs this. */
+  onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
 
@@ -31,6 +34,7 @@ export function Screen({
   action,
   footer,
   isFixed,
+  onRefresh,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -74,6 +78,7 @@ export function Screen({
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
+          refreshControl={onRefresh && <PullToRefresh refreshing={false} refresh={onRefresh} />}
         >
           {children}
         </ScrollView>

@@ -52,6 +52,8 @@ export const settingsCopy = {
     challenge: 'Challenge',
     streak: 'Streak',
     subscription: 'Subscription',
+    merchant: 'Merchant',
+    statement: 'Statement',
     settings: 'Settings',
   } satisfies Record<WritableKind, string>,
 };

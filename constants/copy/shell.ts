@@ -1,5 +1,3 @@
-import { counted } from './common';
-
 export const shellCopy = {
   loadProblems: {
     unreadable: {
@@ -29,12 +27,4 @@ export const shellCopy = {
   },
   savingBroken:
     'Could not save to this device. Its storage may be full. Keep the app open and online, and your changes still reach the server.',
-};
-
-export const syncCopy = {
-  download: (done: number, total: number): string => `Syncing ${done} of ${total}`,
-  unsent: (count: number): string => `${counted(count, 'change')} waiting to sync`,
-  rejected: (count: number): string => `${counted(count, 'change')} not accepted by the server`,
-  failed: 'Could not sync. Trying again soon',
-  review: 'Review',
 };

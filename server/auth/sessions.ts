@@ -20,7 +20,14 @@ export async function startSession(
   const newId = randomUUID();
   const { id: userId } = await db
     .insertInto('users')
-    .values({ id: newId, email, created_at: now, last_position: 0, record_count: 0 })
+    .values({
+      id: newId,
+      email,
+      created_at: now,
+      last_position: 0,
+      record_count: 0,
+      write_count: 0,
+    })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();

@@ -1,5 +1,6 @@
-import { dataOf, stampAfter, toEntity } from '@/rules/merge';
-import type { Account, AccountData, Purchase } from '@/rules/records';
+import { stampAfter } from '@/rules/merge';
+import type { Account, AccountData } from '@/rules/records';
+import { dataOf, toEntity } from '@/rules/records/entity';
 import { digest } from '../digest';
 import { ApiError } from '../errors';
 import type { Services } from '../services';
@@ -117,15 +118,10 @@ export async function refreshAccount(
   });
 }
 
-/** The stamp stays, so a rating made offline before the unlinking still wins. */
-function detach(ledger: Ledger, purchase: Purchase): void {
-  const { id, updatedAt } = purchase;
-  ledger.put({
-    kind: 'purchase',
-    id,
-    updatedAt,
-    data: { ...dataOf<'purchase'>(purchase), accountId: null },
-  });
+/** The stamps stay, so a rating made offline before the unlinking still wins. */
+function detach(ledger: Ledger, purchaseId: string): void {
+  const stored = ledger.get('purchase', purchaseId);
+  if (stored?.data) ledger.put({ ...stored, data: { ...stored.data, accountId: null } });
 }
 
 export function unlinkAccount(
@@ -137,7 +133,7 @@ export function unlinkAccount(
     const account = dataOf<'account'>(linkedAccount(await ledger.loadAll('account'), accountId));
     putAccount(ledger, accountId, { ...account, status: 'unlinked', balanceMinor: 0 }, now());
     for (const purchase of await ledger.loadAll('purchase')) {
-      if (purchase.accountId === accountId) detach(ledger, purchase);
+      if (purchase.accountId === accountId) detach(ledger, purchase.id);
     }
   });
 }

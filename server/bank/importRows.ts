@@ -55,8 +55,8 @@ export async function importRows(
       }
       continue;
     }
-    if (ledger.isFull)
-      throw new ApiError(413, 'too_large', 'This account has no room for more purchases.');
+    const noRoom = await ledger.roomProblem('purchase');
+    if (noRoom) throw new ApiError(413, 'too_large', noRoom);
     const data: PurchaseData = {
       source: 'linked',
       accountId,

@@ -9,6 +9,8 @@ export interface Tables {
     /** The position of the user's latest change, which cursors refer to. */
     last_position: number;
     record_count: number;
+    /** How many versions have ever been stored for the user. */
+    write_count: number;
   };
   sessions: {
     token_hash: string;
@@ -25,8 +27,12 @@ export interface Tables {
     updated_at: number;
     /** JSON, or null for a deleted record. */
     data: string | null;
+    /** JSON: when each field was last written, or null if all were at `updated_at`. */
+    stamps: string | null;
   };
-  applied_writes: { user_id: string; write_id: string };
+  applied_writes: { user_id: string; write_id: string; write_count: number };
+  /** The positions that each recent transaction took. */
+  commits: { user_id: string; first_position: number; last_position: number };
 }
 
 export type Database = Kysely<Tables>;

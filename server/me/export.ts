@@ -4,7 +4,7 @@ import { toUnits } from '@/rules/money';
 import { outcomeAt } from '@/rules/pauses';
 import { newestFirst } from '@/rules/purchases';
 import type { Entity, Goal, Kind, Purchase } from '@/rules/records';
-import { streakOf } from '@/rules/streak';
+import { NO_STREAK, streakOf } from '@/rules/streak';
 import { detectSeries, subscriptionRows } from '@/rules/subscriptions/rows';
 import type { Day, Money } from '@/types/values';
 import { accountDeleted } from '../auth/sessions';
@@ -53,7 +53,7 @@ export async function exportUser(
   const purchases = (await all('purchase')).sort(newestFirst);
   const [settings] = await all('settings');
   const { id, updatedAt, hourlyPayMinor, ...preferences } = settings ?? {};
-  const activeDays = (await all('streak'))[0]?.activeDays ?? [];
+  const [streak = NO_STREAK] = await all('streak');
   const choices = await all('subscription');
   const rows = subscriptionRows(detectSeries(purchases), choices, today);
 
@@ -85,7 +85,7 @@ export async function exportUser(
       ...challenge,
       status: standingOf(challenge, today).status,
     })),
-    streak: { ...streakOf(activeDays, today), activeDays },
+    streak: { ...streakOf(streak, today), activeDays: streak.activeDays },
     subscriptions: [
       ...rows.map(({ reviewedAmountMinor, ...row }) =>
         Object.assign(withAmount(row), {

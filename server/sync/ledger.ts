@@ -1,10 +1,13 @@
+import type { SelectQueryBuilder } from 'kysely';
 import { LIMITS } from '@/rules/limits';
-import { toEntity } from '@/rules/merge';
-import type { DataByKind, Entity, Kind } from '@/rules/records';
+import type { Version } from '@/rules/merge';
+import { RECORDS, type DataByKind, type Entity, type Kind } from '@/rules/records';
+import { toEntity } from '@/rules/records/entity';
 import type { Change } from '@/rules/wire';
 import { accountDeleted } from '../auth/sessions';
 import type { Database, Tables } from '../db/tables';
 import { transact } from '../db/transact';
+import { forgetOldHistory, POSITIONS_PER_MS } from './history';
 
 /** Keeps a statement under both databases' limits on parameters. */
 const ROWS_PER_STATEMENT = 1000;
@@ -22,33 +25,52 @@ export function changeOfRow({ kind, id, updated_at, data }: RecordRow): Change {
   return { kind, id, updatedAt: updated_at, data: data === null ? null : JSON.parse(data) };
 }
 
+function liveRecords(
+  db: Database,
+  userId: string,
+  kind: Kind,
+): SelectQueryBuilder<Tables, 'records', object> {
+  return db
+    .selectFrom('records')
+    .where('user_id', '=', userId)
+    .where('kind', '=', kind)
+    .where('data', 'is not', null);
+}
+
+function entityOf<K extends Kind>(change: Change): Entity<K> {
+  return toEntity<K>(change, change.data as DataByKind[K]);
+}
+
 /** Every record of a kind that is not deleted. */
 export async function readAll<K extends Kind>(
   db: Database,
   userId: string,
   kind: K,
 ): Promise<Entity<K>[]> {
-  const rows = await db
-    .selectFrom('records')
-    .select(CHANGE_COLUMNS)
-    .where('user_id', '=', userId)
-    .where('kind', '=', kind as Kind)
-    .where('data', 'is not', null)
-    .orderBy('id')
-    .execute();
-  return rows.map(changeOfRow).map((change) => toEntity<K>(change, change.data as DataByKind[K]));
+  const rows = await liveRecords(db, userId, kind).select(CHANGE_COLUMNS).orderBy('id').execute();
+  return rows.map((row) => entityOf<K>(changeOfRow(row)));
 }
+
+type Counters = Pick<Tables['users'], 'last_position' | 'record_count' | 'write_count'>;
 
 /** One user's records, inside a transaction that holds that user's lock. */
 export class Ledger {
-  private readonly known = new Map<string, Change>();
-  private readonly changed = new Map<string, Change>();
+  private readonly known = new Map<string, Version>();
+  private readonly changed = new Map<string, Version>();
+  /** By kind: how many were stored before, once counted, and how many have been added. */
+  private readonly counted = new Map<Kind, number>();
+  private readonly added = new Map<Kind, number>();
+  private recordCount: number;
+  writeCount: number;
 
   private constructor(
     readonly db: Database,
     readonly userId: string,
-    private recordCount: number,
-  ) {}
+    private readonly before: Counters,
+  ) {
+    this.recordCount = before.record_count;
+    this.writeCount = before.write_count;
+  }
 
   /**
    * The lock makes one user's changes commit in the order of their positions. Without it, a pull
@@ -65,19 +87,38 @@ export class Ledger {
         .updateTable('users')
         .set((column) => ({ last_position: column.ref('last_position') }))
         .where('id', '=', userId)
-        .returning(['last_position', 'record_count'])
+        .returning(['last_position', 'record_count', 'write_count'])
         .executeTakeFirst();
       if (!user) throw accountDeleted();
-      const ledger = new Ledger(transaction, userId, user.record_count);
+      // Positions follow the clock, so after a restored backup none is given out a second time.
+      const last_position = Math.max(user.last_position, now * POSITIONS_PER_MS);
+      const ledger = new Ledger(transaction, userId, { ...user, last_position });
       const result = await work(ledger);
-      // Positions follow the clock, so after a restored backup they are still past every cursor.
-      await ledger.save(Math.max(user.last_position, now * 1000));
+      await ledger.save();
       return result;
     });
   }
 
-  get isFull(): boolean {
-    return this.recordCount >= LIMITS.recordsPerUser;
+  /** The position of the last version put so far, if any was. */
+  get position(): number | undefined {
+    return this.changed.size > 0 ? this.before.last_position + this.changed.size : undefined;
+  }
+
+  /** Why there is no room for one more record of a kind, if there is none. */
+  async roomProblem(kind: Kind): Promise<string | undefined> {
+    const atMost = (count: number, things: string): string =>
+      `An account holds at most ${count.toLocaleString('en-US')} ${things}.`;
+    if (this.recordCount >= LIMITS.recordsPerUser) return atMost(LIMITS.recordsPerUser, 'records');
+    const { most } = RECORDS[kind];
+    if (this.recordCount < most) return undefined;
+    if (!this.counted.has(kind)) {
+      const { count } = await liveRecords(this.db, this.userId, kind)
+        .select(({ fn }) => fn.countAll<number>().as('count'))
+        .executeTakeFirstOrThrow();
+      this.counted.set(kind, count);
+    }
+    const held = (this.counted.get(kind) ?? 0) + (this.added.get(kind) ?? 0);
+    return held < most ? undefined : atMost(most, 'records of this kind');
   }
 
   /** Fetches records, deleted ones included, so that `get` and `put` know them. */
@@ -85,47 +126,62 @@ export class Ledger {
     for (const batch of inBatches(ids)) {
       const rows = await this.db
         .selectFrom('records')
-        .select(CHANGE_COLUMNS)
+        .select([...CHANGE_COLUMNS, 'stamps'])
         .where('user_id', '=', this.userId)
         .where('kind', '=', kind)
         .where('id', 'in', batch)
         .execute();
-      for (const row of rows) this.known.set(`${kind}/${row.id}`, changeOfRow(row));
+      for (const row of rows) this.remember(row);
     }
   }
 
   async loadAll<K extends Kind>(kind: K): Promise<Entity<K>[]> {
-    const entities = await readAll(this.db, this.userId, kind);
-    for (const { id, updatedAt, ...data } of entities) {
-      this.known.set(`${kind}/${id}`, { kind, id, updatedAt, data } as unknown as Change);
-    }
-    return entities;
+    const rows = await liveRecords(this.db, this.userId, kind)
+      .select([...CHANGE_COLUMNS, 'stamps'])
+      .execute();
+    return rows.map((row) => entityOf<K>(this.remember(row)));
   }
 
-  get<K extends Kind>(kind: K, id: string): Change<K> | undefined {
-    return this.known.get(`${kind}/${id}`) as Change<K> | undefined;
+  get<K extends Kind>(kind: K, id: string): Version<K> | undefined {
+    return this.known.get(`${kind}/${id}`) as Version<K> | undefined;
   }
 
   /** Stores a version and moves it past every device's cursor, even if it is unchanged. */
-  put(change: Change): void {
-    const key = `${change.kind}/${change.id}`;
-    if (!this.known.has(key)) this.recordCount += 1;
-    this.known.set(key, change);
-    this.changed.set(key, change);
+  put(version: Version): void {
+    const { kind, id } = version;
+    if (!this.get(kind, id)) {
+      this.recordCount += 1;
+      this.added.set(kind, (this.added.get(kind) ?? 0) + 1);
+    }
+    this.writeCount += 1;
+    this.known.set(`${kind}/${id}`, version);
+    this.changed.set(`${kind}/${id}`, version);
   }
 
-  private async save(lastPosition: number): Promise<void> {
-    if (this.changed.size === 0) return;
-    const rows = [...this.changed.values()].map(({ kind, id, updatedAt, data }, index) => ({
-      user_id: this.userId,
+  /** A version that was put in this transaction stands before the stored one. */
+  private remember(row: RecordRow & Pick<Tables['records'], 'stamps'>): Version {
+    const key = `${row.kind}/${row.id}`;
+    const stamps = row.stamps === null ? undefined : JSON.parse(row.stamps);
+    const version = this.known.get(key) ?? { ...changeOfRow(row), stamps };
+    this.known.set(key, version);
+    return version;
+  }
+
+  private async save(): Promise<void> {
+    const { db, userId, position } = this;
+    if (position === undefined) return;
+    const first = this.before.last_position + 1;
+    const rows = [...this.changed.values()].map(({ kind, id, updatedAt, data, stamps }, index) => ({
+      user_id: userId,
       kind,
       id,
-      position: lastPosition + index + 1,
+      position: first + index,
       updated_at: updatedAt,
       data: data === null ? null : JSON.stringify(data),
+      stamps: stamps ? JSON.stringify(stamps) : null,
     }));
     for (const batch of inBatches(rows)) {
-      await this.db
+      await db
         .insertInto('records')
         .values(batch)
         .onConflict((conflict) =>
@@ -133,14 +189,24 @@ export class Ledger {
             position: column.ref('excluded.position'),
             updated_at: column.ref('excluded.updated_at'),
             data: column.ref('excluded.data'),
+            stamps: column.ref('excluded.stamps'),
           })),
         )
         .execute();
     }
-    await this.db
-      .updateTable('users')
-      .set({ last_position: lastPosition + rows.length, record_count: this.recordCount })
-      .where('id', '=', this.userId)
+    await db
+      .insertInto('commits')
+      .values({ user_id: userId, first_position: first, last_position: position })
       .execute();
+    await db
+      .updateTable('users')
+      .set({
+        last_position: position,
+        record_count: this.recordCount,
+        write_count: this.writeCount,
+      })
+      .where('id', '=', userId)
+      .execute();
+    await forgetOldHistory(db, userId, this.before.write_count, this.writeCount);
   }
 }

@@ -1,5 +1,6 @@
 import type { PullAnswer } from '@/rules/wire';
 import type { Database } from '../db/tables';
+import { lostUpTo } from './history';
 import { CHANGE_COLUMNS, changeOfRow } from './ledger';
 
 /** About 350 kB, which a weak mobile connection fetches within the app's 15 seconds. */
@@ -9,6 +10,7 @@ export async function pullChanges(
   db: Database,
   userId: string,
   since: number,
+  receipts: readonly number[],
 ): Promise<PullAnswer> {
   const after = (position: number) =>
     db.selectFrom('records').where('user_id', '=', userId).where('position', '>', position);
@@ -29,5 +31,6 @@ export async function pullChanges(
     cursor: String(cursor),
     hasMore: remaining > 0,
     remaining,
+    lostUpTo: await lostUpTo(db, userId, [since, ...receipts]),
   };
 }

@@ -6,10 +6,19 @@ import type { Services } from '../services';
 import { pullChanges } from './pull';
 import { pushWrites } from './push';
 
+/** A rejection repeats its `writeId`, so one that is far too long is refused unrepeated. */
+const LONGEST_REPEATED_ID = 256;
+
+interface PushBody {
+  writes?: unknown;
+  wantsReceipt?: unknown;
+}
+
 /** Without a `writeId` on each write there would be no way to say which was rejected. */
-function writesOf(body: unknown): Write[] {
-  const writes = (body as { writes?: unknown } | null | undefined)?.writes;
-  if (!Array.isArray(writes) || writes.some((write) => typeof write?.writeId !== 'string')) {
+function writesOf({ writes }: PushBody): Write[] {
+  const hasId = (write: Write | null): boolean =>
+    typeof write?.writeId === 'string' && write.writeId.length <= LONGEST_REPEATED_ID;
+  if (!Array.isArray(writes) || !writes.every(hasId)) {
     throw new ApiError(400, 'invalid_request', 'Send {"writes": [...]}, each with a writeId.');
   }
   if (writes.length > LIMITS.writesPerPush) {
@@ -18,20 +27,30 @@ function writesOf(body: unknown): Write[] {
   return writes;
 }
 
-export function syncRoutes(app: FastifyInstance, { db, now }: Services): void {
-  app.post('/sync', { bodyLimit: LIMITS.bytesPerPush }, async (request): Promise<PushAnswer> => ({
-    rejected: await pushWrites(db, request.userId, writesOf(request.body), now()),
-  }));
+function isPosition(text: unknown): boolean {
+  return typeof text === 'string' && /^\d{0,16}$/.test(text);
+}
 
-  app.get<{ Querystring: { since?: unknown } }>('/sync', (request): Promise<PullAnswer> => {
-    const { since = '' } = request.query;
-    if (typeof since !== 'string' || !/^\d{0,16}$/.test(since)) {
-      throw new ApiError(
-        400,
-        'invalid_cursor',
-        'since must be empty or a cursor from this server.',
-      );
-    }
-    return pullChanges(db, request.userId, Number(since));
+export function syncRoutes(app: FastifyInstance, { db, now }: Services): void {
+  app.post('/sync', { bodyLimit: LIMITS.bytesPerPush }, async (request): Promise<PushAnswer> => {
+    const body: PushBody = request.body ?? {};
+    const { rejected, receipt } = await pushWrites(db, request.userId, writesOf(body), now());
+    return body.wantsReceipt ? { rejected, receipt } : { rejected };
   });
+
+  app.get<{ Querystring: { since?: unknown; receipt?: unknown } }>(
+    '/sync',
+    (request): Promise<PullAnswer> => {
+      const { since = '', receipt = [] } = request.query;
+      const receipts = [receipt].flat();
+      if (![since, ...receipts].every(isPosition) || receipts.length > LIMITS.receiptsPerPull) {
+        throw new ApiError(
+          400,
+          'invalid_cursor',
+          'since must be empty or a cursor from this server, and each receipt one of its own.',
+        );
+      }
+      return pullChanges(db, request.userId, Number(since), receipts.map(Number));
+    },
+  );
 }

@@ -1,9 +1,11 @@
-import { dataOf } from '@/rules/merge';
-import type { Entity, Kind, WritableKind } from '@/rules/records';
-import type { QueuedWrite, SavedState } from '@/services/storage/state';
+import { KINDS, type Entity, type Kind, type WritableKind } from '@/rules/records';
+import { dataOf } from '@/rules/records/entity';
+import { BUNDLE_AREA, readChunk, sealOf } from './bundles';
 import { userPrefix, type KeyValueStore } from './keyValue';
 import * as layout from './layout';
-import { emptyState, KINDS, partOf } from './parts';
+import { emptyState, partOf } from './parts';
+import { readPreferences } from './preferences';
+import type { QueuedWrite, SavedState } from './state';
 
 export type LoadProblem = 'unreadable' | 'damaged' | 'newer';
 
@@ -13,32 +15,39 @@ export class LoadFailure extends Error {
   }
 }
 
-/** Reads all that is stored, and names the keys whose values are damaged. Writes nothing. */
+/**
+ * Reads all that is stored, and names the keys whose values are damaged. Writes nothing, and passes
+ * over the keys of a later release.
+ */
 async function read(
   storage: KeyValueStore,
   prefix: string,
 ): Promise<{ state: SavedState; damaged: string[] }> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const state = emptyState();
-  const queue: QueuedWrite[] = [];
+  const queue = new Map<string, QueuedWrite>();
   const damaged: string[] = [];
 
   const take = (key: string, text: string): boolean => {
     const [area, kind, index] = key.split('/') as [string, Kind, string];
-    if (area === layout.PREFERENCES_KEY) state.preferences = layout.readPreferences(text);
+    if (area === layout.PREFERENCES_KEY) state.preferences = readPreferences(text);
     if (area === layout.HEAD_KEY) {
       const head = layout.readHead(text);
       if (!head) return false;
-      if (head.version > layout.STORAGE_VERSION) throw new LoadFailure('newer');
-      state.cursor = head.cursor;
-      state.hasPulled = head.hasPulled;
+      if (head === 'newer') throw new LoadFailure('newer');
+      Object.assign(state, head);
     } else if (area === 'queue') {
       const write = layout.readQueuedWrite(text);
       if (!write) return false;
-      queue.push(write);
-    } else if (area === 'part') {
-      const part =
-        KINDS.includes(kind) && state.tables[kind][+index] && layout.readPart(kind, text);
+      queue.set(write.writeId, write);
+    } else if (area === BUNDLE_AREA) {
+      if (key === sealOf(key) || !keys.includes(prefix + sealOf(key))) return true;
+      const writes = readChunk(key, text);
+      if (!writes) return false;
+      // One that the server refused has a key of its own too, which says why.
+      for (const write of writes) if (!queue.has(write.writeId)) queue.set(write.writeId, write);
+    } else if (area === 'part' && KINDS.includes(kind)) {
+      const part = state.tables[kind][+index] && layout.readPart(kind, text);
       if (!part) return false;
       (state.tables[kind] as Entity[][])[+index] = part;
     }
@@ -48,10 +57,11 @@ async function read(
   for (const [fullKey, text] of await storage.multiGet(keys)) {
     const key = fullKey.slice(prefix.length);
     // Another tab may have just sent a write and removed it. Nothing else is ever removed.
-    if (text === null && key.startsWith('queue/')) continue;
+    if (text === null && /^(queue|bundle)\//.test(key)) continue;
     if (text === null || !take(key, text)) damaged.push(key);
   }
-  return { state: { ...state, queue: queue.sort((a, b) => a.order - b.order) }, damaged };
+  state.queue = [...queue.values()].sort((a, b) => a.order - b.order);
+  return { state, damaged };
 }
 
 /** A queued write's key names its record, so a damaged one can be made again from that record. */

@@ -1,179 +1,63 @@
-import type { EarlierTarget, Entity, Kind } from '@/rules/records';
-import * as words from '@/types/vocabulary';
+import { KINDS, RECORDS, type Entity, type Kind } from '@/rules/records';
+import type { Field } from '@/rules/records/declare';
+import { readEntity } from '@/rules/records/entity';
 
-// A record is stored as an array of cells, without field names, and checked cell by cell on the
-// way in. The column order is the stored format: a new column goes at the end and is optional.
+// A record is stored as an array: its id, its stamp, then a cell for each declared field. One that
+// holds something from a later release has `[stamp, foreign]` in place of its stamp.
 
 export type Row = unknown[];
 
-interface Cell {
-  /** The field's value, or undefined if the cell cannot be one. */
-  read: (cell: unknown) => unknown;
-  write?: (value: unknown) => unknown;
-  isOptional?: boolean;
-}
+const FIRST_FIELD = 2;
 
-function where(accepts: (cell: unknown) => boolean): Cell {
-  return { read: (cell) => (accepts(cell) ? cell : undefined) };
-}
+type Column = Pick<Field, 'name' | 'isOptional' | 'choices' | 'holds'>;
 
-function listOf(accepts: (entry: never) => boolean): Cell {
-  return where((cell) => Array.isArray(cell) && (cell as never[]).every(accepts));
-}
-
-function oneOf(values: readonly string[]): Cell {
-  return {
-    read: (cell) => (typeof cell === 'number' ? values[cell] : undefined),
-    write: (value) => values.indexOf(value as string),
-  };
-}
-
-function optional(cell: Cell): Cell {
-  return { ...cell, isOptional: true };
-}
-
-const DAY = /^\d{4}-\d\d-\d\d$/;
-const CURRENCY = /^[A-Z]{3}$/;
-const isDayText = (cell: unknown): boolean => typeof cell === 'string' && DAY.test(cell);
-
-const text: Cell = { read: (cell) => (typeof cell === 'string' ? cell : undefined) };
-const number: Cell = { read: (cell) => (typeof cell === 'number' ? cell : undefined) };
-const flag = where((cell) => typeof cell === 'boolean');
-const day = where(isDayText);
-const days = listOf(isDayText);
-const currency = where((cell) => typeof cell === 'string' && CURRENCY.test(cell));
-const category = oneOf(words.CATEGORIES);
-const identity = { id: text, updatedAt: number };
-
-const COLUMNS: { [K in Kind]: Record<keyof Entity<K>, Cell> } = {
-  purchase: {
-    ...identity,
-    source: oneOf(words.SOURCES),
-    merchant: text,
-    amountMinor: number,
-    currency,
-    date: day,
-    category,
-    rating: oneOf(words.RATINGS),
-    time: optional(text),
-    ratedAt: optional(text),
-    mood: optional(oneOf(words.MOODS)),
-    trigger: optional(oneOf(words.TRIGGERS)),
-    note: optional(text),
-    accountId: optional(text),
-    bankText: optional(text),
-    demo: optional(flag),
-    repeats: optional(number),
-    countedRepeats: optional(number),
-  },
-  pauseSession: {
-    ...identity,
-    item: text,
-    priceMinor: number,
-    currency,
-    startedAt: text,
-    outcome: oneOf(words.PAUSE_OUTCOMES),
-    remindAt: optional(text),
-    link: optional(text),
-  },
-  lessonProgress: { ...identity, lessonId: text, lastPage: number, completedAt: optional(text) },
-  goal: {
-    ...identity,
-    type: oneOf(words.GOAL_TYPES),
-    target: number,
-    period: oneOf(words.GOAL_PERIODS),
-    startDate: day,
-    createdAt: optional(text),
-    category: optional(category),
-    currency: optional(currency),
-    earlierTargets: optional(
-      listOf(
-        (entry: EarlierTarget | null) => isDayText(entry?.before) && Number.isFinite(entry?.target),
-      ),
-    ),
-  },
-  challenge: {
-    ...identity,
-    templateId: text,
-    title: text,
-    durationDays: number,
-    startDate: day,
-    status: oneOf(words.CHALLENGE_CHOICES),
-    dailyChecks: days,
-  },
-  streak: { ...identity, activeDays: days },
-  subscription: {
-    ...identity,
-    merchant: text,
-    amountMinor: number,
-    currency,
-    cadence: oneOf(words.CADENCES),
-    status: oneOf(words.SUBSCRIPTION_CHOICES),
-    reviewedOn: day,
-  },
-  settings: {
-    ...identity,
-    currency,
-    reminderTime: text,
-    focusCategories: listOf((entry) => words.CATEGORIES.includes(entry)),
-    onboarded: flag,
-    hourlyPayMinor: optional(number),
-    hourlyPayCurrency: optional(currency),
-    dailyReminder: optional(flag),
-    pauseReminders: optional(flag),
-  },
-  account: {
-    ...identity,
-    institutionId: text,
-    institutionName: text,
-    accountName: text,
-    type: oneOf(words.ACCOUNT_TYPES),
-    balanceMinor: number,
-    currency,
-    status: oneOf(words.ACCOUNT_STATUSES),
-    lastSyncedAt: text,
-    demo: optional(flag),
-    reconnectedAt: optional(text),
-  },
-};
-
-interface Column extends Cell {
-  name: string;
-}
-
-const LAYOUTS = Object.fromEntries(
-  Object.entries(COLUMNS).map(([kind, cells]) => [
+const COLUMNS = Object.fromEntries(
+  KINDS.map((kind) => [
     kind,
-    Object.entries<Cell>(cells).map(([name, { read, write, isOptional }]) => ({
+    // Of one shape, which keeps the loop over every stored cell fast.
+    [...RECORDS[kind].fields.values()].map(({ name, isOptional, choices, holds }): Column => ({
       name,
-      read,
-      write,
       isOptional,
+      choices,
+      holds,
     })),
   ]),
 ) as Record<Kind, Column[]>;
 
-export function toRow(kind: Kind, entity: Entity): Row {
-  const row = LAYOUTS[kind].map(({ name, write }) => {
+/** Cells of `replaced` past the known columns are a later release's, and are carried over. */
+export function toRow(kind: Kind, entity: Entity, replaced: Row = []): Row {
+  const { id, updatedAt, foreign } = entity;
+  const row: Row = [id, foreign ? [updatedAt, foreign] : updatedAt];
+  for (const { name, choices } of COLUMNS[kind]) {
     const value: unknown = Reflect.get(entity, name) ?? null;
-    return value !== null && write ? write(value) : value;
-  });
+    row.push(value !== null && choices ? choices.indexOf(value as string) : value);
+  }
+  row.push(...replaced.slice(row.length));
   while (row.at(-1) === null) row.pop();
   return row;
 }
 
-/** Undefined unless every cell is what its column holds. */
-export function fromRow(kind: Kind, row: unknown): Entity | undefined {
+/** Undefined for a damaged row, and null for a sound one that only a later release can show. */
+export function fromRow(kind: Kind, row: unknown): Entity | null | undefined {
   if (!Array.isArray(row)) return undefined;
-  const columns = LAYOUTS[kind];
-  const entity: Record<string, unknown> = {};
+  const hasForeign = Array.isArray(row[1]);
+  const id: unknown = row[0];
+  const updatedAt: unknown = hasForeign ? row[1][0] : row[1];
+  if (typeof id !== 'string' || typeof updatedAt !== 'number') return undefined;
+  let foreign: object | undefined = hasForeign ? row[1][1] : undefined;
+  const columns = COLUMNS[kind];
+  const entity: Record<string, unknown> = { id, updatedAt };
   for (let index = 0; index < columns.length; index += 1) {
-    const column = columns[index] as Column;
-    const cell: unknown = row[index];
-    if (column.isOptional && (cell === null || cell === undefined)) continue;
-    const value = column.read(cell);
-    if (value === undefined) return undefined;
-    entity[column.name] = value;
+    const { name, isOptional, choices, holds } = columns[index] as Column;
+    const cell: unknown = row[FIRST_FIELD + index];
+    if (isOptional && (cell === null || cell === undefined)) continue;
+    if (choices ? typeof cell !== 'number' : !holds(cell)) return undefined;
+    const value = choices ? choices[cell as number] : cell;
+    if (value === undefined) foreign = { [name]: cell, ...foreign };
+    else entity[name] = value;
   }
-  return entity as unknown as Entity;
+  if (!foreign) return entity as Entity;
+  // Read afresh, since this release may know what the one that stored it did not.
+  const { id: _id, updatedAt: _stamp, ...data } = entity;
+  return readEntity(kind, { id, updatedAt }, { ...data, ...foreign }) ?? null;
 }

@@ -1,5 +1,6 @@
 import type { Entity, Kind } from '@/rules/records';
 import type { Write } from '@/rules/wire';
+import type { Preferences } from './preferences';
 
 /** A kind's records, split into parts that are stored under one key each. */
 export type Table<K extends Kind = Kind> = readonly (readonly Entity<K>[])[];
@@ -8,16 +9,12 @@ export type Tables = { [K in Kind]: Table<K> };
 export interface QueuedWrite extends Write {
   /** Sorts the queue after loading. */
   order: number;
+  /** The key of the chunk that holds it, if it came in a bundle. */
+  chunk?: string;
   /** A delete is held until then, so that it can be undone. */
   heldUntil?: number;
   /** Why the server refused it. It is kept aside until the user deals with it. */
   rejection?: string;
-}
-
-/** What belongs to this device alone and is not synced. */
-export interface Preferences {
-  seenTips: string[];
-  gesturesExplained: boolean;
 }
 
 /** Everything a device keeps for one user. */
@@ -25,6 +22,8 @@ export interface SavedState {
   tables: Tables;
   queue: readonly QueuedWrite[];
   cursor: string;
+  /** For pushes that no pull has followed yet. */
+  receipts: readonly string[];
   /** Whether a pull has ever reached the end, so that a missing record is really missing. */
   hasPulled: boolean;
   preferences: Preferences;

@@ -1,6 +1,5 @@
-import { localDay } from '@/rules/days';
 import type { Institution } from '@/rules/wire';
-import { ApiFailure, type Api } from '@/services/api';
+import type { Api } from '@/services/api';
 import type { SyncOutcome } from '../status';
 import type { Thunk } from '../types';
 
@@ -36,14 +35,4 @@ export function unlinkAccounts(accountIds: string[]): Thunk<Promise<void>> {
 
 export function removeDemoData(): Thunk<Promise<void>> {
   return onServer((api) => api.removeDemoData());
-}
-
-export function exportData(): Thunk<Promise<void>> {
-  return async (_dispatch, _getState, { api, device, sync }) => {
-    // A file that lacked the latest ratings would look complete, so there is none.
-    const outcome = await sync();
-    if (outcome !== 'synced') throw new ApiFailure(outcome, 0, '');
-    const everything = await api.exportAll(localDay(device.now()));
-    await device.saveExport(JSON.stringify(everything, null, 2));
-  };
 }

@@ -1,18 +1,19 @@
-import { localDay } from '@/rules/days';
 import { STREAK_ID } from '@/rules/limits';
-import { dataOf, stampAfter } from '@/rules/merge';
+import { stampAfter } from '@/rules/merge';
 import type { DataByKind, WritableKind } from '@/rules/records';
-import type { QueuedWrite } from '@/services/storage/state';
+import { dataOf, differingFields } from '@/rules/records/entity';
+import { withAction } from '@/rules/streak';
+import type { Edit } from '@/rules/wire';
+import { toBundle } from '@/services/storage/bundles';
+import type { QueuedWrite, Tables } from '@/services/storage/state';
 import { writeWithdrawn, written } from '../events';
-import { HOLD_MS, isHeld } from '../queue';
+import { HOLD_MS, isHeld, nextOrder } from '../queue';
+import { selectStreakData } from '../selectors/streak';
 import { findEntity } from '../tables';
 import type { Thunk } from '../types';
 
-interface Edit<K extends WritableKind = WritableKind> {
-  kind: K;
-  id: string;
-  data: DataByKind[K] | null;
-}
+/** An edit that has yet to be stamped. */
+export type Draft<K extends WritableKind = WritableKind> = Omit<Edit<K>, 'updatedAt'>;
 
 export interface WriteOptions {
   /** Counts as the day's action for the streak. */
@@ -21,48 +22,83 @@ export interface WriteOptions {
 
 export const DAILY_ACTION: WriteOptions = { isDailyAction: true };
 
-function commit(edit: Edit, { isDailyAction }: WriteOptions): Thunk<QueuedWrite> {
+/** Sets fields on a record as it is now, and claims only those that this changes. */
+export function draftOf<K extends WritableKind>(
+  tables: Tables,
+  kind: K,
+  id: string,
+  fields: Partial<DataByKind[K]>,
+): Draft<K> {
+  const entity = findEntity(tables, kind, id);
+  const changed = differingFields(entity ?? {}, fields);
+  const data = (entity ? dataOf<K>(entity) : {}) as DataByKind[K];
+  for (const name of changed) Reflect.set(data, name, Reflect.get(fields, name) ?? null);
+  return { kind, id, data, changed };
+}
+
+function stamped(tables: Tables, draft: Draft, now: number): Edit<WritableKind> {
+  return { ...draft, updatedAt: stampAfter(findEntity(tables, draft.kind, draft.id), now) };
+}
+
+function commit(draft: Draft, { isDailyAction }: WriteOptions = {}): Thunk<QueuedWrite[]> {
   return (dispatch, getState, { device }) => {
     const { tables, queue } = getState().saved;
     const now = device.now();
-    const today = localDay(now);
-    const edits = [edit];
-    const activeDays = findEntity(tables, 'streak', STREAK_ID)?.activeDays ?? [];
-    if (isDailyAction && !activeDays.includes(today)) {
-      edits.push({ kind: 'streak', id: STREAK_ID, data: { activeDays: [...activeDays, today] } });
+    const drafts = [draft];
+    if (isDailyAction) {
+      drafts.push(
+        draftOf(tables, 'streak', STREAK_ID, withAction(selectStreakData(getState()), now)),
+      );
     }
-    const order = Math.max(now, (queue.at(-1)?.order ?? 0) + 1);
-    const writes = edits.map((each, index) => ({
-      ...each,
-      writeId: device.newId(),
-      updatedAt: stampAfter(findEntity(tables, each.kind, each.id), now),
-      order: order + index,
-      ...(each.data === null && { heldUntil: now + HOLD_MS }),
-    }));
-    dispatch(written({ writes, now }));
-    return writes[0] as QueuedWrite;
+    const writes = drafts
+      .filter(({ changed }) => changed?.length !== 0)
+      .map((each, index) => ({
+        ...stamped(tables, each, now),
+        writeId: device.newId(),
+        order: nextOrder(queue, now) + index,
+        ...(each.data === null && { heldUntil: now + HOLD_MS }),
+      }));
+    if (writes.length > 0) dispatch(written({ writes, now }));
+    return writes;
   };
 }
 
+/**
+ * Makes any number of edits and deletes whole or not at all. Rejects, with nothing changed, if the
+ * device has no room. A draft with `changed: []` makes a record only where there is none.
+ */
+export function commitTogether(drafts: readonly Draft[]): Thunk<Promise<void>> {
+  return async (dispatch, getState, { device, saveBundle }) => {
+    const { tables, queue } = getState().saved;
+    const now = device.now();
+    const edits = drafts.map((draft) => stamped(tables, draft, now));
+    const writes = toBundle(edits, device.newId(), nextOrder(queue, now));
+    await saveBundle(writes);
+    dispatch(written({ writes, now }));
+  };
+}
+
+/** For a record whose id other devices can derive too. Fields that are not given stay as they are. */
 export function putRecord<K extends WritableKind>(
   kind: K,
   id: string,
   data: DataByKind[K],
-  options: WriteOptions = {},
+  options?: WriteOptions,
 ): Thunk {
-  return (dispatch) => void dispatch(commit({ kind, id, data }, options));
+  return (dispatch, getState) =>
+    void dispatch(commit(draftOf(getState().saved.tables, kind, id, data), options));
 }
 
 /** Gives the new record's id. */
 export function addRecord<K extends WritableKind>(kind: K, data: DataByKind[K]): Thunk<string> {
   return (dispatch, _getState, { device }) => {
     const id = device.newId();
-    dispatch(putRecord(kind, id, data));
+    dispatch(commit({ kind, id, data }));
     return id;
   };
 }
 
-/** Changes the record as it is now, so a field that synced in meanwhile is kept. If it is gone, does nothing. */
+/** Changes the record as it is now. If it is gone, does nothing. */
 export function updateRecord<K extends WritableKind>(
   kind: K,
   id: string,
@@ -70,10 +106,9 @@ export function updateRecord<K extends WritableKind>(
   options?: WriteOptions,
 ): Thunk {
   return (dispatch, getState, { device }) => {
-    const entity = findEntity(getState().saved.tables, kind, id);
-    if (!entity) return;
-    const data = dataOf<K>(entity);
-    dispatch(putRecord(kind, id, { ...data, ...change(data, device.now()) }, options));
+    const { tables } = getState().saved;
+    const entity = findEntity(tables, kind, id);
+    if (entity) dispatch(commit(draftOf(tables, kind, id, change(entity, device.now())), options));
   };
 }
 
@@ -82,7 +117,7 @@ export function deleteRecord(kind: WritableKind, id: string): Thunk<() => void> 
   return (dispatch, getState, { device }) => {
     const entity = findEntity(getState().saved.tables, kind, id);
     if (!entity) return () => undefined;
-    const write = dispatch(commit({ kind, id, data: null }, {}));
+    const [write] = dispatch(commit({ kind, id, data: null })) as [QueuedWrite];
     const restore = { kind, id, updatedAt: entity.updatedAt, data: dataOf(entity) };
     return () => {
       if (isHeld(write, device.now()))

@@ -4,19 +4,11 @@ import { currentResult, type GoalResult } from '@/rules/goals';
 import type { Totals } from '@/rules/money';
 import { outcomeAt, savedTotals } from '@/rules/pauses';
 import type { Challenge, Goal, LessonProgress, PauseSession } from '@/rules/records';
-import { streakOf, type Streak } from '@/rules/streak';
 import type { Lesson } from '@/types/content';
-import type { Day } from '@/types/values';
 import { findEntity } from '../tables';
 import type { RootState } from '../types';
 import { selectPurchases } from './purchases';
 import { allOf, memoised, selectNow, selectToday, type Selector } from './records';
-
-const NO_DAYS: Day[] = [];
-
-export const selectActiveDays: Selector<Day[]> = (state) =>
-  state.saved.tables.streak[0]?.[0]?.activeDays ?? NO_DAYS;
-export const selectStreak: Selector<Streak> = memoised([selectActiveDays, selectToday], streakOf);
 
 const selectPauses = allOf('pauseSession');
 export const selectSaved: Selector<Totals> = memoised([selectPauses, selectNow], savedTotals);

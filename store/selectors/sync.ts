@@ -1,5 +1,6 @@
+import type { Kind } from '@/rules/records';
 import type { QueuedWrite } from '@/services/storage/state';
-import { isUnsent } from '../queue';
+import { isUnsent, recordKey } from '../queue';
 import { memoised, type Selector } from './records';
 
 export const selectRejected: Selector<QueuedWrite[]> = memoised(
@@ -13,5 +14,17 @@ export const selectUnsentCount: Selector<number> = memoised(
   (queue) => {
     const unsent = queue.filter(isUnsent);
     return unsent.filter(({ kind }) => kind !== 'streak').length || unsent.length;
+  },
+);
+
+/** Tells whether a record was deleted, here or elsewhere. */
+export const selectIsDeleted: Selector<(kind: Kind, id: string) => boolean> = memoised(
+  [(state) => state.saved.tables.remnant, (state) => state.saved.queue],
+  (remnants, queue) => {
+    const deleted = new Set([
+      ...remnants.flat().flatMap(({ id, data }) => (data ? [] : id)),
+      ...queue.filter(({ data }) => data === null).map(recordKey),
+    ]);
+    return (kind, id) => deleted.has(recordKey({ kind, id }));
   },
 );

@@ -1,11 +1,7 @@
-import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
+import type { Kysely } from 'kysely';
+import { key, owner, required } from './columns';
 
-const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
-const key = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.primaryKey();
-const owner = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull().references('users.id').onDelete('cascade');
-
-async function createTables({ schema }: Pick<Kysely<unknown>, 'schema'>): Promise<void> {
+export async function createTables({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createTable('users')
     .addColumn('id', 'text', key)
@@ -50,11 +46,3 @@ async function createTables({ schema }: Pick<Kysely<unknown>, 'schema'>): Promis
     .addPrimaryKeyConstraint('applied_writes_key', ['user_id', 'write_id'])
     .execute();
 }
-
-/** Run in name order. A released migration is never edited; a change is a new one. */
-export const MIGRATIONS: Record<string, Migration> = {
-  // Kysely wraps migrations in a transaction on PostgreSQL only.
-  '0001_tables': {
-    up: (db) => (db.isTransaction ? createTables(db) : db.transaction().execute(createTables)),
-  },
-};

@@ -1,0 +1,17 @@
+import { parseStored } from './keyValue';
+
+/** What belongs to this device alone and is not synced. */
+export interface Preferences {
+  seenTips: string[];
+  gesturesExplained: boolean;
+}
+
+/** A damaged preference goes back to its default, and an unknown one is kept. */
+export function readPreferences(text: string | null): Preferences {
+  const stored: Partial<Preferences> = Object(parseStored(text));
+  return {
+    ...stored,
+    seenTips: Array.isArray(stored.seenTips) ? stored.seenTips : [],
+    gesturesExplained: stored.gesturesExplained === true,
+  };
+}
