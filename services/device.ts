@@ -6,11 +6,9 @@ import { apiAddress } from './apiAddress';
 import { reportFailure } from './crashReports';
 import { deviceEvents, type DeviceEvents } from './deviceEvents';
 import { notificationPermission, type NotificationPermission } from './notificationPermission';
-import { discardSavedFile, saveJsonFile } from './saveFile';
+import { discardSavedFiles, saveFile, type TextFile } from './saveFile';
 import { secrets, type Secrets } from './secrets';
 import type { KeyValueStore } from './storage/keyValue';
-
-const EXPORT_FILE = 'spending-habit-coach.json';
 
 /** All that the store needs from the machine it runs on. */
 export interface Device {
@@ -21,8 +19,9 @@ export interface Device {
   notifications: NotificationPermission;
   now(): number;
   newId(): string;
-  saveExport(json: string): Promise<void>;
-  discardExport(): void;
+  /** Hands a file to the user: the share sheet on a phone, a download in a browser. */
+  saveFile(file: TextFile): Promise<void>;
+  discardSavedFiles(): void;
   reportFailure(code: string, error: unknown): void;
 }
 
@@ -35,7 +34,7 @@ export const device: Device = {
   now: () => Date.now(),
   // `randomUUID` throws on plain-http pages other than localhost.
   newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
-  saveExport: (json) => saveJsonFile(EXPORT_FILE, json),
-  discardExport: () => discardSavedFile(EXPORT_FILE),
+  saveFile,
+  discardSavedFiles,
   reportFailure,
 };

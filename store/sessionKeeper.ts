@@ -118,7 +118,7 @@ export class SessionKeeper {
         // The token goes last: after a kill in between, it is what lets the wipe be finished.
         if (wipe) await wipeUserData(this.device.storage, session.userId);
         await this.device.secrets.removeItem(SESSION_KEY);
-        this.device.discardExport();
+        this.device.discardSavedFiles();
         this.publish({ phase: 'signedOut', reason });
       } catch {
         this.publish({ phase: 'failed', problem: 'unreadable' });

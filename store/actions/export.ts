@@ -8,6 +8,10 @@ export function exportData(): Thunk<Promise<void>> {
     const outcome = await sync();
     if (outcome !== 'synced') throw new ApiFailure(outcome, 0, '');
     const everything = await api.exportAll(localDay(device.now()));
-    await device.saveExport(JSON.stringify(everything, null, 2));
+    await device.saveFile({
+      name: 'spending-habit-coach.json',
+      mimeType: 'application/json',
+      text: JSON.stringify(everything, null, 2),
+    });
   };
 }
