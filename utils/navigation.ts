@@ -13,3 +13,8 @@ export function openLesson(id: string): void {
 export function openPurchaseEditor(id: string): void {
   router.navigate({ pathname: '/purchases/[id]', params: { id } });
 }
+
+/** By one of its purchases, since a rename changes a merchant's own id. */
+export function openMerchant(purchaseId: string): void {
+  router.navigate({ pathname: '/merchant/[id]', params: { id: purchaseId } });
+}

@@ -1,16 +1,29 @@
+import { object } from 'yup';
 import { CATEGORIES } from '@/types/vocabulary';
 import * as field from '../fields';
 import { declareKind } from './declare';
 
-/** What the user said of a merchant. It covers past and future purchases. */
+export const MOST_SPELLINGS = 200;
+
+/** One purchase's text, and the name that it was recognised by when the record was written. */
+const spelling = object({ text: field.bankText.required(), name: field.merchant })
+  .typeError(field.WRONG_TYPE)
+  .required();
+
+/**
+ * What the user said of a merchant. It covers past and future purchases. Each choice has its own
+ * time, because several records can turn out to be about one merchant.
+ */
 export const merchant = declareKind(
   {
-    /** One purchase's text, by which the merchant is recognised on reading. */
-    text: field.bankText.required(),
-    name: field.merchant.notRequired(),
+    /** Read again by each release, so that a better rule still finds the merchant. */
+    spellings: field.listOf(spelling, MOST_SPELLINGS).min(1).required(),
+    name: field.merchant.notRequired().meta({ group: 'name' }),
+    renamedAt: field.instant.nullable().meta({ group: 'name' }),
     category: field.choice(CATEGORIES).nullable().meta({ group: 'category' }),
     categorisedAt: field.instant.nullable().meta({ group: 'category' }),
-    muted: field.flag.nullable(),
+    muted: field.flag.nullable().meta({ group: 'mute' }),
+    mutedAt: field.instant.nullable().meta({ group: 'mute' }),
   },
   { most: 5000, parts: 4 },
 );

@@ -10,16 +10,25 @@ export type PurchaseDetails = Pick<
 >;
 
 export function addPurchase(details: PurchaseDetails): Thunk<string> {
-  return addRecord('purchase', {
-    ...details,
-    source: 'manual',
-    accountId: null,
-    rating: 'unrated',
-  });
+  return (dispatch, _getState, { device }) =>
+    dispatch(
+      addRecord('purchase', {
+        ...details,
+        source: 'manual',
+        accountId: null,
+        rating: 'unrated',
+        categorisedAt: new Date(device.now()).toISOString(),
+      }),
+    );
 }
 
+/** Takes only what the user changed: a name or category given here wins over the merchant's. */
 export function editPurchase(id: string, details: Partial<PurchaseDetails>): Thunk {
-  return updateRecord('purchase', id, () => details);
+  return updateRecord('purchase', id, (_purchase, now) => ({
+    ...details,
+    ...(details.merchant && { renamedAt: new Date(now).toISOString() }),
+    ...(details.category && { categorisedAt: new Date(now).toISOString() }),
+  }));
 }
 
 export function ratePurchase(id: string, rating: Rating): Thunk {
