@@ -3,6 +3,7 @@ import { runInThisContext } from 'node:vm';
 import type { Purchase, PurchaseData } from '@/rules/records';
 import type { Change } from '@/rules/wire';
 import type { Device } from '@/services/device';
+import type { TextFile } from '@/services/saveFile';
 import type { KeyValueStore } from '@/services/storage/keyValue';
 import { syncNow } from '@/store/actions/online';
 import type { PurchaseDetails } from '@/store/actions/purchases';
@@ -37,7 +38,10 @@ type StorageListener = (key: string, text: string | null) => void;
 export class Disk {
   readonly values: Map<string, string>;
   readonly listeners = new Map<StorageListener, Phone>();
+  /** Refuses every write. */
   isFull = false;
+  /** Refuses, as a browser does, a write that grows it past this many characters. */
+  capacity = Infinity;
   /** Runs before each read of a user's data, and may throw or wait. */
   beforeRead: (key: string) => void | Promise<void> = () => undefined;
   afterWrite: () => void = () => undefined;
@@ -46,13 +50,22 @@ export class Disk {
     this.values = new Map(values);
   }
 
+  get size(): number {
+    return [...this.values].reduce((sum, [key, text]) => sum + key.length + text.length, 0);
+  }
+
+  private refuses(key: string, text: string): boolean {
+    const growth = text.length - (this.values.get(key)?.length ?? -key.length);
+    return this.isFull || (this.capacity < Infinity && growth > 0 && this.size + growth > this.capacity);
+  }
+
   seenBy(writer: Phone): KeyValueStore {
     const get = async (key: string): Promise<string | null> => {
       if (key.startsWith('coach/')) await this.beforeRead(key);
       return this.values.get(key) ?? null;
     };
     const put = (key: string, text: string | null): void => {
-      if (text !== null && this.isFull) throw new Error('QuotaExceededError');
+      if (text !== null && this.refuses(key, text)) throw new Error('QuotaExceededError');
       if ((this.values.get(key) ?? null) === text) return;
       if (text === null) this.values.delete(key);
       else this.values.set(key, text);
@@ -96,7 +109,7 @@ export class Phone {
   permission: 'granted' | 'denied' = 'granted';
   /** Runs once the server has answered, and may wait or give another answer. */
   onAnswer: (response: Response, init: RequestInit) => Response | Promise<Response> = (it) => it;
-  readonly exports: string[] = [];
+  readonly files: TextFile[] = [];
   readonly reported: string[] = [];
   private readonly wakeListeners = new Set<() => void>();
 
@@ -123,8 +136,8 @@ export class Phone {
       notifications: { check: permission, request: permission },
       now: () => world.now + this.clockError,
       newId: () => randomUUID(),
-      saveExport: async (json) => void this.exports.push(json),
-      discardExport: () => void this.exports.splice(0),
+      saveFile: async (file) => void this.files.push(file),
+      discardSavedFiles: () => void this.files.splice(0),
       reportFailure: (code) => void this.reported.push(code),
     };
     this.keeper = new SessionKeeper(this.device);

@@ -195,8 +195,8 @@ it('stores and exports odd names as typed, and exports nothing while offline', a
   expect(a.purchases.map(({ merchant }) => merchant).sort()).toEqual(names);
   a.network = 'online';
   await a.dispatch(exportData());
-  expect(a.exports).toHaveLength(1);
-  for (const name of names) expect(a.exports[0]).toContain(name);
+  expect(a.files).toHaveLength(1);
+  for (const name of names) expect(a.files[0]!.text).toContain(name);
 });
 
 it('brings three devices level with the server, losing a write only to a later one', async () => {
