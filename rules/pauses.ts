@@ -17,8 +17,21 @@ export function lapsesAt(remindAt: Instant): number {
   return addHours(remindAt, HOURS_TO_DECIDE).getTime();
 }
 
-export function outcomeAt({ outcome, remindAt }: PauseSessionData, now: number): PauseOutcome {
-  return outcome === 'waiting' && remindAt && now >= lapsesAt(remindAt) ? 'skipped' : outcome;
+/** When a wait ran out and became a skip, if one has. */
+export function lapsedAt({ outcome, remindAt }: PauseSessionData, now: number): number | undefined {
+  const at = outcome === 'waiting' && remindAt ? lapsesAt(remindAt) : Infinity;
+  return at <= now ? at : undefined;
+}
+
+export function outcomeAt(pause: PauseSessionData, now: number): PauseOutcome {
+  return lapsedAt(pause, now) ? 'skipped' : pause.outcome;
+}
+
+/** The web page that a pause's link text names. No other kind of address is ever opened. */
+export function webAddressIn(text: string): string | undefined {
+  const written = /(?:^|\s)(https?:\/\/[^\s/]\S*)/i.exec(text)?.[1];
+  const bare = /^(?:[\p{L}\d-]+\.)+\p{L}{2,}(?:[/?#]\S*)?$/u.exec(text.trim())?.[0];
+  return written ?? (bare && `https://${bare}`);
 }
 
 export function priceOf({ priceMinor, currency }: PauseSessionData): Money {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { offerPurchase } from '@/components/shared/pausePurchase';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -38,8 +39,8 @@ export function PauseSteps({ pause }: { pause: StartedPause }): ReactElement {
   const finish = async (outcome: 'skipped' | 'bought' | 'waiting'): Promise<void> => {
     dispatch(decidePause(pause.id, outcome));
     goBack();
-    if (outcome !== 'waiting')
-      return showToast(outcome === 'skipped' ? copy.skipped(priceText(pause.price)) : copy.bought);
+    if (outcome === 'bought') return offerPurchase(pause.item, pause.price);
+    if (outcome === 'skipped') return showToast(copy.skipped(priceText(pause.price)));
     const reminds =
       pauseReminders !== false && (await notificationPermission.request()) !== 'denied';
     showToast(reminds ? copy.waiting : copy.waitingQuietly);
@@ -71,6 +72,9 @@ export function PauseSteps({ pause }: { pause: StartedPause }): ReactElement {
           <Button label={common.skip} onPress={() => void finish('skipped')} />
           <Button kind="secondary" label={copy.wait} onPress={() => void finish('waiting')} />
           <Button kind="secondary" label={copy.buy} onPress={() => void finish('bought')} />
+          <Text variant="caption" color="textMuted">
+            {copy.waitNote}
+          </Text>
         </>
       )}
     </Screen>

@@ -1,10 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, Platform, Switch } from 'react-native';
+import { DailyCalendarButton } from '@/components/shared/CalendarButton';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { MomentPicker } from '@/components/ui/MomentPicker';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { remindersCopy } from '@/constants/copy/reminders';
 import { settingsCopy as copy } from '@/constants/copy/settings';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { isClockTime } from '@/rules/days';
@@ -72,8 +74,9 @@ export function ReminderSettings(): ReactElement {
         />
       </Row>
       <Text variant="caption" color="textMuted">
-        {copy.remindersNote}
+        {remindersCopy.onlyWhileOpen}
       </Text>
+      <DailyCalendarButton />
     </Card>
   );
 }

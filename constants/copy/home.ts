@@ -14,17 +14,29 @@ export const homeCopy = {
   rateNow: 'Start swiping',
   nothingToRate: 'Nothing waiting',
   pause: 'Pause',
-  pauseNote: 'About to buy something? Take a minute first.',
+  pauseNote: 'About to buy? Take a minute first',
   purchases: 'Purchases',
-  emptyTitle: 'Start with one purchase',
-  emptyBody: 'Add something you bought lately, or link an account. Then swipe to say how it felt.',
+  emptyTitle: 'Start with what you bought',
+  emptyBody:
+    'Bring a bank statement, add a purchase or link an account. Then swipe to say how each felt.',
+  import: 'Import a statement',
   link: 'Link an account',
   expired: (name: string): string => `Access to ${name} has expired.`,
   reconnect: 'Reconnect',
   lesson: 'Today’s lesson',
   noGoal: 'Set a goal',
   waiting: 'Waiting on',
-  remindsAt: (when: string): string => `Think again: ${when}`,
+  remindsAt: (when: string): string =>
+    `Think again: ${when}. The reminder appears only while the app is open.`,
   due: 'The 24 hours are up. Do you still want it?',
   bought: 'Bought it',
+  lapsed: (items: string[], total: string): string =>
+    items.length === 1
+      ? `You let ${items[0]} go for a week, so it counts as skipped: ${total} added to what you saved.`
+      : `${items.length} waits ran out, so they count as skipped: ${total} added to what you saved.`,
+  correct: 'Correct it',
+  flagged: (names: string[]): string =>
+    names.length === 1
+      ? `${names[0]} needs another look`
+      : `${names.length} subscriptions need another look`,
 };

@@ -1,3 +1,4 @@
+import type { PauseOutcome } from '@/types/vocabulary';
 import { counted } from './common';
 
 export const pauseCopy = {
@@ -39,7 +40,21 @@ export const pauseCopy = {
   wait: 'Wait 24h',
   buy: 'Buy anyway',
   skipped: (price: string): string => `${price} added to what you saved.`,
-  bought: 'Noted. Add it as a purchase to rate it later.',
-  waiting: 'It is waiting on Home. The app will remind you in 24 hours.',
+  bought: 'Noted. Add it to rate it later?',
+  addPurchase: 'Add purchase',
+  waitNote:
+    'Waiting keeps it on Home. Its reminder appears only while the app is open, so Home offers a calendar entry too.',
+  waiting: 'It is waiting on Home. The reminder appears only while the app is open.',
   waitingQuietly: 'It is waiting on Home. Reminders are off, so look there tomorrow.',
+  past: 'Past pauses',
+  noPastTitle: 'No pauses yet',
+  noPastBody: 'Each Pause you take is listed here, where you can correct how it ended.',
+  outcome: (item: string): string => `How ${item} ended`,
+  outcomes: {
+    skipped: 'Skipped',
+    bought: 'Bought',
+    abandoned: 'Abandoned',
+    waiting: 'Waiting',
+  } satisfies Record<PauseOutcome, string>,
+  lapsed: 'Skipped by itself after 7 days',
 };

@@ -4,6 +4,9 @@ import { parseStored } from './keyValue';
 export interface Preferences {
   seenTips: string[];
   gesturesExplained: boolean;
+  reminderOffered: boolean;
+  /** Waits that lapsed up to this time have been told of. */
+  lapsesSeenUntil: number;
 }
 
 /** A damaged preference goes back to its default, and an unknown one is kept. */
@@ -13,5 +16,7 @@ export function readPreferences(text: string | null): Preferences {
     ...stored,
     seenTips: Array.isArray(stored.seenTips) ? stored.seenTips : [],
     gesturesExplained: stored.gesturesExplained === true,
+    reminderOffered: stored.reminderOffered === true,
+    lapsesSeenUntil: Number(stored.lapsesSeenUntil) || 0,
   };
 }

@@ -14,6 +14,11 @@ export function startPause(
   };
 }
 
+/** Putting the record right is no daily action. */
+export function correctPause(id: string, outcome: Exclude<PauseOutcome, 'waiting'>): Thunk {
+  return updateRecord('pauseSession', id, () => ({ outcome }));
+}
+
 export function decidePause(id: string, outcome: Exclude<PauseOutcome, 'abandoned'>): Thunk {
   return updateRecord(
     'pauseSession',

@@ -2,7 +2,7 @@ import { LESSONS } from '@/data/lessons';
 import { standingOf, type ChallengeStanding } from '@/rules/challenges';
 import { currentResult, type GoalResult } from '@/rules/goals';
 import type { Totals } from '@/rules/money';
-import { outcomeAt, savedTotals } from '@/rules/pauses';
+import { lapsedAt, outcomeAt, savedTotals } from '@/rules/pauses';
 import type { Challenge, Goal, LessonProgress, PauseSession } from '@/rules/records';
 import type { Lesson } from '@/types/content';
 import { findEntity } from '../tables';
@@ -20,6 +20,17 @@ export const selectWaitingPauses: Selector<PauseSession[]> = memoised(
     pauses
       .filter((pause) => outcomeAt(pause, now) === 'waiting')
       .sort((a, b) => ((a.remindAt ?? '') < (b.remindAt ?? '') ? -1 : 1)),
+);
+
+/** Newest first. */
+export const selectPastPauses: Selector<PauseSession[]> = memoised([selectPauses], (pauses) =>
+  [...pauses].sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt)),
+);
+
+/** Waits that became skips without the user having been told. */
+export const selectUnseenLapses: Selector<PauseSession[]> = memoised(
+  [selectPauses, selectNow, (state) => state.saved.preferences.lapsesSeenUntil],
+  (pauses, now, seenUntil) => pauses.filter((pause) => (lapsedAt(pause, now) ?? 0) > seenUntil),
 );
 
 /** Newest first. */

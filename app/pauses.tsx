@@ -1,0 +1,1 @@
+export { PastPausesScreen as default } from '@/components/pause/PastPausesScreen';
