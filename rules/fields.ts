@@ -10,7 +10,7 @@ import {
   type Schema,
   type StringSchema,
 } from 'yup';
-import type { Day } from '@/types/values';
+import type { ClockTime, Day } from '@/types/values';
 import { AMOUNT_PROBLEMS } from './amountText';
 import { isCurrency } from './currencies';
 import { isClockTime, isDay } from './days';
@@ -23,6 +23,11 @@ import { byteLength, fitsLength, MOST_UNITS_PER_CHARACTER } from './text';
 export interface FieldContext {
   /** Today on a device; the latest date on Earth on the server. */
   latestDay: Day;
+}
+
+/** A form also knows the time of day where the user is, which the server does not. */
+export interface FormContext extends FieldContext {
+  latestTime: ClockTime;
 }
 
 /** Yup's own type messages quote the value, which may be private. */

@@ -35,7 +35,7 @@ export function PurchaseForm({ purchase }: { purchase?: Purchase }): ReactElemen
         label={copy.amount(currency)}
         isAmount
         autoFocus={!purchase}
-        onSubmitEditing={() => merchantInput.current?.focus()}
+        onSubmitEditing={() => form.focus('merchant')}
         {...bindField(form, 'amount')}
       />
       <MerchantField ref={merchantInput} form={form} bringsCategory={!purchase} onSubmit={save} />

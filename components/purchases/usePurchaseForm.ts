@@ -1,4 +1,3 @@
-import type { FormikProps } from 'formik';
 import { useMemo, useState } from 'react';
 import { object } from 'yup';
 import { purchasesCopy } from '@/constants/copy/purchases';
@@ -11,9 +10,10 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/selectors/settings';
 import type { Category } from '@/types/vocabulary';
 import { priceText } from '@/utils/format/prices';
-import { amountText, minorUnitsOf, useForm, whenValid } from '@/utils/formFields';
+import { amountText, minorUnitsOf } from '@/utils/formFields';
 import { decimalMark } from '@/utils/platform/locale';
 import { showToast } from '@/utils/toast';
+import { useForm, type Form } from '@/utils/useForm';
 
 export interface PurchaseValues {
   amount: string;
@@ -23,7 +23,7 @@ export interface PurchaseValues {
   time: string;
   note: string;
 }
-export type PurchaseFormState = FormikProps<PurchaseValues>;
+export type PurchaseFormState = Form<PurchaseValues>;
 
 function valuesOf(purchase: Purchase | undefined, category: Category): PurchaseValues {
   const now = Date.now();
@@ -93,7 +93,7 @@ export function usePurchaseForm(purchase: Purchase | undefined): Result {
     [currency, initialValues, isBankRow],
   );
 
-  const form = useForm(initialValues);
+  const form = useForm(initialValues, schema);
 
   const save = (): void => {
     const details = detailsOf(form.values, currency);
@@ -112,6 +112,6 @@ export function usePurchaseForm(purchase: Purchase | undefined): Result {
   return {
     form,
     currency,
-    saveWith: (finish) => whenValid(form, schema, () => finish(save)),
+    saveWith: (finish) => form.submit(() => finish(save)),
   };
 }

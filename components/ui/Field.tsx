@@ -1,40 +1,92 @@
-import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
-import { CORNERS, TEXT_STEPS } from '@/constants/theme';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { CORNERS, SPACE, TEXT_STEPS } from '@/constants/theme';
 import { textStyle, themed, useColors } from '@/utils/theme';
-import { Column } from './Layout';
+import type { BoundField } from '@/utils/useForm';
+import { RevealContext } from './Scroller';
 import { Text } from './Text';
 
-interface Props extends TextInputProps {
-  label: string;
-  hidesLabel?: boolean;
-  error?: string;
-  isAmount?: boolean;
-  ref?: Ref<TextInput>;
+export interface Focusable {
+  focus(): void;
 }
 
-export function Field({ label, hidesLabel, error, isAmount, ...rest }: Props): ReactElement {
-  const styles = useFieldStyles();
-  const colors = useColors();
+interface FrameProps extends Partial<Pick<BoundField, 'error' | 'call'>> {
+  /** For the eye only: the input carries its own name. */
+  label?: string;
+  input: { current: Focusable | null };
+  children: ReactNode;
+}
+
+/** An input between its label and its message, which come into view together when it is called. */
+export function FieldFrame({ label, error, call, input, children }: FrameProps): ReactElement {
+  const frame = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  const answer = useEffectEvent(() => {
+    input.current?.focus();
+    if (error && frame.current) reveal(frame.current);
+  });
+  useEffect(() => {
+    if (call) answer();
+  }, [call]);
   return (
-    <Column gap={6}>
-      {!hidesLabel && (
+    <View ref={frame} collapsable={false} style={useStyles().frame}>
+      {label && (
         <Text variant="overline" color="textMuted" aria-hidden>
           {label}
         </Text>
       )}
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        inputMode={isAmount ? 'decimal' : undefined}
-        placeholder={isAmount ? '0' : undefined}
-        placeholderTextColor={colors.textMuted}
-        maxFontSizeMultiplier={TEXT_STEPS[isAmount ? 'figure' : 'input'].cap}
-        {...rest}
-        style={[styles.input, isAmount && styles.amount, Boolean(error) && styles.wrong]}
-      />
+      {children}
       <FieldError message={error} />
-    </Column>
+    </View>
+  );
+}
+
+export interface FieldProps extends TextInputProps, Pick<FrameProps, 'error' | 'call'> {
+  label: string;
+  hidesLabel?: boolean;
+  isAmount?: boolean;
+  /** A control beside the input. */
+  beside?: ReactNode;
+  ref?: unknown;
+}
+
+export function Field({
+  label,
+  hidesLabel,
+  error,
+  call,
+  isAmount,
+  beside,
+  ref,
+  ...rest
+}: FieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const input = useRef<TextInput>(null);
+  return (
+    <FieldFrame label={hidesLabel ? undefined : label} {...{ error, call, input }}>
+      <View style={styles.line}>
+        <TextInput
+          ref={input}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          inputMode={isAmount ? 'decimal' : undefined}
+          placeholder={isAmount ? '0' : undefined}
+          placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={TEXT_STEPS[isAmount ? 'figure' : 'input'].cap}
+          {...rest}
+          style={[styles.input, isAmount && styles.amount, Boolean(error) && styles.wrong]}
+        />
+        {beside}
+      </View>
+    </FieldFrame>
   );
 }
 
@@ -46,9 +98,13 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   ) : null;
 }
 
-export const useFieldStyles = themed((colors) => ({
+const useStyles = themed((colors) => ({
+  frame: { gap: 6 },
+  line: { flexDirection: 'row', gap: SPACE.tight },
   input: {
     ...textStyle(TEXT_STEPS.input),
+    flex: 1,
+    minWidth: 0,
     minHeight: 48,
     paddingHorizontal: 14,
     paddingVertical: 10,

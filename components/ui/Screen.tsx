@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/constants/copy/common';
 import { SPACE } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { RoundButton } from './Button';
 import { Column, Row } from './Layout';
 import { StandingWarning } from './Notice';
 import { PullToRefresh } from './PullToRefresh';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 interface Props {
@@ -74,14 +75,13 @@ export function Screen({
       {isFixed ? (
         <View style={styles.fixed}>{children}</View>
       ) : (
-        <ScrollView
+        <Scroller
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           refreshControl={onRefresh && <PullToRefresh refreshing={false} refresh={onRefresh} />}
         >
           {children}
-        </ScrollView>
+        </Scroller>
       )}
       {footer && (
         <Column gap={SPACE.tight} style={styles.footer}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { TEXT_STEPS, type Colors } from '@/constants/theme';
 import { textStyle, themed } from '@/utils/theme';
+import { FittedText } from './FittedText';
 
 export type TextVariant = keyof typeof TEXT_STEPS;
 
@@ -11,6 +12,12 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+/** A number with at most a currency's sign beside it. The spaces in a price are no-break ones. */
+function isFigure(line: string): boolean {
+  return /^[^ ]{2,32}$/.test(line) && /\p{Nd}/u.test(line) && !/(\p{L}\P{L}*){6}/u.test(line);
+}
+
+/** Serif text that holds only figures, one to a line, shrinks where it would otherwise wrap. */
 export function Text({
   variant = 'body',
   color = 'text',
@@ -20,14 +27,20 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const textColors = useTextColors();
+  const { children } = rest;
+  const isFitted =
+    TEXT_STEPS[variant].font === 'serif' &&
+    typeof children === 'string' &&
+    children.split('\n').every(isFigure);
+  const Shown = isFitted ? FittedText : NativeText;
   return (
-    <NativeText
+    <Shown
       maxFontSizeMultiplier={cap ?? TEXT_STEPS[variant].cap}
       {...rest}
       style={[
         cap ? textStyle({ ...TEXT_STEPS[variant], cap }) : steps[variant],
         textColors[color],
-        styles.base,
+        isFitted ? styles.fitted : styles.base,
         (variant === 'label' || variant === 'tiny') && styles.tabular,
         variant === 'overline' && styles.capitals,
         centered && styles.centered,
@@ -50,6 +63,8 @@ const steps = StyleSheet.create(mapValues(TEXT_STEPS, textStyle));
 const useTextColors = themed((colors) => mapValues(colors, (color) => ({ color })));
 const styles = StyleSheet.create({
   base: { flexShrink: 1 },
+  // The words beside a figure give way first.
+  fitted: { flexShrink: 0, maxWidth: '100%' },
   // For figures that sit above one another. In running text it would widen hyphens too.
   tabular: { fontVariant: ['tabular-nums'] },
   capitals: { textTransform: 'uppercase', letterSpacing: 0.8 },

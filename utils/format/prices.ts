@@ -2,6 +2,7 @@ import { decimalsOf } from '@/rules/currencies';
 import { linesOf, toUnits, type Totals } from '@/rules/money';
 import type { Money } from '@/types/values';
 import { languageTag } from '../platform/locale';
+import { isolated } from './isolated';
 
 const formatters = new Map<string, Intl.NumberFormat>();
 
@@ -13,7 +14,7 @@ function priceIn(digits: number, { amountMinor, currency }: Money): string {
     formatter = new Intl.NumberFormat(languageTag(), { style: 'currency', currency, ...decimals });
     formatters.set(key, formatter);
   }
-  return formatter.format(toUnits(amountMinor, currency));
+  return isolated(formatter.format(toUnits(amountMinor, currency)).replaceAll(' ', '\u00a0'));
 }
 
 export function priceText(money: Money): string {
