@@ -1,9 +1,31 @@
 import { TIPS } from '@/data/tips';
 import { chooseTip, recentTriggers } from '@/rules/tips';
 import { startVisit, type Visit } from '@/rules/visit';
+import {
+  firstRememberedDay,
+  laterDay,
+  newestBankDay,
+  waitingAmong,
+  type Waiting,
+} from '@/rules/waiting';
 import type { Tip } from '@/types/content';
-import { selectPurchases, selectUnrated } from './purchases';
-import { memoised, type Selector } from './records';
+import { selectPurchaseParts, selectPurchases, selectUnrated } from './purchases';
+import { byPart, memoised, type Selector } from './records';
+
+const selectRememberedFrom = memoised([byPart(selectPurchaseParts, newestBankDay)], (days) =>
+  firstRememberedDay(days.reduce(laterDay)),
+);
+const selectWaitingParts = byPart(selectPurchaseParts, waitingAmong, selectRememberedFrom);
+
+function countOf(list: keyof Waiting): Selector<number> {
+  return memoised([selectWaitingParts], (parts) =>
+    parts.reduce((sum, part) => sum + part[list].length, 0),
+  );
+}
+
+/** What Home shows: the unrated purchases, less those that are set aside. */
+export const selectToRateCount = countOf('toRate');
+export const selectSetAsideCount = countOf('setAside');
 
 export const selectNewVisit: Selector<Visit> = memoised([selectUnrated], startVisit);
 
