@@ -16,6 +16,10 @@ export const account = declareKind(
     demo: field.flag.nullable(),
     /** When expired access was last granted again. */
     reconnectedAt: field.instant.nullable(),
+    /** When the bank first listed it, if that was after linking. */
+    openedAt: field.instant.nullable(),
+    /** When the bank stopped listing it. */
+    closedAt: field.instant.nullable(),
   },
   { most: 500 },
 );

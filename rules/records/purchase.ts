@@ -2,6 +2,8 @@ import { CATEGORIES, DATE_KINDS, MOODS, RATINGS, SOURCES, TRIGGERS } from '@/typ
 import * as field from '../fields';
 import { declareKind } from './declare';
 
+export const MOST_APART = 20;
+
 export const purchase = declareKind(
   {
     source: field.choice(SOURCES).required().meta({ setBy: 'creation', otherwise: 'linked' }),
@@ -29,6 +31,8 @@ export const purchase = declareKind(
     repeats: field.wholeNumber().positive().nullable().meta({ setBy: 'import' }),
     /** How many of the `repeats` are included in `amountMinor`. Absent means one. */
     countedRepeats: field.wholeNumber().positive().nullable().meta({ group: 'amount' }),
+    /** The `statement` record that brought it. */
+    statementId: field.identifier.nullable().meta({ setBy: 'import' }),
     /** Set when `date` is not the day of purchase. */
     dateKind: field.choice(DATE_KINDS).nullable().meta({ setBy: 'import' }),
     /** When the user picked a category for this one purchase. */
@@ -37,8 +41,15 @@ export const purchase = declareKind(
     renamedAt: field.instant.nullable().meta({ group: 'name' }),
     /** The day its amount came back. */
     refundedOn: field.day.notRequired().meta({ setBy: 'import' }),
-    /** The `statement` record that brought it. */
-    statementId: field.identifier.nullable().meta({ setBy: 'import' }),
+    /** The `statement` record that held the refund, if another brought the purchase. */
+    refundedBy: field.identifier.nullable().meta({ setBy: 'import' }),
+    /** On a typed purchase: the bank purchase that is the same one, whatever either says. */
+    sameAs: field.identifier.nullable().meta({ group: 'twin' }),
+    /** On a typed purchase: bank purchases that only look the same. */
+    apartFrom: field
+      .listOf(field.identifier.required(), MOST_APART)
+      .nullable()
+      .meta({ group: 'twin' }),
   },
   {
     most: 100_000,

@@ -1,0 +1,3 @@
+export const importCopy = {
+  title: 'Import a statement',
+};
