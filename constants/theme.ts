@@ -92,7 +92,14 @@ export const TEXT_STEPS = {
 
 export const SPACE = { gutter: 20, gap: 12, tight: 8, inCard: 16 } as const;
 export const CORNERS = { card: 20, row: 14, round: 999 } as const;
-export const DURATIONS = { tap: 120, sheet: 220, doubleTap: 300 } as const;
+export const DURATIONS = {
+  tap: 120,
+  sheet: 220,
+  /** A press this soon after another on the same spot is half of a double tap. */
+  doubleTap: 350,
+  /** A press this soon after something left by itself was aimed at that. */
+  lateTap: 500,
+} as const;
 export const TOUCH_TARGET = 44;
 /** On a wide window the app is a centred column of this width. */
 export const COLUMN_WIDTH = 480;

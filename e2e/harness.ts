@@ -5,7 +5,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { test as base, expect, type CDPSession, type Page } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { test as base, expect, type CDPSession, type Locator, type Page } from '@playwright/test';
+import { LIMITS } from '@/rules/limits';
+import { aim, pressDeliberately } from './presses';
 
 export { expect };
 
@@ -19,6 +22,8 @@ export const shops = (count: number, extra: (index: number) => object = () => ({
     date: daysAgo(index),
     ...extra(index),
   }));
+
+const TAP_MS = 30;
 
 type TouchType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
 
@@ -61,7 +66,10 @@ export class App {
       updatedAt: Date.now(),
       data,
     }));
-    expect(await this.call('POST', '/sync', { writes })).toEqual({ rejected: [] });
+    for (let from = 0; from < writes.length; from += LIMITS.writesPerPush) {
+      const batch = writes.slice(from, from + LIMITS.writesPerPush);
+      expect(await this.call('POST', '/sync', { writes: batch })).toMatchObject({ rejected: [] });
+    }
   }
 
   addPurchases(purchases: object[]) {
@@ -120,8 +128,15 @@ export class App {
   }
 
   async records(kind: string): Promise<any[]> {
-    const { changes } = await this.call('GET', '/sync?since=');
-    return changes.filter((change) => change.kind === kind && change.data).map(({ data }) => data);
+    const records = new Map<string, object | null>();
+    let answer = { changes: [] as any[], cursor: '', hasMore: true };
+    while (answer.hasMore) {
+      answer = await this.call('GET', `/sync?since=${encodeURIComponent(answer.cursor)}`);
+      for (const change of answer.changes) {
+        if (change.kind === kind) records.set(change.id, change.data);
+      }
+    }
+    return [...records.values()].filter(Boolean);
   }
 
   readonly ratings = async () =>
@@ -161,6 +176,39 @@ export class App {
 
   touch(type: TouchType, x?: number, y = 330) {
     return x === undefined ? this.touchWith(type) : this.touchWith(type, [x, y]);
+  }
+
+  /**
+   * Taps a control on purpose, and its spot again after each gap. The events carry their own times,
+   * so they are that far apart however busy the machine is.
+   */
+  async tapAgain(control: Locator, gapsMs: number[], by: 'touch' | 'mouse' = 'touch') {
+    const spot = await aim(control);
+    const devtools = await this.devtools();
+    const send = (isDown: boolean, atMs: number) =>
+      by === 'touch'
+        ? devtools.send('Input.dispatchTouchEvent', {
+            type: isDown ? 'touchStart' : 'touchEnd',
+            touchPoints: isDown ? [spot] : [],
+            timestamp: atMs / 1000,
+          })
+        : devtools.send('Input.dispatchMouseEvent', {
+            type: isDown ? 'mousePressed' : 'mouseReleased',
+            ...spot,
+            button: 'left',
+            clickCount: 1,
+            timestamp: atMs / 1000,
+          });
+    let at = Date.now();
+    for (const gap of [0, ...gapsMs]) {
+      at += gap;
+      await sleep(Math.max(0, at + TAP_MS - Date.now()));
+      await Promise.all([send(true, at), send(false, at + TAP_MS)]);
+    }
+  }
+
+  doubleTap(control: Locator, by?: 'touch' | 'mouse') {
+    return this.tapAgain(control, [250], by);
   }
 
   /** Puts a finger on the card and moves it through the given offsets, leaving it down. */
@@ -225,6 +273,7 @@ export const test = base.extend<{ app: App }, { server: Server }>({
       if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
         errors.push(message.text());
     });
+    pressDeliberately(page);
     await provide(new App(page, server));
     expect(errors).toEqual([]);
   },

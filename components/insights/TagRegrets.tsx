@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { RegretSheet } from '@/components/shared/RegretSheet';
 import { Button } from '@/components/ui/Button';
+import { SheetWindow } from '@/components/ui/SheetWindow';
 import { insightsCopy as copy } from '@/constants/copy/insights';
 import { spanOf, type Period } from '@/rules/insights/facets';
 import { lacksTags, newestFirst } from '@/rules/purchases';
@@ -30,14 +31,16 @@ export function TagRegrets({ count, period }: { count: number; period: Period })
         <Button kind="secondary" icon="Pencil" label={copy.tagRegrets(count)} onPress={begin} />
       )}
       {purchase && (
-        <RegretSheet
-          key={purchase.id}
-          purchase={purchase}
-          closesWhenFull
-          note={copy.tagPosition(index + 1, regrets.length)}
-          onFinished={() => setRun({ regrets, index: index + 1 })}
-          onClosed={() => setRun({ regrets: [], index: 0 })}
-        />
+        <SheetWindow>
+          <RegretSheet
+            key={purchase.id}
+            purchase={purchase}
+            closesWhenFull
+            note={copy.tagPosition(index + 1, regrets.length)}
+            onFinished={() => setRun({ regrets, index: index + 1 })}
+            onClosed={() => setRun({ regrets: [], index: 0 })}
+          />
+        </SheetWindow>
       )}
     </>
   );

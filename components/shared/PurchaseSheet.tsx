@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetWindow } from '@/components/ui/SheetWindow';
 import { Switcher } from '@/components/ui/Switcher';
 import { Text } from '@/components/ui/Text';
 import { common, RATING_NAMES } from '@/constants/copy/common';
@@ -23,22 +24,20 @@ import { RegretSheet } from './RegretSheet';
 import { Repeats } from './Repeats';
 import { VERDICTS } from './verdicts';
 
-/** One purchase from a list: re-rate it, tag it, edit it or delete it. */
-export function PurchaseSheet({
-  purchase: opened,
-  onClosed,
-}: {
+interface Props {
   purchase: Purchase;
   onClosed: () => void;
-}): ReactElement {
+}
+
+function DetailsSheet({
+  purchase: opened,
+  onTag,
+  onClosed,
+}: Props & { onTag: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const purchase = useAppSelector((state) => selectPurchase(state, opened.id)) ?? opened;
   const account = useAppSelector((state) => selectAccountName(state, purchase.accountId));
-  const [isTagging, setIsTagging] = useState(false);
-  if (isTagging) return <RegretSheet purchase={purchase} onClosed={onClosed} />;
-
-  const tag = (): void => setIsTagging(true);
   const leaveTo = (next: () => void) => (): void => {
     onClosed();
     next();
@@ -71,14 +70,14 @@ export function PurchaseSheet({
             chosen={purchase.rating}
             onChoose={(rating) => {
               if (rating !== purchase.rating) dispatch(ratePurchase(purchase.id, rating));
-              if (rating === 'regret') close(tag);
+              if (rating === 'regret') close(onTag);
             }}
           />
           {purchase.rating === 'regret' && (
             <ListRow
               label={copy.tags}
               note={tagsText(purchase) || copy.noTags}
-              onPress={() => close(tag)}
+              onPress={() => close(onTag)}
             />
           )}
           <Row wrap>
@@ -99,5 +98,19 @@ export function PurchaseSheet({
         </>
       )}
     </Sheet>
+  );
+}
+
+/** One purchase from a list: re-rate it, tag it, edit it or delete it. */
+export function PurchaseSheet(props: Props): ReactElement {
+  const [isTagging, setIsTagging] = useState(false);
+  return (
+    <SheetWindow>
+      {isTagging ? (
+        <RegretSheet {...props} />
+      ) : (
+        <DetailsSheet {...props} onTag={() => setIsTagging(true)} />
+      )}
+    </SheetWindow>
   );
 }

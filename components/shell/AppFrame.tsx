@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { GuardedView } from '@/components/ui/GuardedView';
 import { COLORS, COLUMN_WIDTH } from '@/constants/theme';
 import { followMotionSetting } from '@/utils/platform/motion';
 import { useSystemScheme } from '@/utils/platform/systemScheme';
@@ -35,13 +36,13 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     <SchemeContext value={scheme}>
       <ThemeProvider value={navigationTheme}>
         <StatusBar style="auto" />
-        <View style={[styles.window, { backgroundColor: page }]}>
+        <GuardedView style={[styles.window, { backgroundColor: page }]}>
           <View role="main" style={styles.column}>
             {canShow && children}
             <Toasts />
           </View>
           <SwitcherCover />
-        </View>
+        </GuardedView>
       </ThemeProvider>
     </SchemeContext>
   );

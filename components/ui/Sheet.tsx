@@ -1,7 +1,9 @@
 import {
+  useCallback,
   useEffect,
   useEffectEvent,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -9,8 +11,6 @@ import {
 import {
   Animated,
   Easing,
-  KeyboardAvoidingView,
-  Modal,
   PanResponder,
   Platform,
   Pressable,
@@ -18,20 +18,26 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
+  type LayoutRectangle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, CORNERS, DURATIONS, SPACE } from '@/constants/theme';
 import { usePrefersStillness } from '@/utils/platform/motion';
 import { themed } from '@/utils/theme';
+import { useMeantPress, usePressGuard } from './GuardedView';
 import { Column, Row } from './Layout';
 import { StandingWarning } from './Notice';
+import { SheetWindow, useOccupyWindow } from './SheetWindow';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 70;
 const useNativeDriver = Platform.OS !== 'web';
 
-/** Slides the sheet away, and then runs `afterwards` or the sheet's `onClosed`. */
-export type CloseSheet = (afterwards?: () => void) => void;
+/**
+ * Slides the sheet away, and then runs `afterwards` or the sheet's `onClosed`. With `byItself`, the
+ * user did not ask for that and may be about to press something on it.
+ */
+export type CloseSheet = (afterwards?: () => void, how?: { byItself: boolean }) => void;
 
 interface Props {
   title: string;
@@ -43,31 +49,29 @@ interface Props {
   children: (close: CloseSheet) => ReactNode;
 }
 
-export function Sheet({
-  title,
-  subtitle,
-  testID,
-  onClosed,
-  action,
-  children,
-}: Props): ReactElement {
+function Panel({ title, subtitle, testID, onClosed, action, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isStill = usePrefersStillness();
   const [shown] = useState(() => new Animated.Value(0));
-  const [closing, setClosing] = useState<{ afterwards?: () => void }>();
+  const [closing, setClosing] = useState<{ afterwards?: () => void; byItself?: boolean }>();
   const [isScrolled, setIsScrolled] = useState(false);
   const [isDragged, setIsDragged] = useState(false);
-  const [isNew, setIsNew] = useState(true);
-  const close: CloseSheet = (afterwards) => setClosing((earlier) => earlier ?? { afterwards });
+  const guard = usePressGuard();
+  const area = useRef<LayoutRectangle>(undefined);
+  const close = useCallback<CloseSheet>(
+    (afterwards, how) => setClosing((earlier) => earlier ?? { afterwards, ...how }),
+    [],
+  );
   const finish = useEffectEvent(() => (closing?.afterwards ?? onClosed)());
 
-  // It rises under the finger that opened it, where a double tap would press whatever passes by.
-  useEffect(() => {
-    const timer = setTimeout(() => setIsNew(false), DURATIONS.doubleTap);
-    return () => clearTimeout(timer);
-  }, []);
+  useOccupyWindow(title, close);
+  // Counted from when it is gone, however long the render that removes it takes.
+  const leave = useEffectEvent(() => {
+    if (closing?.byItself && area.current) guard.vacate(area.current);
+  });
+  useEffect(() => () => leave(), []);
   useEffect(() => {
     Animated.timing(shown, {
       toValue: closing ? 0 : 1,
@@ -76,7 +80,6 @@ export function Sheet({
       useNativeDriver,
     }).start();
     if (!closing) return undefined;
-    // The sheet keeps taking touches as it leaves, so the second half of a double tap hits nothing.
     const timer = setTimeout(() => finish(), DURATIONS.sheet);
     return () => clearTimeout(timer);
   }, [closing, shown]);
@@ -107,26 +110,22 @@ export function Sheet({
         ],
       };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => close()}
-    >
-      <KeyboardAvoidingView behavior="padding" enabled={Platform.OS !== 'web'} style={styles.frame}>
-        <Animated.View
-          testID={testID}
-          accessibilityViewIsModal
-          onAccessibilityEscape={() => close()}
-          {...drag.panHandlers}
-          style={[
-            styles.sheet,
-            { paddingBottom: insets.bottom },
-            motion,
-            (isNew || closing || isDragged) && styles.inert,
-          ]}
-        >
+    <>
+      <Animated.View
+        testID={testID}
+        accessibilityViewIsModal
+        onAccessibilityEscape={() => close()}
+        onLayout={({ nativeEvent }) => (area.current = nativeEvent.layout)}
+        {...drag.panHandlers}
+        style={[
+          styles.sheet,
+          { paddingBottom: insets.bottom },
+          motion,
+          (closing || isDragged) && styles.inert,
+        ]}
+      >
+        {/* A touch that nothing claims goes to the modal, and the sheet would hear of no drag. */}
+        <View testID="sheet-handle" onStartShouldSetResponder={() => true}>
           <View style={styles.handle} />
           <Row style={styles.header}>
             <Column gap={0} grow>
@@ -141,41 +140,48 @@ export function Sheet({
             </Column>
             {action?.(close)}
           </Row>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            scrollEventThrottle={50}
-            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
-            contentContainerStyle={styles.content}
-          >
-            <StandingWarning />
-            {children(close)}
-          </ScrollView>
-        </Animated.View>
-        {/* After the sheet, so that focus starts in the sheet; drawn under it. */}
-        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: shown }]}>
-          <Pressable
-            testID="sheet-backdrop"
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => close()}
-            style={styles.fill}
-          />
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+          contentContainerStyle={styles.content}
+        >
+          <StandingWarning />
+          {children(close)}
+        </ScrollView>
+      </Animated.View>
+      {/* After the sheet, so that focus starts in the sheet; drawn under it. */}
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: shown }]}>
+        <Pressable
+          testID="sheet-backdrop"
+          accessible={false}
+          tabIndex={-1}
+          onPress={useMeantPress(close)}
+          style={styles.fill}
+        />
+      </Animated.View>
+    </>
+  );
+}
+
+export function Sheet(props: Props): ReactElement {
+  return (
+    <SheetWindow>
+      <Panel {...props} />
+    </SheetWindow>
   );
 }
 
 const useStyles = themed((colors) => ({
-  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   fill: { flex: 1 },
   backdrop: { backgroundColor: colors.backdrop },
   sheet: {
     zIndex: 1,
     width: '100%',
     maxWidth: COLUMN_WIDTH,
-    maxHeight: '92%',
+    flexShrink: 1,
     backgroundColor: colors.surface,
     borderTopLeftRadius: CORNERS.card,
     borderTopRightRadius: CORNERS.card,

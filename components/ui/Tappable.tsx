@@ -8,18 +8,23 @@ import {
 } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { notePress } from '@/utils/lastPress';
+import { useMeantPress } from './GuardedView';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: big enough for a thumb, and shows that it was pressed. */
-export function Tappable({ style, disabled, ...rest }: TappableProps): ReactElement {
+/** The base of every control: big enough for a thumb, shows a press, and ignores a stray one. */
+export function Tappable({ style, disabled, onPress, ...rest }: TappableProps): ReactElement {
   return (
     <Pressable
       role="button"
       disabled={disabled}
       onPressIn={notePress}
+      onPress={useMeantPress(onPress)}
+      // Without this, VoiceOver activates a control by faking a touch.
+      onAccessibilityTap={disabled ? undefined : () => onPress?.()}
       {...rest}
       style={({ pressed }) => [
         styles.target,
