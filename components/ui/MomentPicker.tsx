@@ -1,6 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactElement, Ref } from 'react';
 import { Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { localDay, localMoment, localTime } from '@/rules/days';
 import { dateText, timeText } from '@/utils/format/dates';
 import { Button } from './Button';
@@ -12,6 +13,9 @@ export interface MomentPickerProps {
   value: string;
   /** Also the latest day on offer. */
   today: string;
+  /** These two are for a browser, where a wrong value can be typed. */
+  ref?: Ref<{ focus(): void }>;
+  isWrong?: boolean;
   onChange: (value: string) => void;
 }
 
@@ -23,34 +27,28 @@ export function MomentPicker({
   today,
   onChange,
 }: MomentPickerProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
   const isDate = mode === 'date';
   const isInPlace = Platform.OS === 'ios';
-  const picker = (
-    <DateTimePicker
-      accessibilityLabel={label}
-      mode={mode}
-      value={isDate ? localMoment(value || today) : localMoment(today, value || undefined)}
-      maximumDate={isDate ? localMoment(today, '23:59') : undefined}
-      onDismiss={() => setIsOpen(false)}
-      onValueChange={(_event, moment) => {
-        setIsOpen(false);
-        onChange(isDate ? localDay(moment) : localTime(moment));
-      }}
-    />
-  );
-  if (isInPlace && value) return picker;
+  const options = {
+    mode,
+    value: isDate ? localMoment(value || today) : localMoment(today, value || undefined),
+    maximumDate: isDate ? localMoment(today, '23:59') : undefined,
+    onValueChange: useLatestCallback((_event: unknown, moment: Date) =>
+      onChange(isDate ? localDay(moment) : localTime(moment)),
+    ),
+  };
+  if (isInPlace && value) return <DateTimePicker accessibilityLabel={label} {...options} />;
   const shown = value && (isDate ? dateText(value, today) : timeText(value));
   return (
-    <>
-      <Button
-        kind="secondary"
-        icon={isDate ? 'Calendar' : 'Clock'}
-        label={shown || label}
-        aria-label={`${label} ${shown}`}
-        onPress={() => (isInPlace ? onChange(isDate ? today : '12:00') : setIsOpen(true))}
-      />
-      {isOpen && picker}
-    </>
+    <Button
+      kind="secondary"
+      icon={isDate ? 'Calendar' : 'Clock'}
+      label={shown || label}
+      aria-label={`${label} ${shown}`}
+      // As a component, Android's dialog would go back to its first value on every render.
+      onPress={() =>
+        isInPlace ? onChange(isDate ? today : '12:00') : DateTimePickerAndroid.open(options)
+      }
+    />
   );
 }

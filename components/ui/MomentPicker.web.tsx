@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactElement } from 'react';
+import type { CSSProperties, ReactElement, Ref } from 'react';
 import { CORNERS, TEXT_STEPS, TOUCH_TARGET } from '@/constants/theme';
 import { textStyle, useColors } from '@/utils/theme';
 import type { MomentPickerProps } from './MomentPicker';
@@ -8,6 +8,8 @@ export function MomentPicker({
   label,
   value,
   today,
+  ref,
+  isWrong,
   onChange,
 }: MomentPickerProps): ReactElement {
   const colors = useColors();
@@ -19,13 +21,15 @@ export function MomentPicker({
     minHeight: TOUCH_TARGET,
     padding: '0 10px',
     borderRadius: CORNERS.row,
-    border: `1px solid ${colors.bar}`,
+    border: `1px solid ${isWrong ? colors.danger : colors.bar}`,
     background: colors.surface,
     color: colors.text,
   };
   return (
     <input
+      ref={ref as Ref<HTMLInputElement>}
       type={mode}
+      aria-invalid={isWrong}
       aria-label={label}
       value={value}
       max={mode === 'date' ? today : undefined}
