@@ -226,16 +226,6 @@ export class App {
     return expect(this.id('top-card').getByText(`Shop ${shop}`, { exact: true })).toBeVisible();
   }
 
-  /** Waits on Home until the deck is mounted out of sight. */
-  deckPrepared() {
-    return expect(this.page.getByText('Later', { exact: true })).toBeAttached();
-  }
-
-  async openPreparedDeck() {
-    await this.deckPrepared();
-    await this.id('home-unrated').click();
-  }
-
   async addByHand(amount: string, merchant: string) {
     await this.id('home-add-purchase').click();
     await this.id('amount').fill(amount);

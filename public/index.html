@@ -37,11 +37,6 @@
         display: flex;
         flex: 1;
       }
-      /* The router leaves a prepared screen out of the layout, which would put that work on the tap. */
-      div[aria-hidden='true']:has(#prepared-screen) {
-        display: flex !important;
-        visibility: hidden;
-      }
       #announcer {
         position: absolute;
         top: 0;

@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Linking, Platform, Switch } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { DailyCalendarButton } from '@/components/shared/CalendarButton';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { MomentPicker } from '@/components/ui/MomentPicker';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
 import { remindersCopy } from '@/constants/copy/reminders';
 import { settingsCopy as copy } from '@/constants/copy/settings';
-import { TOUCH_TARGET } from '@/constants/theme';
 import { isClockTime } from '@/rules/days';
 import { deviceEvents } from '@/services/deviceEvents';
 import { notificationPermission, type Permission } from '@/services/notificationPermission';
@@ -16,11 +16,9 @@ import { changeSettings } from '@/store/actions/settings';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors/records';
 import { selectSettings } from '@/store/selectors/settings';
-import { useColors } from '@/utils/theme';
 
 export function ReminderSettings(): ReactElement {
   const dispatch = useAppDispatch();
-  const colors = useColors();
   const today = useAppSelector(selectToday);
   const settings = useAppSelector(selectSettings);
   const [permission, setPermission] = useState<Permission>();
@@ -32,19 +30,15 @@ export function ReminderSettings(): ReactElement {
   }, []);
 
   const toggle = (name: 'dailyReminder' | 'pauseReminders', isOn: boolean): ReactElement => (
-    <Row spread style={{ minHeight: TOUCH_TARGET }}>
-      <Text variant="strong">{copy[name]}</Text>
-      <Switch
-        aria-label={copy[name]}
-        value={isOn && !isDenied}
-        disabled={isDenied}
-        trackColor={{ true: colors.accent, false: colors.bar }}
-        onValueChange={(value) => {
-          dispatch(changeSettings({ [name]: value }));
-          if (value) void notificationPermission.request().then(setPermission);
-        }}
-      />
-    </Row>
+    <Toggle
+      label={copy[name]}
+      isOn={isOn && !isDenied}
+      disabled={isDenied}
+      onChange={(value) => {
+        dispatch(changeSettings({ [name]: value }));
+        if (value) void notificationPermission.request().then(setPermission);
+      }}
+    />
   );
   const isWeb = Platform.OS === 'web';
   return (

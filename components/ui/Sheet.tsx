@@ -14,7 +14,6 @@ import {
   PanResponder,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -27,6 +26,7 @@ import { themed } from '@/utils/theme';
 import { useMeantPress, usePressGuard } from './GuardedView';
 import { Column, Row } from './Layout';
 import { StandingWarning } from './Notice';
+import { Scroller } from './Scroller';
 import { SheetWindow, useOccupyWindow } from './SheetWindow';
 import { Text } from './Text';
 
@@ -141,16 +141,15 @@ function Panel({ title, subtitle, testID, onClosed, action, children }: Props): 
             {action?.(close)}
           </Row>
         </View>
-        <ScrollView
+        <Scroller
           alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
           scrollEventThrottle={50}
           onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
           contentContainerStyle={styles.content}
         >
           <StandingWarning />
           {children(close)}
-        </ScrollView>
+        </Scroller>
       </Animated.View>
       {/* After the sheet, so that focus starts in the sheet; drawn under it. */}
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: shown }]}>

@@ -7,7 +7,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/theme';
-import { notePress } from '@/utils/lastPress';
 import { useMeantPress } from './GuardedView';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -21,7 +20,6 @@ export function Tappable({ style, disabled, onPress, ...rest }: TappableProps): 
     <Pressable
       role="button"
       disabled={disabled}
-      onPressIn={notePress}
       onPress={useMeantPress(onPress)}
       // Without this, VoiceOver activates a control by faking a touch.
       onAccessibilityTap={disabled ? undefined : () => onPress?.()}
