@@ -39,6 +39,8 @@ export const purchase = declareKind(
     categorisedAt: field.instant.nullable().meta({ group: 'category' }),
     /** When the user changed the name on this one purchase. */
     renamedAt: field.instant.nullable().meta({ group: 'name' }),
+    /** The name it had until the user first changed it. */
+    formerName: field.merchant.notRequired().meta({ group: 'name' }),
     /** The day its amount came back. */
     refundedOn: field.day.notRequired().meta({ setBy: 'import' }),
     /** The `statement` record that held the refund, if another brought the purchase. */
