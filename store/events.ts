@@ -6,7 +6,9 @@ import type { QueuedWrite } from '@/services/storage/state';
 // Everything that changes what a device saves.
 
 /** The user changed records. One event updates the records and the queue together. */
-export const written = createAction<{ writes: QueuedWrite[]; now: number }>('written');
+export const written = createAction<{ writes: QueuedWrite[]; now: number; isUndo?: boolean }>(
+  'written',
+);
 /** Writes turned up in storage: at launch, or from another tab. */
 export const writesFound = createAction<readonly QueuedWrite[]>('writesFound');
 /** A write is taken back, and its record is put as given. */
@@ -15,6 +17,7 @@ export const writeWithdrawn = createAction<{
   restore: Change;
   pullAgain?: boolean;
 }>('writeWithdrawn');
+export const deletesReleased = createAction('deletesReleased');
 export const rejectionsRetried = createAction('rejectionsRetried');
 export const pushed = createAction<PushAnswer & { writeIds: string[] }>('pushed');
 export const pulled = createAction<PullAnswer & { since: string }>('pulled');

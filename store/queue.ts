@@ -13,8 +13,8 @@ export function recordKey({ kind, id }: Pick<Change, 'kind' | 'id'>): string {
 }
 
 /** A hold further off than any can be was made under a wrong clock, and has lapsed. */
-export function isHeld({ heldUntil = 0 }: QueuedWrite, now: number): boolean {
-  return heldUntil > now && heldUntil - now <= HOLD_MS;
+export function isHeld({ heldUntil = 0, isPinned = false }: QueuedWrite, now: number): boolean {
+  return isPinned || (heldUntil > now && heldUntil - now <= HOLD_MS);
 }
 
 export function isUnsent({ rejection }: QueuedWrite): boolean {

@@ -108,6 +108,11 @@ export function savedReducer(state: SavedState = emptyState(), action: UnknownAc
       ...(pullAgain && { cursor: '', hasPulled: false }),
     };
   }
+  if (events.deletesReleased.match(action)) {
+    const released = (write: QueuedWrite): QueuedWrite =>
+      write.isPinned ? { ...write, isPinned: undefined, heldUntil: undefined } : write;
+    return { ...state, queue: state.queue.map(released) };
+  }
   if (events.rejectionsRetried.match(action)) {
     return { ...state, queue: state.queue.map(({ rejection, ...write }) => write) };
   }

@@ -84,7 +84,7 @@ export class Syncer {
   private planNext(): void {
     const now = this.device.now();
     const { queue } = this.store.getState().saved;
-    const held = queue.find((write) => isHeld(write, now));
+    const held = queue.find((write) => isHeld(write, now) && !write.isPinned);
     if (this.failures > 0) {
       this.after(Math.min(FIRST_RETRY_MS * 2 ** (this.failures - 1), LONGEST_RETRY_MS));
     } else if (nextBatch(queue, now).length > 0) this.soon();

@@ -20,12 +20,9 @@ import {
   selectPastPauses,
   selectSuggestedLesson,
 } from '@/store/selectors/habits';
-import {
-  selectLinkedAccounts,
-  selectPurchaseCount,
-  selectUnratedCount,
-} from '@/store/selectors/purchases';
+import { selectLinkedAccounts, selectPurchaseCount } from '@/store/selectors/purchases';
 import { selectToday } from '@/store/selectors/records';
+import { selectToRateCount } from '@/store/selectors/review';
 import { weekdayAndDate } from '@/utils/format/dates';
 import { openLesson } from '@/utils/navigation';
 import { CheckIns } from './CheckIns';
@@ -53,7 +50,7 @@ function ExpiredAccess(): ReactElement[] {
 
 /** Leads with the cards while any wait, else with Pause, and on an empty account with a way in. */
 function Now(): ReactElement {
-  const toRate = useAppSelector(selectUnratedCount);
+  const toRate = useAppSelector(selectToRateCount);
   const isEmpty = useAppSelector(
     (state) => selectPurchaseCount(state) === 0 && selectLinkedAccounts(state).length === 0,
   );

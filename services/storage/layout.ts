@@ -79,7 +79,7 @@ function hasRequiredFields(kind: Kind, data: unknown): boolean {
 }
 
 export function readQueuedWrite(text: string | null): QueuedWrite | undefined {
-  const write = (parseStored(text) ?? {}) as QueuedWrite;
+  const { isPinned, ...write } = (parseStored(text) ?? {}) as QueuedWrite;
   const { kind, data, changed = [] } = write;
   const isWhole =
     [write.writeId, kind, write.id].every((value) => typeof value === 'string') &&

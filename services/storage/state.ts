@@ -13,6 +13,8 @@ export interface QueuedWrite extends Write {
   chunk?: string;
   /** A delete is held until then, so that it can be undone. */
   heldUntil?: number;
+  /** Held for longer, by the running app alone: it does not outlast a restart. */
+  isPinned?: boolean;
   /** Why the server refused it. It is kept aside until the user deals with it. */
   rejection?: string;
 }

@@ -3,10 +3,10 @@ import { stampAfter } from '@/rules/merge';
 import type { DataByKind, WritableKind } from '@/rules/records';
 import { dataOf, differingFields } from '@/rules/records/entity';
 import { withAction } from '@/rules/streak';
-import type { Edit } from '@/rules/wire';
+import type { Change, Edit } from '@/rules/wire';
 import { toBundle } from '@/services/storage/bundles';
 import type { QueuedWrite, Tables } from '@/services/storage/state';
-import { writeWithdrawn, written } from '../events';
+import { deletesReleased, writeWithdrawn, written } from '../events';
 import { HOLD_MS, isHeld, nextOrder } from '../queue';
 import { selectStreakData } from '../selectors/streak';
 import { findEntity } from '../tables';
@@ -18,6 +18,8 @@ export type Draft<K extends WritableKind = WritableKind> = Omit<Edit<K>, 'update
 export interface WriteOptions {
   /** Counts as the day's action for the streak. */
   isDailyAction?: boolean;
+  /** Stamped just after what it takes back, so that a newer edit from elsewhere still wins. */
+  isUndo?: boolean;
 }
 
 export const DAILY_ACTION: WriteOptions = { isDailyAction: true };
@@ -40,7 +42,10 @@ function stamped(tables: Tables, draft: Draft, now: number): Edit<WritableKind> 
   return { ...draft, updatedAt: stampAfter(findEntity(tables, draft.kind, draft.id), now) };
 }
 
-function commit(draft: Draft, { isDailyAction }: WriteOptions = {}): Thunk<QueuedWrite[]> {
+function commit(
+  draft: Draft & Pick<QueuedWrite, 'isPinned'>,
+  { isDailyAction, isUndo }: WriteOptions = {},
+): Thunk<QueuedWrite[]> {
   return (dispatch, getState, { device }) => {
     const { tables, queue } = getState().saved;
     const now = device.now();
@@ -53,12 +58,12 @@ function commit(draft: Draft, { isDailyAction }: WriteOptions = {}): Thunk<Queue
     const writes = drafts
       .filter(({ changed }) => changed?.length !== 0)
       .map((each, index) => ({
-        ...stamped(tables, each, now),
+        ...stamped(tables, each, isUndo ? 0 : now),
         writeId: device.newId(),
         order: nextOrder(queue, now) + index,
         ...(each.data === null && { heldUntil: now + HOLD_MS }),
       }));
-    if (writes.length > 0) dispatch(written({ writes, now }));
+    if (writes.length > 0) dispatch(written({ writes, now, isUndo }));
     return writes;
   };
 }
@@ -112,17 +117,49 @@ export function updateRecord<K extends WritableKind>(
   };
 }
 
+export interface HeldDelete {
+  writeId: string;
+  restore: Change;
+}
+
+/** Deletes a record and holds that back: until `releaseDeletes`, or unpinned for a few seconds. */
+export function holdDelete(
+  kind: WritableKind,
+  id: string,
+  isPinned: boolean = true,
+): Thunk<HeldDelete | undefined> {
+  return (dispatch, getState) => {
+    const entity = findEntity(getState().saved.tables, kind, id);
+    if (!entity) return undefined;
+    const [{ writeId }] = dispatch(commit({ kind, id, data: null, isPinned })) as [QueuedWrite];
+    return { writeId, restore: { kind, id, updatedAt: entity.updatedAt, data: dataOf(entity) } };
+  };
+}
+
+/** Says whether the delete was still held. */
+export function undoDelete(held: HeldDelete): Thunk<boolean> {
+  return (dispatch, getState, { device }) => {
+    const isStillHeld = getState().saved.queue.some(
+      (write) => write.writeId === held.writeId && isHeld(write, device.now()),
+    );
+    if (isStillHeld) dispatch(writeWithdrawn(held));
+    return isStillHeld;
+  };
+}
+
+export function releaseDeletes(): Thunk {
+  return (dispatch, getState, { sync }) => {
+    if (!getState().saved.queue.some(({ isPinned }) => isPinned)) return;
+    dispatch(deletesReleased());
+    void sync();
+  };
+}
+
 /** Gives the way to undo it, which works until the delete is sent. */
 export function deleteRecord(kind: WritableKind, id: string): Thunk<() => void> {
-  return (dispatch, getState, { device }) => {
-    const entity = findEntity(getState().saved.tables, kind, id);
-    if (!entity) return () => undefined;
-    const [write] = dispatch(commit({ kind, id, data: null })) as [QueuedWrite];
-    const restore = { kind, id, updatedAt: entity.updatedAt, data: dataOf(entity) };
-    return () => {
-      if (isHeld(write, device.now()))
-        dispatch(writeWithdrawn({ writeId: write.writeId, restore }));
-    };
+  return (dispatch) => {
+    const held = dispatch(holdDelete(kind, id, false));
+    return () => void (held && dispatch(undoDelete(held)));
   };
 }
 
