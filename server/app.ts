@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
+import { forgetOldAttempts } from './auth/attempts';
 import { createMailer } from './auth/mailer';
 import { requireSession, signInRoutes } from './auth/routes';
 import { readBankFile } from './bank/bankFile';
@@ -9,12 +9,15 @@ import { demoBanks } from './bank/demoBanks';
 import { accountRoutes } from './bank/routes';
 import { standInProvider } from './bank/standIn';
 import type { Config } from './config';
+import { StorageHealth } from './db/health';
 import { openDatabase } from './db/open';
-import { ApiError, errorHandler } from './errors';
+import { ApiError, describeFailure, errorHandler, storageFull } from './errors';
 import { meRoutes } from './me/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 import { serveWebApp } from './webApp';
+
+const SWEEP_EVERY_MS = 5 * 60_000;
 
 export interface Surroundings extends Pick<Services, 'now' | 'log'> {
   webDir: string;
@@ -41,7 +44,16 @@ export async function buildApp(
     requestTimeout: 60_000,
     frameworkErrors: errorHandler(log),
   });
-  app.addHook('onClose', () => db.destroy());
+  const sweep = (): Promise<void> =>
+    forgetOldAttempts(db, now()).catch((error: unknown) =>
+      log(`Forgetting old sign-ins failed: ${describeFailure(error)}`),
+    );
+  const sweeper = setInterval(sweep, SWEEP_EVERY_MS).unref();
+  app.addHook('onReady', sweep);
+  app.addHook('onClose', () => {
+    clearInterval(sweeper);
+    return db.destroy();
+  });
   app.setErrorHandler(errorHandler(log));
 
   // Many clients send a JSON content type on calls that have no body.
@@ -81,8 +93,10 @@ export async function buildApp(
     api.addHook('onRequest', async (_request, reply) => {
       reply.header('Cache-Control', 'no-store');
     });
+    const health = new StorageHealth(db);
+    api.addHook('onError', async (_request, _reply, error) => health.note(error));
     api.get('/health', async () => {
-      await sql`select 1`.execute(db);
+      if (!(await health.canWrite())) throw storageFull();
       return { status: 'ok' };
     });
     await api.register(async (open) => signInRoutes(open, services));

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ValidationError } from 'yup';
 import type { ErrorAnswer } from '@/rules/wire';
+import { isStorageFailure } from './db/health';
 
 /** A refusal with a fixed code for programs and a message for a person. */
 export class ApiError extends Error {
@@ -18,6 +19,11 @@ export function describeFailure(error: unknown): string {
   const { name = 'Error', code = '', stack = '' } = error as Partial<FastifyError>;
   const frames = stack.split('\n').filter((line) => /^\s+at .*:\d+\)?$/.test(line));
   return [`${name} ${code}`.trim(), ...frames.slice(0, 5)].join('\n');
+}
+
+export function storageFull(): ApiError {
+  const message = 'The server cannot store anything just now. Its disk may be full.';
+  return new ApiError(503, 'storage_full', message);
 }
 
 function asRefusal(error: FastifyError): ApiError | undefined {
@@ -38,9 +44,11 @@ type ErrorHandler = (error: FastifyError, request: FastifyRequest, reply: Fastif
 
 export function errorHandler(log: (line: string) => void): ErrorHandler {
   return (error, request, reply) => {
-    const refusal = asRefusal(error);
-    if (!refusal)
+    let refusal = asRefusal(error);
+    if (!refusal) {
       log(`${request.method} ${request.routeOptions.url} failed: ${describeFailure(error)}`);
+      if (isStorageFailure(error)) refusal = storageFull();
+    }
     const answer: ErrorAnswer = {
       error: refusal?.code ?? 'server_error',
       message: refusal?.message ?? 'Something went wrong on the server. Try again in a moment.',

@@ -6,6 +6,7 @@ import { createInterface } from 'node:readline';
 import type { Change, Rejection } from '@/rules/wire';
 import { readConfig } from '@/server/config';
 import { openDatabase } from '@/server/db/open';
+import type { Tables } from '@/server/db/tables';
 import { clientOf, type Answer, type Client, type Settings } from '../harness/server';
 
 export const ROOT = path.join(__dirname, '..', '..');
@@ -72,7 +73,7 @@ export async function textAtRest(settings: Settings): Promise<string> {
     readFileSync(path.join(config.dataDir, name), 'latin1'),
   );
   const db = await openDatabase(config);
-  const tables = ['users', 'sessions', 'sign_ins', 'records', 'applied_writes', 'commits'] as const;
+  const tables = (await db.introspection.getTables()).map(({ name }) => name as keyof Tables);
   const rows = await Promise.all(tables.map((name) => db.selectFrom(name).selectAll().execute()));
   await db.destroy();
   return JSON.stringify(rows) + files.join();

@@ -27,14 +27,17 @@ export function Notice({ text, action }: Props): ReactElement {
   );
 }
 
+interface ProblemProps {
+  request: Request;
+  /** In place of Retry, for work that has to be confirmed again or could be taken for another. */
+  action?: Props['action'];
+}
+
 export function RequestProblem({
   request: { problem, retry },
-}: {
-  request: Request;
-}): ReactElement | null {
-  return problem ? (
-    <Notice text={problem} action={retry && { label: common.retry, onPress: retry }} />
-  ) : null;
+  action = retry && { label: common.retry, onPress: retry },
+}: ProblemProps): ReactElement | null {
+  return problem ? <Notice text={problem} action={action} /> : null;
 }
 
 /** A warning that every screen and sheet shows, since a sheet would cover a toast. */

@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
+import { CODE_MINUTES } from '@/rules/signIn';
 import type { CodeAnswer } from '@/rules/wire';
 import type { Config } from '../config';
-import { CODE_MINUTES } from './codes';
 
 export interface Mailer {
   delivery: CodeAnswer['delivery'];

@@ -1,12 +1,14 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { object } from 'yup';
 import * as field from '@/rules/fields';
-import { CODE_LENGTH, codeDigits } from '@/rules/signIn';
+import { CODE_LENGTH, codeDigits, type RevokeAnswer } from '@/rules/signIn';
 import type { CodeAnswer, SignInAnswer } from '@/rules/wire';
+import { digest } from '../digest';
 import { ApiError, describeFailure } from '../errors';
 import { readBody } from '../readBody';
 import type { Services } from '../services';
-import { forgetOldSignIns, issueCode, redeemCode, refundCode } from './codes';
+import { issueCode, redeemCode, type Claimant } from './codes';
 import { endSession, startSession, userOfToken } from './sessions';
 
 declare module 'fastify' {
@@ -24,34 +26,50 @@ const codeEntry = codeRequest.shape({
     .required(CODE_PROBLEM)
     .length(CODE_LENGTH, CODE_PROBLEM),
 });
+const revocation = object({
+  tokenDigest: field
+    .text()
+    .required()
+    .matches(/^[\da-f]{64}$/, '${path} must be 64 hexadecimal digits.'),
+});
+
+/** One customer of a provider can hold every IPv6 address with this many bits in common. */
+const IPV6_SITE_BITS = 48;
+const NETWORK_HASH_LENGTH = 12;
+
+function claimantOf({ ip }: FastifyRequest, email: string): Claimant {
+  const network = digest(email, normalizeIP(ip, IPV6_SITE_BITS));
+  return { email, network: network.slice(0, NETWORK_HASH_LENGTH) };
+}
 
 export function signInRoutes(app: FastifyInstance, { db, mailer, now, log }: Services): void {
   // One limiter for both calls, so they share the allowance.
-  app.addHook('onRequest', app.rateLimit());
+  const onRequest = app.rateLimit();
 
-  app.post('/auth/otp/request', async (request): Promise<CodeAnswer> => {
+  app.post('/auth/otp/request', { onRequest }, async (request): Promise<CodeAnswer> => {
     const { email } = readBody(request, codeRequest);
-    const issuedAt = now();
-    await forgetOldSignIns(db, issuedAt);
-    const code = await issueCode(db, email, issuedAt);
-    try {
-      await mailer.sendCode(email, code);
-    } catch (error) {
-      log(`Sending a code through SMTP_URL failed: ${describeFailure(error)}`);
-      await refundCode(db, email, issuedAt);
-      throw new ApiError(
-        502,
-        'mail_failed',
-        'The e-mail could not be sent. Check the address, or try again shortly.',
-      );
-    }
+    await issueCode(db, claimantOf(request, email), now(), (code) =>
+      mailer.sendCode(email, code).catch((error: unknown) => {
+        log(`Sending a code through SMTP_URL failed: ${describeFailure(error)}`);
+        throw new ApiError(
+          502,
+          'mail_failed',
+          'The e-mail could not be sent. Check the address, or try again shortly.',
+        );
+      }),
+    );
     return { delivery: mailer.delivery };
   });
 
-  app.post('/auth/otp/verify', async (request): Promise<SignInAnswer> => {
+  app.post('/auth/otp/verify', { onRequest }, async (request): Promise<SignInAnswer> => {
     const { email, code } = readBody(request, codeEntry);
-    await redeemCode(db, email, code, now());
+    await redeemCode(db, claimantOf(request, email), code, now());
     return startSession(db, email, now());
+  });
+
+  app.post('/auth/revoke', (request): Promise<RevokeAnswer> => {
+    const { tokenDigest } = readBody(request, revocation);
+    return endSession(db, Buffer.from(tokenDigest, 'hex').toString('base64url'));
   });
 }
 
@@ -66,7 +84,7 @@ export function requireSession(app: FastifyInstance, { db, now }: Services): voi
     request.userId = await userOfToken(db, tokenOf(request), now());
   });
   app.post('/auth/logout', async (request) => {
-    await endSession(db, tokenOf(request));
+    await endSession(db, digest(tokenOf(request)));
     return {};
   });
 }

@@ -18,7 +18,7 @@ export interface Tables {
     user_id: string | null;
     expires_at: number;
   };
-  sign_ins: { email_hash: string; state: string; touched_at: number };
+  sign_ins: { email_hash: string; state: string; expires_at: number };
   records: {
     user_id: string;
     kind: Kind;
@@ -33,6 +33,17 @@ export interface Tables {
   applied_writes: { user_id: string; write_id: string; write_count: number };
   /** The positions that each recent transaction took. */
   commits: { user_id: string; first_position: number; last_position: number };
+  /** Which purchase each of a bank's rows went to, and what the row said then. */
+  bank_rows: {
+    user_id: string;
+    account_id: string;
+    row_hash: string;
+    purchase_id: string;
+    amount_hash: string;
+    date_hash: string;
+  };
+  /** One row, which the health check writes. */
+  health_probe: { filler: string };
 }
 
 export type Database = Kysely<Tables>;

@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { isDay, latestDayOnEarth, localDay } from '@/rules/days';
+import { forgetAttempts } from '../auth/attempts';
 import { flushDeletedRows } from '../db/open';
+import { transact } from '../db/transact';
 import type { Services } from '../services';
 import { exportUser } from './export';
 
@@ -12,7 +14,14 @@ export function meRoutes(app: FastifyInstance, { db, now }: Services): void {
   });
 
   app.delete('/me', async ({ userId }) => {
-    await db.deleteFrom('users').where('id', '=', userId).execute();
+    await transact(db, async (transaction) => {
+      const user = await transaction
+        .deleteFrom('users')
+        .where('id', '=', userId)
+        .returning('email')
+        .executeTakeFirst();
+      if (user) await forgetAttempts(transaction, user.email);
+    });
     await flushDeletedRows(db);
     return {};
   });
