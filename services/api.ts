@@ -1,3 +1,4 @@
+import type { RevokeAnswer } from '@/rules/signIn';
 import type * as wire from '@/rules/wire';
 import type { Day } from '@/types/values';
 
@@ -26,7 +27,7 @@ export interface Connection {
 export interface Api {
   requestCode(email: string): Promise<wire.CodeAnswer>;
   verifyCode(email: string, code: string): Promise<wire.SignInAnswer>;
-  logOut(): Promise<unknown>;
+  revoke(tokenDigest: string): Promise<RevokeAnswer>;
   push(writes: wire.Write[]): Promise<wire.PushAnswer>;
   pull(since: string, receipts?: readonly string[]): Promise<wire.PullAnswer>;
   institutions(): Promise<{ institutions: wire.Institution[] }>;
@@ -34,17 +35,41 @@ export interface Api {
   refresh(accountId: string): Promise<wire.AccountsAnswer>;
   unlink(accountId: string): Promise<unknown>;
   removeDemoData(): Promise<unknown>;
-  exportAll(today: Day): Promise<unknown>;
+  exportAll(today: Day): Promise<object>;
   deleteAccount(): Promise<unknown>;
 }
+
+type Reader = (response: Response, restartTimer: () => void) => Promise<unknown>;
+
+/** For an answer of any length, which times out only when it stops coming. */
+const readWhileFlowing: Reader = async ({ body }, restartTimer) => {
+  const reader = (body as ReadableStream<Uint8Array>).getReader();
+  const decoder = new TextDecoder();
+  let text = '';
+  for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
+    restartTimer();
+    text += decoder.decode(piece.value, { stream: true });
+  }
+  return JSON.parse(text);
+};
 
 export function createApi(
   { baseUrl, fetch }: Connection,
   signedIn?: { token: string; onUnauthorized: (failure: ApiFailure) => void },
 ): Api {
-  async function call<Answer>(method: string, path: string, body?: object): Promise<Answer> {
+  async function call<Answer>(
+    method: string,
+    path: string,
+    body?: object,
+    read: Reader = (response) => response.json(),
+  ): Promise<Answer> {
     const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const restartTimer = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+    };
+    restartTimer();
     let response: Response;
     let answer: unknown;
     try {
@@ -58,7 +83,7 @@ export function createApi(
         },
       });
       // A page instead of JSON is a proxy or a hotspot's login: the server was not reached.
-      answer = await response.json();
+      answer = await read(response, restartTimer);
     } catch {
       throw new ApiFailure('offline', 0, 'No answer from the server');
     } finally {
@@ -76,7 +101,7 @@ export function createApi(
   return {
     requestCode: (email) => call('POST', '/auth/otp/request', { email }),
     verifyCode: (email, code) => call('POST', '/auth/otp/verify', { email, code }),
-    logOut: () => call('POST', '/auth/logout'),
+    revoke: (tokenDigest) => call('POST', '/auth/revoke', { tokenDigest }),
     push: (writes) => call('POST', '/sync', { writes, wantsReceipt: true }),
     pull: (since, receipts = []) =>
       call(
@@ -88,7 +113,7 @@ export function createApi(
     refresh: (id) => call('POST', `${account(id)}/refresh`),
     unlink: (id) => call('DELETE', account(id)),
     removeDemoData: () => call('DELETE', '/accounts/demo-data'),
-    exportAll: (today) => call('GET', `/me/export?today=${today}`),
+    exportAll: (today) => call('GET', `/me/export?today=${today}`, undefined, readWhileFlowing),
     deleteAccount: () => call('DELETE', '/me'),
   };
 }
