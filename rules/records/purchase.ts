@@ -35,6 +35,10 @@ export const purchase = declareKind(
     statementId: field.identifier.nullable().meta({ setBy: 'import' }),
     /** Set when `date` is not the day of purchase. */
     dateKind: field.choice(DATE_KINDS).nullable().meta({ setBy: 'import' }),
+    /** A short hash of the name that the import guessed. A name that no longer fits it is the user's. */
+    guessedName: field.identifier.nullable().meta({ setBy: 'creation' }),
+    /** The category that the import guessed. Absent where the bank gave one. */
+    guessedCategory: field.choice(CATEGORIES).nullable().meta({ setBy: 'creation' }),
     /** When the user picked a category for this one purchase. */
     categorisedAt: field.instant.nullable().meta({ group: 'category' }),
     /** When the user changed the name on this one purchase. */
@@ -43,7 +47,7 @@ export const purchase = declareKind(
     formerName: field.merchant.notRequired().meta({ group: 'name' }),
     /** The day its amount came back. */
     refundedOn: field.day.notRequired().meta({ setBy: 'import' }),
-    /** The `statement` record that held the refund, if another brought the purchase. */
+    /** The statement or account that the refund came with. */
     refundedBy: field.identifier.nullable().meta({ setBy: 'import' }),
     /** On a typed purchase: the bank purchase that is the same one, whatever either says. */
     sameAs: field.identifier.nullable().meta({ group: 'twin' }),
