@@ -140,7 +140,7 @@ export const LESSONS: Lesson[] = [
     summary: 'Borrowed wants, from pop-ups to your feed.',
     topic: 'social_proof',
     minutes: 2,
-    helpsWith: ['social_media', 'friends'],
+    helpsWith: ['friends'],
     pages: [
       'Two cafes stand side by side. One is full and one is empty. You pick the full one, and you are probably right.\n\nFollowing other people is a good shortcut when you can see the crowd for yourself. Online, the seller decides which crowd you see.',
       '“Someone near you just bought this.” “31 people are looking at it now.” A crawl of about 11,000 shopping sites found 313 notices like these, and marked 29 as deceptive.\n\nEven an honest one shows a single side. No pop-up tells you how many people looked and left, or sent it back.',
@@ -169,7 +169,7 @@ export const LESSONS: Lesson[] = [
     summary: 'How splitting a price shrinks it in your mind.',
     topic: 'checkout_nudge',
     minutes: 2,
-    helpsWith: ['reward', 'happy'],
+    helpsWith: [],
     pages: [
       'The boots cost 160, and you hesitate. Just under the price is a smaller line: or 4 payments of 40.\n\nForty is fine. Forty is a dinner out. Nothing about the boots has changed, but the number you are weighing is a quarter of the one you will pay.',
       'The small wince you feel when paying is useful. It is the moment when you compare the thing with everything else that the money could be.\n\nPaying later splits the two apart. The pleasure arrives whole, today. The wince is cut into pieces and posted to next month.',
@@ -197,7 +197,7 @@ export const LESSONS: Lesson[] = [
     summary: 'What to do when the purchase is really about a mood.',
     topic: 'other',
     minutes: 2,
-    helpsWith: ['boredom', 'stress', 'bored', 'stressed', 'sad', 'tired'],
+    helpsWith: ['bored', 'stressed', 'sad', 'tired'],
     pages: [
       'It is late, the day was long, and you are scrolling through a shop with nothing in mind. Adding something to the basket gives a small lift. Paying gives another.\n\nBy the time the parcel comes, the lift has gone. It came from the buying, and the thing was along for the ride.',
       'There is nothing foolish in this. Shopping offers novelty when you are bored, control when you are stressed, and something to look forward to when you are low.\n\nThose are real needs. The trouble is only that this way of meeting them is brief, and it sends a bill.',

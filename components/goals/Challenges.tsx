@@ -6,7 +6,7 @@ import { Badge, ProgressBar } from '@/components/ui/Marks';
 import { Question } from '@/components/ui/Question';
 import { Text } from '@/components/ui/Text';
 import { challengesCopy as copy } from '@/constants/copy/goals';
-import { CHALLENGE_TEMPLATES } from '@/data/challenges';
+import { CHALLENGE_TEMPLATES, challengeTemplate } from '@/data/challenges';
 import { abandonChallenge, checkIn, startChallenge } from '@/store/actions/challenges';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectChallenges, type ChallengeWithStanding } from '@/store/selectors/habits';
@@ -20,9 +20,7 @@ function ActiveChallenge({
   const [isAsking, setIsAsking] = useState(false);
   return (
     <Card title={title}>
-      <Text color="textMuted">
-        {CHALLENGE_TEMPLATES.find((template) => template.id === templateId)?.description}
-      </Text>
+      <Text color="textMuted">{challengeTemplate(templateId)?.description}</Text>
       <ProgressBar
         label={copy.checks(standing.checks, durationDays)}
         share={standing.checks / durationDays}

@@ -1,140 +1,46 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import { insightsCopy as copy } from '@/constants/copy/insights';
 import { weekdaysFrom } from '@/rules/days';
-import type { Period } from '@/rules/insights/facets';
-import type { Pattern } from '@/rules/insights/patterns';
-import { leaders, regretPercent, sumOf, type Figures, type Tally } from '@/rules/insights/tally';
-import { dotted } from '@/utils/format/dotted';
-import { totalsText } from '@/utils/format/prices';
+import { sumOf } from '@/rules/insights/counts';
+import { WINDOWS } from '@/rules/insights/facets';
+import { mostRegretted, tallyOf } from '@/rules/insights/tally';
 import { firstWeekday } from '@/utils/platform/locale';
-import { ColumnChart, RowChart, type ChartBar } from './Charts';
-import { facetName, opener, percentText, rateReading } from './facetText';
-import { TrendCard } from './MonthCard';
+import { barsFor } from './chartBars';
+import { ColumnChart, RowChart } from './Charts';
+import { Note } from './Note';
+import type { PeriodFigures } from './usePeriodFigures';
 
-const RANKED = 5;
-
-interface Props {
-  figures: Figures;
-  patterns: Pattern[];
-  period: Period;
-  currency: string;
-}
-
-function Note({ children }: { children: string }): ReactElement {
+function TagCard({ kind, ...figures }: PeriodFigures & { kind: 'mood' | 'trigger' }): ReactElement {
+  const tags = mostRegretted(figures.tallies, kind);
+  const { regrets } = figures.tallies.overall;
   return (
-    <Text variant="caption" color="textMuted">
-      {children}
-    </Text>
+    <Card title={kind === 'mood' ? copy.moods : copy.triggers}>
+      {tags.length > 0 && <RowChart bars={barsFor(tags, figures)} />}
+      <Note>
+        {regrets === 0 ? copy.noRegrets : copy.tagCoverage(kind, sumOf(tags).regrets, regrets)}
+      </Note>
+    </Card>
   );
 }
 
-/** The charts and rankings below the patterns. */
-export const Breakdown = memo(function Breakdown({
-  figures,
-  patterns,
-  period,
-  currency,
-}: Props): ReactElement {
-  const { overall } = figures;
-  const bar = (tally: Tally, size: number, figure: string, reading: string): ChartBar => {
-    const isMarked = patterns.some(
-      ({ kind, value }) => kind === tally.kind && value === tally.value,
-    );
-    return {
-      key: tally.value,
-      label: facetName(tally),
-      size,
-      figure,
-      isMarked,
-      reading: dotted(reading, isMarked && copy.pattern),
-      onPress: opener(tally, period),
-    };
-  };
-  const rateBar = (tally: Tally, figure: string): ChartBar =>
-    bar(tally, regretPercent(tally) ?? 0, figure, rateReading(tally));
-
-  const tagCard = (title: string, tag: string, tallies: Tally[]): ReactElement => {
-    const bars = leaders(tallies, 'regrets', tallies.length).map((tally) =>
-      bar(
-        tally,
-        tally.regrets,
-        String(tally.regrets),
-        `${facetName(tally)}: ${copy.regrets(tally.regrets)}`,
-      ),
-    );
-    return (
-      <Card title={title}>
-        {bars.length > 0 && <RowChart bars={bars} />}
-        <Note>
-          {overall.regrets === 0
-            ? copy.noRegrets
-            : copy.tagCoverage(tag, sumOf(tallies).regrets, overall.regrets)}
-        </Note>
-      </Card>
-    );
-  };
-
-  const ranking = (
-    title: string,
-    tallies: Tally[],
-    by: 'regrets' | 'worthIt',
-  ): ReactElement | false => {
-    const ranked = leaders(tallies, by, RANKED);
-    return (
-      ranked.length > 0 && (
-        <Card title={title}>
-          {ranked.map((tally) => (
-            <ListRow
-              key={tally.value}
-              label={facetName(tally)}
-              value={copy.ofRated(tally[by], tally.rated)}
-              onPress={() => opener(tally, period)?.()}
-              note={
-                by === 'regrets'
-                  ? copy.amountRegretted(totalsText(tally.regretted, currency, ', '))
-                  : undefined
-              }
-            />
-          ))}
-        </Card>
-      )
-    );
-  };
-
-  const weekdays = weekdaysFrom(firstWeekday()).map(
-    (weekday) => figures.weekdays[weekday - 1] as Tally,
-  );
-  const windows = figures.windows.filter(({ rated }) => rated > 0);
+/** The charts of triggers, moods, weekdays and hours. */
+export function Breakdown(figures: PeriodFigures): ReactElement {
+  const { tallies } = figures;
+  const weekdays = weekdaysFrom(firstWeekday()).map((day) => tallyOf(tallies, 'weekday', `${day}`));
+  const windows = WINDOWS.flatMap((hour) => tallies.groups.window.get(hour) ?? []);
   return (
     <>
-      {tagCard(copy.triggers, 'trigger', figures.triggers)}
-      {tagCard(copy.moods, 'mood', figures.moods)}
+      <TagCard kind="trigger" {...figures} />
+      <TagCard kind="mood" {...figures} />
       <Card title={copy.weekdays}>
-        <ColumnChart
-          bars={weekdays.map((tally) => ({
-            ...rateBar(tally, percentText(tally)),
-            label: facetName(tally).slice(0, 3),
-          }))}
-        />
-        <Note>{copy.weekdayCoverage(overall.rated)}</Note>
+        <ColumnChart bars={barsFor(weekdays, figures)} />
+        <Note>{copy.weekdayCoverage(sumOf(weekdays).rated, tallies.overall.rated)}</Note>
       </Card>
       <Card title={copy.windows}>
-        {windows.length > 0 && (
-          <RowChart
-            bars={windows.map((tally) =>
-              rateBar(tally, dotted(copy.ofRated(tally.regrets, tally.rated), percentText(tally))),
-            )}
-          />
-        )}
-        <Note>{copy.timeCoverage(sumOf(windows).rated, overall.rated)}</Note>
+        {windows.length > 0 && <RowChart bars={barsFor(windows, figures)} />}
+        <Note>{copy.timeCoverage(sumOf(windows).rated, tallies.overall.rated)}</Note>
       </Card>
-      {ranking(copy.categories, figures.categories, 'regrets')}
-      {ranking(copy.merchants, figures.merchants, 'regrets')}
-      {ranking(copy.worthIt, figures.merchants, 'worthIt')}
-      <TrendCard months={figures.months} />
     </>
   );
-});
+}

@@ -1,30 +1,35 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Card, SectionTitle } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/Marks';
 import { Screen } from '@/components/ui/Screen';
 import { Switcher } from '@/components/ui/Switcher';
 import { Text } from '@/components/ui/Text';
 import { common } from '@/constants/copy/common';
+import { findingsCopy } from '@/constants/copy/findings';
 import { insightsCopy as copy } from '@/constants/copy/insights';
 import { PERIODS, type Period } from '@/rules/insights/facets';
 import { RATINGS_TO_UNLOCK } from '@/rules/insights/tally';
 import { useAppSelector } from '@/store/hooks';
 import { selectSaved } from '@/store/selectors/habits';
-import { selectFigures, selectPatterns } from '@/store/selectors/insights';
-import { selectDemoCount, selectRatedCount, selectUnratedCount } from '@/store/selectors/purchases';
+import { selectAllTime } from '@/store/selectors/insights';
+import { selectDemoCount } from '@/store/selectors/purchases';
+import { selectToRateCount } from '@/store/selectors/review';
 import { selectCurrency } from '@/store/selectors/settings';
 import { totalsText } from '@/utils/format/prices';
 import { useAfterPaint } from '@/utils/useAfterPaint';
 import { Breakdown } from './Breakdown';
+import { Findings, StepsBeyond } from './Findings';
+import { GladCard } from './GladCard';
 import { MonthCard } from './MonthCard';
-import { Patterns } from './Patterns';
+import { MoreBreakdown } from './MoreBreakdown';
 import { TagRegrets } from './TagRegrets';
+import { usePeriodFigures } from './usePeriodFigures';
 
 function Locked({ rated }: { rated: number }): ReactElement {
-  const unrated = useAppSelector(selectUnratedCount);
+  const unrated = useAppSelector(selectToRateCount);
   const progress = copy.lockedProgress(rated, RATINGS_TO_UNLOCK);
   return (
     <Card>
@@ -40,7 +45,8 @@ function Locked({ rated }: { rated: number }): ReactElement {
   );
 }
 
-function SavedAndSubscriptions({ currency }: { currency: string }): ReactElement {
+function SavedAndSubscriptions(): ReactElement {
+  const currency = useAppSelector(selectCurrency);
   const saved = useAppSelector(selectSaved);
   return (
     <>
@@ -64,16 +70,32 @@ function SavedAndSubscriptions({ currency }: { currency: string }): ReactElement
   );
 }
 
-function Unlocked({ currency }: { currency: string }): ReactElement {
-  const [period, setPeriod] = useState<Period>('all');
-  const figures = useAppSelector((state) => selectFigures(state, period));
-  const patterns = useAppSelector((state) => selectPatterns(state, period));
-  const hasPainted = useAfterPaint(true, false);
+function BelowFindings({ period }: { period: Period }): ReactElement {
+  const figures = usePeriodFigures(period);
   return (
     <>
-      <MonthCard months={figures.months} currency={currency} />
-      {hasPainted && (
+      <StepsBeyond period={period} />
+      <GladCard {...figures} />
+      <SectionTitle>{copy.charts}</SectionTitle>
+      <TagRegrets count={figures.tallies.untagged} period={period} />
+      <Breakdown {...figures} />
+      <MoreBreakdown {...figures} />
+      <SavedAndSubscriptions />
+    </>
+  );
+}
+
+/** Drawn from the top down over three frames, since the charts take longest and are out of sight. */
+function Unlocked(): ReactElement {
+  const [period, setPeriod] = useState<Period>('all');
+  const showsFindings = useAfterPaint(true, false);
+  const showsCharts = useAfterPaint(showsFindings, false);
+  return (
+    <>
+      <MonthCard showsTrend={showsFindings} />
+      {showsFindings && (
         <>
+          <SectionTitle>{findingsCopy.title}</SectionTitle>
           <Switcher
             label={copy.period}
             values={PERIODS}
@@ -81,24 +103,16 @@ function Unlocked({ currency }: { currency: string }): ReactElement {
             chosen={period}
             onChoose={setPeriod}
           />
-          <Patterns
-            patterns={patterns}
-            overall={figures.overall}
-            period={period}
-            currency={currency}
-          />
-          <TagRegrets count={figures.untagged} period={period} />
-          <Breakdown figures={figures} patterns={patterns} period={period} currency={currency} />
-          <SavedAndSubscriptions currency={currency} />
+          <Findings period={period} />
         </>
       )}
+      {showsCharts && <BelowFindings period={period} />}
     </>
   );
 }
 
 export function InsightsScreen(): ReactElement {
-  const rated = useAppSelector(selectRatedCount);
-  const currency = useAppSelector(selectCurrency);
+  const rated = useAppSelector((state) => selectAllTime(state).overall.rated);
   const hasDemo = useAppSelector(selectDemoCount) > 0;
   return (
     <Screen
@@ -109,10 +123,10 @@ export function InsightsScreen(): ReactElement {
       {rated < RATINGS_TO_UNLOCK ? (
         <>
           <Locked rated={rated} />
-          <SavedAndSubscriptions currency={currency} />
+          <SavedAndSubscriptions />
         </>
       ) : (
-        <Unlocked currency={currency} />
+        <Unlocked />
       )}
     </Screen>
   );

@@ -1,59 +1,63 @@
 import type { ReactElement } from 'react';
+import { percentText } from '@/components/shared/findingText';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import { Stat } from '@/components/ui/Marks';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { insightsCopy as copy } from '@/constants/copy/insights';
-import { regretPercent, type Tally } from '@/rules/insights/tally';
-import { monthName } from '@/utils/format/dates';
+import { SPACE } from '@/constants/theme';
+import { tallyOf } from '@/rules/insights/tally';
+import { useAppSelector } from '@/store/hooks';
+import { selectAllTime, selectTrend } from '@/store/selectors/insights';
+import { selectToday } from '@/store/selectors/records';
+import { selectCurrency } from '@/store/selectors/settings';
+import { openEvidence } from '@/utils/evidenceAddress';
 import { totalsText } from '@/utils/format/prices';
-import { ColumnChart } from './Charts';
-import { opener, percentText, rateReading } from './facetText';
+import { Note } from './Note';
+import { SideFigures } from './SideFigures';
 
-export function MonthCard({
-  months,
-  currency,
-}: {
-  months: Tally[];
-  currency: string;
-}): ReactElement {
-  const [last, current] = months.slice(-2) as [Tally, Tally];
+function Trend(): ReactElement {
+  const { earlier, recent, change } = useAppSelector(selectTrend);
+  const hasMoved = typeof change === 'number' && change !== 0;
+  const tone = hasMoved && change < 0 ? 'accent' : 'textMuted';
   return (
-    <Card title={copy.monthTitle}>
-      <Row gap={12} wrap>
-        <Text testID="regret-rate" variant="hero">
-          {percentText(current)}
-        </Text>
-        <Column grow>
-          <Text color="textMuted">
-            {current.rated > 0 ? copy.monthCounts(current) : copy.monthEmpty}
+    <Column testID="trend" gap={SPACE.tight}>
+      <SideFigures sides={{ [copy.earlierWeeks]: earlier, [copy.recentWeeks]: recent }} />
+      {hasMoved ? (
+        <Row gap={6}>
+          <Icon name={change < 0 ? 'TrendingDown' : 'TrendingUp'} color={tone} size={16} />
+          <Text variant="label" color={tone}>
+            {copy.change(change)}
           </Text>
-        </Column>
-      </Row>
-      <Row>
-        <Stat label={copy.regretted} value={totalsText(current.regretted, currency)} />
-        <Stat label={copy.lastMonth} value={percentText(last)} />
-      </Row>
-    </Card>
+        </Row>
+      ) : (
+        <Note>{copy.change(change)}</Note>
+      )}
+    </Column>
   );
 }
 
-export function TrendCard({ months }: { months: Tally[] }): ReactElement {
-  const bars = months.map((month) => ({
-    key: month.value,
-    label: monthName(month.value).slice(0, 3),
-    figure: percentText(month),
-    reading: rateReading(month),
-    size: regretPercent(month) ?? 0,
-    isMarked: false,
-    onPress: opener(month, 'all'),
-  }));
+export function MonthCard({ showsTrend }: { showsTrend: boolean }): ReactElement {
+  const currency = useAppSelector(selectCurrency);
+  const today = useAppSelector(selectToday);
+  const month = tallyOf(useAppSelector(selectAllTime), 'month', today.slice(0, 7));
   return (
-    <Card title={copy.trend}>
-      <ColumnChart bars={bars} />
-      <Text variant="caption" color="textMuted">
-        {copy.trendNote}
-      </Text>
+    <Card title={copy.monthTitle}>
+      <Tappable onPress={() => openEvidence({ facet: month })}>
+        <Row gap={SPACE.gap}>
+          <Text testID="regret-rate" variant="hero">
+            {percentText(month)}
+          </Text>
+          <Column gap={0} grow>
+            <Text>{month.rated > 0 ? copy.monthCounts(month) : copy.monthEmpty}</Text>
+            {month.rated > 0 && (
+              <Note>{copy.amountRegretted(totalsText(month.regretted, currency))}</Note>
+            )}
+          </Column>
+        </Row>
+      </Tappable>
+      {showsTrend && <Trend />}
     </Card>
   );
 }

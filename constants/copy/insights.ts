@@ -1,18 +1,14 @@
+import type { Counts } from '@/rules/insights/counts';
 import type { Period } from '@/rules/insights/facets';
-import type { NoPatternReason } from '@/rules/insights/patterns';
-import type { Counts } from '@/rules/insights/tally';
+import { FEWEST_TO_COMPARE, type Trend } from '@/rules/insights/trend';
 import { counted } from './common';
 
-const NO_PATTERN: Record<NoPatternReason, string> = {
-  no_ratings: 'Nothing is rated in this period. Rate a few purchases, or choose a longer period.',
-  no_regrets:
-    'No regrets in this period, so there is nothing to explain. A pattern takes at least 3.',
-  few_regrets:
-    'A pattern takes at least 3 regrets with a day, time, mood or trigger in common, and this period has fewer.',
-  mostly_regret:
-    'More than two in three of these purchases were regrets, so nothing can stand 1.5 times above the rest. The charts still show where they fall. Rating everyday purchases too gives a fuller picture.',
-  even: 'Nothing stands out: no day, time, mood or trigger has 3 regrets at 1.5 times your overall rate. More ratings, with times and tags, may change that.',
-};
+function changeText(change: Trend['change']): string {
+  if (change === 'few_ratings') return `Comparing takes ${FEWEST_TO_COMPARE} ratings on each side.`;
+  if (change === 'mostly_unrated') return 'Too much is unrated to compare the two.';
+  if (change === 0) return 'Your regret rate has not changed.';
+  return `Your regret rate is ${change < 0 ? 'down' : 'up'} ${counted(Math.abs(change), 'point')}.`;
+}
 
 export const insightsCopy = {
   lockedBody: 'Your regret rate, patterns and charts appear after 10 ratings.',
@@ -23,13 +19,17 @@ export const insightsCopy = {
   monthCounts: ({ rated, regrets }: Counts): string =>
     `${regrets} of ${counted(rated, 'rated purchase')}`,
   monthEmpty: 'No ratings this month yet',
-  regretted: 'Regretted',
-  lastMonth: 'Last month',
-  trend: 'Regret rate by month',
-  trendNote: 'The last six months. A dash is a month without ratings.',
   includesDemo: 'Includes demo data',
   noRatings: 'no ratings',
   dash: '–',
+
+  earlierWeeks: '4 weeks before',
+  recentWeeks: 'Last 4 weeks',
+  change: changeText,
+  sideCounts: ({ rated, regrets }: Counts): string => `${regrets} of ${rated} rated`,
+  noPurchases: 'No purchases',
+  unrated: (count: number): string => `${count} unrated`,
+  amountRegretted: (amount: string): string => `${amount} regretted`,
 
   period: 'Period',
   periods: { all: 'All time', days90: '90 days', month: 'This month' } satisfies Record<
@@ -37,44 +37,29 @@ export const insightsCopy = {
     string
   >,
 
-  patterns: 'Your patterns',
-  clear: 'Clear pattern',
-  early: 'Early sign',
   pattern: 'Pattern',
-  earlyNote: 'An early sign could still be chance. A clear pattern is very unlikely to be.',
-  noPatternTitle: 'No pattern yet',
-  noPattern: NO_PATTERN,
-  showAll: 'Show all',
-  showFewer: 'Show fewer',
-  timePattern: (when: string, { rated, regrets }: Counts, overall: number | null): string =>
-    `${when} you regretted ${regrets} of ${rated} purchases, against ${overall}% overall.`,
-  onWeekday: (name: string): string => `On ${name}s`,
-  inWindow: (from: string, to: string): string => `Between ${from} and ${to}`,
-  tagPattern: (name: string, regrets: number, tagged: number): string =>
-    `${name}: ${regrets} of ${tagged} tagged regrets.`,
-  patternKinds: { weekday: 'Weekday', window: 'Time of day', mood: 'Mood', trigger: 'Trigger' },
-  amountRegretted: (amount: string): string => `${amount} regretted`,
-  pauseNextTime: 'Next time, start a Pause',
-
+  charts: 'All your ratings',
   triggers: 'Triggers behind regrets',
   moods: 'Moods behind regrets',
   weekdays: 'Regret rate by weekday',
   windows: 'Regret rate by time of day',
+  more: 'By category, merchant and month',
   categories: 'Most regretted categories',
   merchants: 'Most regretted merchants',
-  worthIt: 'Most worth it',
+  months: 'Regret rate by month',
+  monthsNote: 'The last six months. A dash is a month without ratings.',
   ofRated: (count: number, rated: number): string => `${count} of ${rated}`,
   regrets: (count: number): string => counted(count, 'regret'),
-  rateReading: ({ rated, regrets }: Counts, percent: number | null): string =>
-    `${regrets} of ${rated} regretted, ${percent}%`,
+  rateReading: ({ rated, regrets }: Counts, percent: string): string =>
+    `${regrets} of ${rated} regretted, ${percent}`,
   tagCoverage: (tag: string, tagged: number, regrets: number): string =>
     tagged === regrets
       ? `Every regret has a ${tag}.`
       : `Leaves out ${counted(regrets - tagged, 'regret')} without a ${tag}.`,
   timeCoverage: (timed: number, rated: number): string =>
     `From ${counted(timed, 'purchase')} with a time.${timed < rated ? ` Leaves out ${rated - timed} without one.` : ''}`,
-  weekdayCoverage: (rated: number): string =>
-    `From ${counted(rated, 'rated purchase')}. Leaves out unrated ones.`,
+  weekdayCoverage: (dated: number, rated: number): string =>
+    `From ${counted(dated, 'rated purchase')}.${dated < rated ? ` Leaves out ${rated - dated} with only the bank’s posting date.` : ''}`,
   noRegrets: 'No regrets in this period.',
   tagRegrets: (count: number): string => `Tag ${counted(count, 'regret')}`,
   tagPosition: (position: number, total: number): string => `${position} of ${total}`,
@@ -83,9 +68,19 @@ export const insightsCopy = {
   savedNote: 'The price of everything you skipped after a Pause.',
   subscriptions: 'Subscriptions',
   subscriptionsNote: 'Recurring charges you may have forgotten',
+};
 
-  evidenceSummary: ({ rated, regrets }: Counts): string =>
+export const evidenceCopy = {
+  title: 'Purchases',
+  before: (date: string): string => `Before your step on ${date}`,
+  since: (date: string): string => `Since your step on ${date}`,
+  lists: 'Purchases to show',
+  rated: (count: number): string => `${count} rated`,
+  others: (count: number): string => counted(count, 'other'),
+  counts: ({ rated, regrets }: Counts): string =>
     `${counted(regrets, 'regret')} in ${counted(rated, 'rated purchase')}`,
-  evidenceEmptyTitle: 'No purchases here',
-  evidenceEmptyBody: 'Nothing rated in this period belongs to this figure.',
+  wellSpent: (amount: string): string => `${amount} worth it`,
+  spent: (amount: string): string => `${amount} spent in all`,
+  emptyTitle: 'No purchases here',
+  emptyBody: 'Nothing rated in this period belongs to this figure.',
 };

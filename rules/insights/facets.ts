@@ -1,73 +1,61 @@
-import hash from '@emotion/hash';
-import type { Purchase } from '@/rules/records';
 import type { ClockTime, Day } from '@/types/values';
 import { isoWeekday, monthStart, shiftDays, shiftMonths, type DaySpan } from '../days';
-import { fold } from '../text';
+import type { ShownPurchase } from '../merchants/shown';
 
 export const PERIODS = ['all', 'days90', 'month'] as const;
 export type Period = (typeof PERIODS)[number];
 
 export const WINDOW_HOURS = 3;
 /** Each window by the hour it starts at. */
-export const WINDOWS = [0, 3, 6, 9, 12, 15, 18, 21] as const;
+export const WINDOWS = ['0', '3', '6', '9', '12', '15', '18', '21'] as const;
+export type HourWindow = (typeof WINDOWS)[number];
 
 export const FACET_KINDS = [
-  'weekday',
-  'window',
-  'mood',
-  'trigger',
-  'category',
   'merchant',
+  'category',
+  'window',
+  'weekday',
+  'trigger',
+  'mood',
   'month',
 ] as const;
 export type FacetKind = (typeof FACET_KINDS)[number];
 
-/** One bar of one chart: `weekday 5`, `window 21`, `mood bored`, `month 2026-03`. */
-export interface Facet<K extends FacetKind = FacetKind> {
-  kind: K;
+/** What a group of purchases has in common: `weekday 5`, `window 21`, `month 2026-03`. */
+export interface Facet {
+  kind: FacetKind;
   value: string;
 }
 
+export function isSameFacet(a: Facet, b: Facet): boolean {
+  return a.kind === b.kind && a.value === b.value;
+}
+
+/** Only regrets carry these. */
+export function isTag(kind: FacetKind | undefined): kind is 'mood' | 'trigger' {
+  return kind === 'mood' || kind === 'trigger';
+}
+
+export const ALL_TIME: DaySpan = { from: '0000-01-01', to: '9999-12-31' };
+
 export function spanOf(period: Period, today: Day): DaySpan {
-  if (period === 'all') return { from: '0000-01-01', to: '9999-12-31' };
+  if (period === 'all') return ALL_TIME;
   if (period === 'days90') return { from: shiftDays(today, -89), to: today };
   const from = monthStart(today);
   return { from, to: shiftDays(shiftMonths(from, 1), -1) };
 }
 
-export function windowIndex(time: ClockTime): number {
-  return Math.floor(+time.slice(0, 2) / WINDOW_HOURS);
+export function windowOf(time: ClockTime): HourWindow {
+  return WINDOWS[Math.floor(+time.slice(0, 2) / WINDOW_HOURS)] as HourWindow;
 }
 
-/** A hash, so that a merchant's name never appears in an address. */
-export function merchantFacetValue(merchant: string): string {
-  return hash(fold(merchant));
-}
-
-/** The rated purchases that a bar or a pattern was counted from. */
-export function purchasesBehind(
-  purchases: readonly Purchase[],
-  { kind, value }: Facet,
-  { from, to }: DaySpan,
-): Purchase[] {
-  const merchantValues = new Map<string, string>();
-  const valueOf: Record<FacetKind, (purchase: Purchase) => string | null | undefined> = {
-    weekday: ({ date }) => String(isoWeekday(date)),
-    window: ({ time }) => time && String(WINDOWS[windowIndex(time)]),
-    mood: ({ mood }) => mood,
-    trigger: ({ trigger }) => trigger,
-    category: ({ category }) => category,
-    month: ({ date }) => date.slice(0, 7),
-    merchant: ({ merchant }) => {
-      if (!merchantValues.has(merchant)) merchantValues.set(merchant, merchantFacetValue(merchant));
-      return merchantValues.get(merchant);
-    },
-  };
-  return purchases.filter(
-    (purchase) =>
-      purchase.rating !== 'unrated' &&
-      purchase.date >= from &&
-      purchase.date <= to &&
-      valueOf[kind](purchase) === value,
-  );
-}
+/** The group that a purchase is in, for each kind. Without one it stays out of that kind's rates. */
+export const GROUP_OF: Record<FacetKind, (purchase: ShownPurchase) => string | null | undefined> = {
+  merchant: ({ merchantId }) => merchantId,
+  category: ({ category }) => category,
+  window: ({ time }) => time && windowOf(time),
+  weekday: ({ date, dateKind }) => (dateKind ? null : String(isoWeekday(date))),
+  trigger: ({ rating, trigger }) => (rating === 'regret' ? trigger : null),
+  mood: ({ rating, mood }) => (rating === 'regret' ? mood : null),
+  month: ({ date }) => date.slice(0, 7),
+};

@@ -1,181 +1,173 @@
-import type { Purchase } from '@/rules/records';
 import type { Day } from '@/types/values';
-import { CATEGORIES, MOODS, TRIGGERS } from '@/types/vocabulary';
-import { isoWeekday, monthStart, shiftMonths } from '../days';
-import { addTo, type Totals } from '../money';
-import {
-  merchantFacetValue,
-  spanOf,
-  windowIndex,
-  WINDOWS,
-  type Facet,
-  type FacetKind,
-  type Period,
-} from './facets';
+import { isoWeekday, type DaySpan } from '../days';
+import type { ShownPurchase } from '../merchants/shown';
+import { countRating, noVerdicts, sumOf, type Counts, type Sign, type Verdicts } from './counts';
+import { ALL_TIME, FACET_KINDS, windowOf, type Facet, type FacetKind } from './facets';
+
+export { regretPercent } from './counts';
 
 export const RATINGS_TO_UNLOCK = 10;
-export const TREND_MONTHS = 6;
 
-export interface Counts {
-  rated: number;
-  regrets: number;
-}
-
-export interface Tally<K extends FacetKind = FacetKind> extends Facet<K>, Counts {
-  worthIt: number;
-  regretted: Totals;
-  /** For weekdays and windows: the same counts with each sitting taken once, by its majority. */
+export interface Tally extends Facet, Verdicts {
+  /** The same counts with each sitting taken once, by its majority, so a spree is not a habit. */
   votes: Counts;
-  /** For a merchant: its name as the user knows it. */
-  name?: string;
+  /** For a merchant: one of its purchases, which gives its name and category. */
+  example?: ShownPurchase;
 }
 
-export interface Figures {
-  /** Oldest first, ending with this month. Not narrowed by the period. */
-  months: Tally<'month'>[];
+type Groups = Record<FacetKind, Map<string, Tally>>;
+
+/** Every rating, counted by each kind of group. A group without ratings is left out. */
+export interface Tallies {
+  groups: Record<FacetKind, ReadonlyMap<string, Tally>>;
   overall: Counts;
   /** Regrets that lack a mood, a trigger or both. */
   untagged: number;
-  /** Monday first. */
-  weekdays: Tally<'weekday'>[];
-  windows: Tally<'window'>[];
-  moods: Tally<'mood'>[];
-  triggers: Tally<'trigger'>[];
-  categories: Tally<'category'>[];
-  merchants: Tally<'merchant'>[];
+  /** The rated purchases that were counted. */
+  days: ReadonlyMap<Day, readonly ShownPurchase[]>;
 }
 
-interface DayEntry {
-  month: Tally | undefined;
-  /** Undefined for a day outside the period. */
-  weekday: Tally | undefined;
-  /** The day's purchases by window, then those without a time. */
-  sittings: (Counts | undefined)[];
+function emptyTally(kind: FacetKind, value: string): Tally {
+  return { kind, value, ...noVerdicts(), votes: { rated: 0, regrets: 0 }, example: undefined };
 }
 
-function emptyTally<K extends FacetKind>(kind: K, value: string | number): Tally<K> {
-  const votes = { rated: 0, regrets: 0 };
-  return { kind, value: String(value), rated: 0, regrets: 0, worthIt: 0, regretted: {}, votes };
-}
-
-function talliesFor<K extends FacetKind>(
-  kind: K,
-  values: readonly string[],
-): Map<string, Tally<K>> {
-  return new Map(values.map((value) => [value, emptyTally(kind, value)]));
-}
-
-function count(tally: Tally | undefined, purchase: Purchase): void {
-  if (!tally) return;
-  tally.rated += 1;
-  if (purchase.rating === 'worth_it') tally.worthIt += 1;
-  else if (purchase.rating === 'regret') {
-    tally.regrets += 1;
-    addTo(tally.regretted, purchase);
+function copyOf(earlier: Tallies['groups'] | undefined): Groups {
+  const groups = {} as Groups;
+  for (const kind of FACET_KINDS) {
+    groups[kind] = new Map();
+    earlier?.[kind].forEach(({ regretted, wellSpent, votes, ...rest }, value) =>
+      groups[kind].set(value, {
+        ...rest,
+        regretted: { ...regretted },
+        wellSpent: { ...wellSpent },
+        votes: { ...votes },
+      }),
+    );
   }
+  return groups;
 }
 
-function vote(tally: Tally | undefined, sitting: Counts): void {
-  if (!tally) return;
-  tally.votes.rated += 1;
-  if (sitting.regrets * 2 > sitting.rated) tally.votes.regrets += 1;
+function groupIn(groups: Groups, kind: FacetKind, value: string): Tally {
+  let tally = groups[kind].get(value);
+  if (!tally) groups[kind].set(value, (tally = emptyTally(kind, value)));
+  return tally;
 }
 
-export function sumOf(all: readonly Counts[]): Counts {
-  return all.reduce(
-    (sum, { rated, regrets }) => ({ rated: sum.rated + rated, regrets: sum.regrets + regrets }),
-    { rated: 0, regrets: 0 },
-  );
+/** A sitting's lead is its regrets less its other ratings. */
+function vote({ votes }: Tally, lead: number, sign: Sign): void {
+  votes.rated += sign;
+  if (lead > 0) votes.regrets += sign;
 }
 
-/** A whole percentage, or null where nothing was rated. */
-export function regretPercent({ rated, regrets }: Counts): number | null {
-  return rated === 0 ? null : Math.round((regrets * 100) / rated);
-}
-
-/** Everything Insights shows, in one pass. Work that a day or a name needs is done once for it. */
-export function tallyRatings(purchases: readonly Purchase[], period: Period, today: Day): Figures {
-  const { from, to } = spanOf(period, today);
-  const months = talliesFor(
-    'month',
-    Array.from({ length: TREND_MONTHS }, (_, index) =>
-      shiftMonths(monthStart(today), index + 1 - TREND_MONTHS).slice(0, 7),
-    ),
-  );
-  const weekdays = [1, 2, 3, 4, 5, 6, 7].map((weekday) => emptyTally('weekday', weekday));
-  const windows = WINDOWS.map((hour) => emptyTally('window', hour));
-  const moods = talliesFor('mood', MOODS);
-  const triggers = talliesFor('trigger', TRIGGERS);
-  const categories = talliesFor('category', CATEGORIES);
-  const merchants = new Map<string, Tally<'merchant'>>();
-  const merchantsBySpelling = new Map<string, Tally>();
-  const days = new Map<Day, DayEntry>();
+/** Counts one date's rated purchases in or out, and gives how many are regrets that lack a tag. */
+function countDay(
+  groups: Groups,
+  date: Day,
+  purchases: readonly ShownPurchase[],
+  sign: Sign,
+): number {
+  const month = groupIn(groups, 'month', date.slice(0, 7));
+  const weekday = groupIn(groups, 'weekday', String(isoWeekday(date)));
+  const leads = new Map<Tally, number>();
+  /** A weekday has a sitting for each window, and one for purchases without a time. */
+  const weekdayLeads = new Map<Tally | undefined, number>();
   let untagged = 0;
 
-  const addDay = (date: Day): DayEntry => {
-    const weekday = date >= from && date <= to ? weekdays[isoWeekday(date) - 1] : undefined;
-    const entry = { month: months.get(date.slice(0, 7)), weekday, sittings: [] };
-    days.set(date, entry);
-    return entry;
-  };
-  const addSpelling = (name: string): Tally => {
-    const value = merchantFacetValue(name);
-    const tally = merchants.get(value) ?? { ...emptyTally('merchant', value), name };
-    merchants.set(value, tally);
-    merchantsBySpelling.set(name, tally);
+  const sit = (kind: FacetKind, value: string, purchase: ShownPurchase, lead: number): Tally => {
+    const tally = groupIn(groups, kind, value);
+    countRating(tally, purchase, sign);
+    leads.set(tally, (leads.get(tally) ?? 0) + lead);
     return tally;
   };
 
   for (const purchase of purchases) {
-    if (purchase.rating === 'unrated') continue;
-    const day = days.get(purchase.date) ?? addDay(purchase.date);
-    count(day.month, purchase);
-    if (!day.weekday) continue;
+    const { time, mood, trigger } = purchase;
+    const lead = purchase.rating === 'regret' ? 1 : -1;
+    countRating(month, purchase, sign);
+    sit('category', purchase.category, purchase, lead);
+    const merchant = sit('merchant', purchase.merchantId, purchase, lead);
+    if (sign > 0) merchant.example = purchase;
+    const window = time ? sit('window', windowOf(time), purchase, lead) : undefined;
+    if (!purchase.dateKind) {
+      countRating(weekday, purchase, sign);
+      weekdayLeads.set(window, (weekdayLeads.get(window) ?? 0) + lead);
+    }
+    if (lead < 0) continue;
 
-    const slot = purchase.time ? windowIndex(purchase.time) : WINDOWS.length;
-    const sitting = (day.sittings[slot] ??= { rated: 0, regrets: 0 });
-    sitting.rated += 1;
-    count(day.weekday, purchase);
-    count(windows[slot], purchase);
-    count(categories.get(purchase.category), purchase);
-    count(merchantsBySpelling.get(purchase.merchant) ?? addSpelling(purchase.merchant), purchase);
-    if (purchase.rating !== 'regret') continue;
-
-    sitting.regrets += 1;
-    if (purchase.mood) count(moods.get(purchase.mood), purchase);
-    if (purchase.trigger) count(triggers.get(purchase.trigger), purchase);
-    if (!purchase.mood || !purchase.trigger) untagged += 1;
+    if (mood) countRating(groupIn(groups, 'mood', mood), purchase, sign);
+    if (trigger) countRating(groupIn(groups, 'trigger', trigger), purchase, sign);
+    if (!mood || !trigger) untagged += 1;
   }
 
-  for (const { weekday, sittings } of days.values()) {
-    sittings.forEach((sitting, slot) => {
-      if (!sitting) return;
-      vote(weekday, sitting);
-      vote(windows[slot], sitting);
-    });
-  }
-
-  return {
-    months: [...months.values()],
-    overall: sumOf(weekdays),
-    untagged,
-    weekdays,
-    windows,
-    moods: [...moods.values()],
-    triggers: [...triggers.values()],
-    categories: [...categories.values()],
-    merchants: [...merchants.values()],
-  };
+  leads.forEach((lead, tally) => vote(tally, lead, sign));
+  weekdayLeads.forEach((lead) => vote(weekday, lead, sign));
+  return untagged;
 }
 
-/** The tallies with most of one rating; between equals, the one where it is the larger share. */
-export function leaders<T extends Tally>(
-  tallies: readonly T[],
-  by: 'regrets' | 'worthIt',
-  most: number,
-): T[] {
-  return tallies
-    .filter((tally) => tally[by] > 0)
-    .sort((a, b) => b[by] - a[by] || a.rated - b.rated || (a.value < b.value ? -1 : 1))
-    .slice(0, most);
+/**
+ * The tallies once some purchases have gone and others have come. No vote spans two dates, so only
+ * their dates are counted again. Unrated purchases change nothing, not even the reference.
+ */
+export function recount(
+  earlier: Tallies | undefined,
+  gone: readonly ShownPurchase[],
+  come: readonly ShownPurchase[],
+): Tallies {
+  const leaving = new Set(gone);
+  const touched = new Map<Day, ShownPurchase[]>();
+  const staying = (date: Day): ShownPurchase[] => {
+    let list = touched.get(date);
+    if (!list) {
+      list = earlier?.days.get(date)?.filter((purchase) => !leaving.has(purchase)) ?? [];
+      touched.set(date, list);
+    }
+    return list;
+  };
+  for (const purchase of gone) if (purchase.rating !== 'unrated') staying(purchase.date);
+  for (const purchase of come) {
+    if (purchase.rating !== 'unrated') staying(purchase.date).push(purchase);
+  }
+  if (earlier && touched.size === 0) return earlier;
+
+  const groups = copyOf(earlier?.groups);
+  const days = new Map(earlier?.days);
+  let untagged = earlier?.untagged ?? 0;
+  touched.forEach((purchases, date) => {
+    const counted = days.get(date);
+    if (counted) untagged -= countDay(groups, date, counted, -1);
+    untagged += countDay(groups, date, purchases, 1);
+    days.set(date, purchases);
+  });
+  for (const group of Object.values(groups)) {
+    group.forEach(({ rated }, value) => rated === 0 && group.delete(value));
+  }
+  return { groups, overall: sumOf(groups.category.values()), untagged, days };
+}
+
+export function tallyRatings(purchases: readonly ShownPurchase[]): Tallies {
+  return recount(undefined, [], purchases);
+}
+
+export function narrowedTo(tallies: Tallies, span: DaySpan): Tallies {
+  if (span === ALL_TIME) return tallies;
+  return tallyRatings(
+    [...tallies.days].flatMap(([date, purchases]) =>
+      date >= span.from && date <= span.to ? purchases : [],
+    ),
+  );
+}
+
+export function tallyOf({ groups }: Tallies, kind: FacetKind, value: string): Tally {
+  return groups[kind].get(value) ?? emptyTally(kind, value);
+}
+
+export function talliesOf({ groups }: Tallies, kind: FacetKind): Tally[] {
+  return [...groups[kind].values()];
+}
+
+/** The groups with any regrets, most first; between equals, where they are the larger share. */
+export function mostRegretted(tallies: Tallies, kind: FacetKind): Tally[] {
+  return talliesOf(tallies, kind)
+    .filter(({ regrets }) => regrets > 0)
+    .sort((a, b) => b.regrets - a.regrets || a.rated - b.rated || (a.value < b.value ? -1 : 1));
 }

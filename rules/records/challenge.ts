@@ -10,6 +10,9 @@ export const challenge = declareKind(
     startDate: field.day,
     status: field.choice(CHALLENGE_CHOICES).required(),
     dailyChecks: field.dayList.required(),
+    createdAt: field.instant.nullable(),
+    /** For a break from one merchant: the name stored on one of its purchases. */
+    merchant: field.merchant.notRequired(),
   },
   { most: 2000 },
 );

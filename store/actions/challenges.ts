@@ -3,21 +3,22 @@ import type { ChallengeTemplate } from '@/types/content';
 import type { Thunk } from '../types';
 import { addRecord, DAILY_ACTION, updateRecord } from './write';
 
-export function startChallenge({
-  id: templateId,
-  title,
-  durationDays,
-}: ChallengeTemplate): Thunk<string> {
+export function startChallenge(
+  { id: templateId, title, durationDays }: ChallengeTemplate,
+  merchant?: string,
+): Thunk<string> {
   return (dispatch, _getState, { device }) => {
-    const startDate = localDay(device.now());
+    const now = device.now();
     return dispatch(
       addRecord('challenge', {
         templateId,
         title,
         durationDays,
-        startDate,
+        startDate: localDay(now),
         status: 'active',
         dailyChecks: [],
+        createdAt: new Date(now).toISOString(),
+        ...(merchant && { merchant }),
       }),
     );
   };
