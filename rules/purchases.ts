@@ -1,6 +1,6 @@
 import type { Purchase, PurchaseData } from '@/rules/records';
 import type { Day } from '@/types/values';
-import type { Category, Rating } from '@/types/vocabulary';
+import type { Rating } from '@/types/vocabulary';
 import { fold } from './text';
 
 /** By day, then time. A purchase without a time follows the timed ones of its day. */
@@ -39,26 +39,6 @@ export function countingAllRepeats(purchase: PurchaseData): Partial<PurchaseData
     amountMinor: Math.round(each * (purchase.repeats ?? 1)),
     countedRepeats: purchase.repeats,
   };
-}
-
-export interface KnownMerchant {
-  merchant: string;
-  category: Category;
-}
-
-/** Each merchant once, the most recent first, with the category it had last. */
-export function knownMerchants(purchases: readonly Purchase[]): KnownMerchant[] {
-  const latest = new Map<string, Purchase>();
-  for (const purchase of purchases) {
-    const known = latest.get(purchase.merchant);
-    if (!known || newestFirst(purchase, known) < 0) latest.set(purchase.merchant, purchase);
-  }
-  const bySpelling = new Map<string, KnownMerchant>();
-  for (const { merchant, category } of [...latest.values()].sort(newestFirst)) {
-    const spelling = fold(merchant);
-    if (!bySpelling.has(spelling)) bySpelling.set(spelling, { merchant, category });
-  }
-  return [...bySpelling.values()];
 }
 
 const searchTexts = new WeakMap<Purchase, string>();

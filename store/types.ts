@@ -1,4 +1,5 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { Readings } from '@/rules/merchants/readings';
 import type { Visit } from '@/rules/visit';
 import type { Api } from '@/services/api';
 import type { Device } from '@/services/device';
@@ -8,6 +9,7 @@ import type { Status, SyncOutcome } from './status';
 export interface RootState {
   saved: SavedState;
   status: Status;
+  readings?: Readings;
   /** The open deck, if any. It is never stored. */
   visit: Visit | null;
 }

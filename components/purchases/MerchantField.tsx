@@ -1,76 +1,86 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { ScrollView, type TextInput } from 'react-native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Chip } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { purchaseFormCopy as copy } from '@/constants/copy/purchases';
-import { fold } from '@/rules/text';
+import { nameKey } from '@/rules/merchants/identity';
+import { merchantsLike, recentMerchants, suggestedCategory } from '@/rules/merchants/recent';
 import { useAppStore } from '@/store/hooks';
-import { selectKnownMerchants } from '@/store/selectors/purchases';
-import { bindField } from '@/utils/formFields';
-import type { PurchaseFormState } from './usePurchaseForm';
+import { loadMerchantRule, type MerchantRule } from '@/store/merchantRule';
+import { selectMerchantBook } from '@/store/selectors/merchants';
+import { selectPurchaseParts } from '@/store/selectors/purchases';
+import type { Category } from '@/types/vocabulary';
+import { useAfterPaint } from '@/utils/useAfterPaint';
+import type { BoundField } from '@/utils/useForm';
 
 const MOST_CHIPS = 6;
+const CHIP_ROW = { minHeight: 44 };
 
 interface Props {
-  ref: Ref<TextInput>;
-  form: PurchaseFormState;
-  bringsCategory: boolean;
+  field: BoundField;
+  /** Undefined where the name suggests none. `isPicked` when the name came from a chip. */
+  onSuggestCategory: (category: Category | undefined, isPicked: boolean) => void;
   onSubmit: () => void;
 }
 
-export function MerchantField({ ref, form, bringsCategory, onSubmit }: Props): ReactElement {
-  const store = useAppStore();
+export function MerchantField({ field, onSuggestCategory, onSubmit }: Props): ReactElement {
   // Read once, so that the chips do not move under a finger and saving does not work them out again.
-  const [known] = useState(() =>
-    selectKnownMerchants(store.getState()).map((entry) => ({
-      ...entry,
-      folded: fold(entry.merchant),
-    })),
-  );
-  const bound = bindField(form, 'merchant');
-  const typed = fold(bound.value);
-  const offered = known.filter(({ folded }) => folded.includes(typed)).slice(0, MOST_CHIPS);
+  const [state] = useState(useAppStore().getState);
+  const [{ parts, book }] = useState(() => ({
+    parts: selectPurchaseParts(state),
+    book: selectMerchantBook(state),
+  }));
+  const isPainted = useAfterPaint(true, false);
+  const recent = useMemo(() => (isPainted ? recentMerchants(parts) : []), [isPainted, parts]);
+  const [rule, setRule] = useState<MerchantRule>();
 
-  const type = (text: string): void => {
-    bound.onChangeText(text);
-    const spelling = fold(text);
-    const match = known.find(({ folded }) => folded === spelling);
-    if (match && bringsCategory && !form.touched.category)
-      void form.setFieldValue('category', match.category);
+  const suggest = useLatestCallback((name: string, isPicked: boolean) =>
+    onSuggestCategory(suggestedCategory(name, rule?.readTypedName, book, recent), isPicked),
+  );
+  const suggestAgain = useLatestCallback(() => field.value && suggest(field.value, false));
+  useEffect(() => {
+    // Without the rule, the user's own merchants still bring their categories.
+    if (isPainted) loadMerchantRule().then(setRule, () => undefined);
+  }, [isPainted]);
+  useEffect(() => void suggestAgain(), [rule, recent, suggestAgain]);
+
+  const enter = (name: string, isPicked: boolean): void => {
+    field.onChangeText(name);
+    suggest(name, isPicked);
   };
+  const typedKey = nameKey(field.value);
   return (
     <>
       <Field
-        ref={ref}
         testID="merchant"
         label={copy.merchant}
         placeholder={copy.merchantExample}
         autoCapitalize="words"
         autoCorrect={false}
         onSubmitEditing={onSubmit}
-        {...bound}
-        onChangeText={type}
+        {...field}
+        onChangeText={(name) => enter(name, false)}
       />
-      {offered.length > 0 && (
-        <Row role="group" aria-label={copy.recent}>
+      {parts.some((part) => part.length > 0) && (
+        <Row role="group" aria-label={copy.recent} style={CHIP_ROW}>
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
           >
             <Row>
-              {offered.map(({ merchant, category, folded }) => (
-                <Chip
-                  key={folded}
-                  label={merchant}
-                  isChosen={folded === typed}
-                  onPress={() => {
-                    bound.onChangeText(merchant);
-                    void form.setFieldValue('category', category);
-                  }}
-                />
-              ))}
+              {merchantsLike(field.value, recent, MOST_CHIPS).map(
+                ({ merchantId, merchantName }) => (
+                  <Chip
+                    key={merchantId}
+                    label={merchantName}
+                    isChosen={merchantId === typedKey}
+                    onPress={() => enter(merchantName, true)}
+                  />
+                ),
+              )}
             </Row>
           </ScrollView>
         </Row>

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { deletePurchase } from '@/components/shared/deletePurchase';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -22,7 +21,6 @@ export function PurchaseForm({ purchase }: { purchase?: Purchase }): ReactElemen
   const dispatch = useAppDispatch();
   const { form, currency, saveWith } = usePurchaseForm(purchase);
   const guard = useDiscardGuard(form.dirty);
-  const merchantInput = useRef<TextInput>(null);
   const save = (): void => saveWith(guard.finish);
   return (
     <Screen
@@ -38,7 +36,11 @@ export function PurchaseForm({ purchase }: { purchase?: Purchase }): ReactElemen
         onSubmitEditing={() => form.focus('merchant')}
         {...bindField(form, 'amount')}
       />
-      <MerchantField ref={merchantInput} form={form} bringsCategory={!purchase} onSubmit={save} />
+      <MerchantField
+        field={form.bind('merchant')}
+        onSuggestCategory={(c) => c && !purchase && form.suggest('category', c)}
+        onSubmit={save}
+      />
       <CategoryChoice form={form} />
       <WhenFields form={form} isNew={!purchase} />
       <Field label={copy.note} multiline {...bindField(form, 'note')} />

@@ -9,7 +9,10 @@ export interface Reading {
 }
 
 /** What an import stores of a row's merchant. */
-export type MerchantFields = Pick<PurchaseData, 'merchant' | 'category'>;
+export type MerchantFields = Pick<
+  PurchaseData,
+  'merchant' | 'category' | 'guessedName' | 'guessedCategory'
+>;
 
 /** Reads texts together, since one can complete a name that the bank cut short in another. */
 export type MerchantReader = (

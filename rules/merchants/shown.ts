@@ -1,61 +1,66 @@
-import type { Entity, Purchase } from '../records';
-import { nameKey } from './identity';
+import type { Category } from '@/types/vocabulary';
+import type { Purchase } from '../records';
+import type { Merchant, MerchantBook } from './book';
+import { hasGuessedCategory, hasGuessedName } from './guesses';
+import { storedName } from './readings';
 
 /** A purchase with the `merchant` and `category` to show, which may not be the stored ones. */
 export interface ShownPurchase extends Purchase {
   /** Equal for the purchases of one merchant. Changes with a rename, so it is never stored. */
   merchantId: string;
+  /** The name for all those purchases together. `merchant` may be the user's words for this one. */
+  merchantName: string;
   isMuted: boolean;
 }
 
-type Correction = Entity<'merchant'>;
+type Instant = string | null | undefined;
 
-export interface MerchantBook {
-  of(name: string): { id: string; named?: Correction; categorised?: Correction; isMuted: boolean };
+/** What was said of a merchant covers a purchase, unless something was said of that one since. */
+function covers(ofMerchant: Instant, ofPurchase: Instant): boolean {
+  return !ofPurchase || Date.parse(ofMerchant ?? '') > Date.parse(ofPurchase);
 }
 
-function latestBy(
-  corrections: readonly Correction[],
-  time: 'renamedAt' | 'categorisedAt' | 'mutedAt',
-  idOf: (name: string) => string,
-): Map<string, Correction> {
-  const inOrder = corrections
-    .filter((each) => each[time])
-    .sort((a, b) => (`${a[time]}${a.id}` < `${b[time]}${b.id}` ? -1 : 1));
-  return new Map(inOrder.flatMap((each) => each.spellings.map(({ name }) => [idOf(name), each])));
+function nameOf(purchase: Purchase, { name, renamed }: Merchant, mayBeEdited: boolean): string {
+  if (name === purchase.merchant) return name;
+  if (renamed?.name && covers(renamed.renamedAt, purchase.renamedAt)) return name;
+  const isGuess =
+    purchase.bankText && !purchase.renamedAt && (hasGuessedName(purchase) ?? !mayBeEdited);
+  return isGuess ? name : purchase.merchant;
 }
 
-export function merchantBook(corrections: readonly Correction[]): MerchantBook {
-  const names = latestBy(corrections, 'renamedAt', nameKey);
-  const idOf = (name: string): string => nameKey(names.get(nameKey(name))?.name ?? name);
-  const categories = latestBy(corrections, 'categorisedAt', idOf);
-  const mutes = latestBy(corrections, 'mutedAt', idOf);
-  const known = new Map<string, ReturnType<MerchantBook['of']>>();
-  return {
-    of(name) {
-      let entry = known.get(name);
-      if (entry) return entry;
-      const id = idOf(name);
-      entry = {
-        id,
-        named: names.get(nameKey(name)),
-        categorised: categories.get(id),
-        isMuted: mutes.get(id)?.muted === true,
-      };
-      known.set(name, entry);
-      return entry;
-    },
-  };
+function categoryOf(purchase: Purchase, merchant: Merchant, reread?: Category): Category {
+  const { categorised, suggested = 'other' } = merchant;
+  if (categorised?.category && covers(categorised.categorisedAt, purchase.categorisedAt)) {
+    return categorised.category;
+  }
+  if (!hasGuessedCategory(purchase)) return purchase.category;
+  const guess = reread ?? purchase.category;
+  return guess === 'other' ? suggested : guess;
 }
 
-export function showPurchase(purchase: Purchase, book: MerchantBook): ShownPurchase {
-  const { id, named, categorised, isMuted } = book.of(purchase.merchant);
-  const isCovered = (categorised?.categorisedAt ?? '') > (purchase.categorisedAt ?? '');
+/** Gives back `before`, which shows the same stored purchase, if the book changes nothing in it. */
+export function showPurchase(
+  purchase: Purchase,
+  book: MerchantBook,
+  before?: ShownPurchase,
+): ShownPurchase {
+  const reread = book.rereadingOf(purchase);
+  const known = book.named(reread?.name ?? storedName(purchase));
+  const merchant = nameOf(purchase, known, reread?.mayBeEdited ?? false);
+  const category = categoryOf(purchase, known, reread?.category);
+  const isMuted = known.muted?.muted === true;
+  const isSame =
+    before?.merchant === merchant &&
+    before.merchantName === known.name &&
+    before.category === category &&
+    before.isMuted === isMuted;
+  if (isSame) return before;
   return {
     ...purchase,
-    merchant: named?.name ?? purchase.merchant,
-    category: (isCovered && categorised?.category) || purchase.category,
-    merchantId: id,
+    merchant,
+    category,
+    merchantId: known.id,
+    merchantName: known.name,
     isMuted,
   };
 }

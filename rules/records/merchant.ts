@@ -5,8 +5,8 @@ import { declareKind } from './declare';
 
 export const MOST_SPELLINGS = 200;
 
-/** One purchase's text, and the name that it was recognised by when the record was written. */
-const spelling = object({ text: field.bankText.required(), name: field.merchant })
+/** One purchase's bank text, if it has one, and the name that was read in it at the time. */
+const spelling = object({ merchant: field.merchant, bankText: field.bankText.nullable() })
   .typeError(field.WRONG_TYPE)
   .required();
 

@@ -1,7 +1,10 @@
+import { timeAfter } from '@/rules/merchants/choices';
 import { countingAllRepeats, ratingFields } from '@/rules/purchases';
 import type { PurchaseData } from '@/rules/records';
 import type { Rating } from '@/types/vocabulary';
+import { selectMerchantBook } from '../selectors/merchants';
 import type { Thunk } from '../types';
+import { updatePurchase } from './twins';
 import { addRecord, updateRecord } from './write';
 
 export type PurchaseDetails = Pick<
@@ -10,35 +13,47 @@ export type PurchaseDetails = Pick<
 >;
 
 export function addPurchase(details: PurchaseDetails): Thunk<string> {
-  return (dispatch, _getState, { device }) =>
-    dispatch(
+  return (dispatch, getState, { device }) => {
+    const { categorised } = selectMerchantBook(getState()).of(details);
+    const categorisedAt = timeAfter(device.now(), [categorised?.categorisedAt]);
+    return dispatch(
       addRecord('purchase', {
         ...details,
         source: 'manual',
         accountId: null,
         rating: 'unrated',
-        categorisedAt: new Date(device.now()).toISOString(),
+        categorisedAt,
       }),
     );
+  };
 }
 
 /** Takes only what the user changed: a name or category given here wins over the merchant's. */
 export function editPurchase(id: string, details: Partial<PurchaseDetails>): Thunk {
-  return updateRecord('purchase', id, (_purchase, now) => ({
-    ...details,
-    ...(details.merchant && { renamedAt: new Date(now).toISOString() }),
-    ...(details.category && { categorisedAt: new Date(now).toISOString() }),
-  }));
+  return (dispatch, getState) =>
+    dispatch(
+      updatePurchase(id, (purchase, now) => {
+        const { renamed, categorised } = selectMerchantBook(getState()).of(purchase);
+        return {
+          ...details,
+          ...(details.merchant && {
+            renamedAt: timeAfter(now, [renamed?.renamedAt]),
+            formerName: purchase.formerName ?? purchase.merchant,
+          }),
+          ...(details.category && { categorisedAt: timeAfter(now, [categorised?.categorisedAt]) }),
+        };
+      }),
+    );
 }
 
 export function ratePurchase(id: string, rating: Rating): Thunk {
-  return updateRecord('purchase', id, (purchase, now) => ratingFields(purchase, rating, now), {
+  return updatePurchase(id, (purchase, now) => ratingFields(purchase, rating, now), {
     isDailyAction: rating !== 'unrated',
   });
 }
 
 export function tagRegret(id: string, tags: Pick<PurchaseData, 'mood' | 'trigger'>): Thunk {
-  return updateRecord('purchase', id, ({ rating }) => (rating === 'regret' ? tags : {}));
+  return updatePurchase(id, ({ rating }) => (rating === 'regret' ? tags : {}));
 }
 
 export function countRepeats(id: string): Thunk {

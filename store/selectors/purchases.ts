@@ -1,29 +1,38 @@
-import { merchantBook, showPurchase, type ShownPurchase } from '@/rules/merchants/shown';
-import { knownMerchants, type KnownMerchant } from '@/rules/purchases';
+import type { MerchantBook } from '@/rules/merchants/book';
+import { showPurchase, type ShownPurchase } from '@/rules/merchants/shown';
 import type { Account, Purchase } from '@/rules/records';
+import { partOf } from '@/services/storage/parts';
 import { findEntity } from '../tables';
 import type { RootState } from '../types';
-import { allOf, byPart, memoised, type Selector } from './records';
+import { selectMerchantBook } from './merchants';
+import { allOf, byPart, memoised, unlessSame, type Selector } from './records';
+import { withTwinsFolded } from './twins';
 
-type Shower = (purchase: Purchase) => ShownPurchase;
+type Parts = readonly (readonly ShownPurchase[])[];
 
-/** Gives the same object for a purchase until it, or what is known of merchants, changes. */
-const selectShower: Selector<Shower> = memoised([allOf('merchant')], (corrections) => {
-  const book = merchantBook(corrections);
-  const made = new WeakMap<Purchase, ShownPurchase>();
-  return (purchase: Purchase) => {
-    let shown = made.get(purchase);
-    if (!shown) made.set(purchase, (shown = showPurchase(purchase, book)));
-    return shown;
-  };
-});
+interface ShownPart {
+  stored: readonly Purchase[];
+  shown: readonly ShownPurchase[];
+}
+
+function showPart(stored: readonly Purchase[], book: MerchantBook, before?: ShownPart): ShownPart {
+  const shown = stored.map((purchase) =>
+    showPurchase(purchase, book, before?.shown[before.stored.indexOf(purchase)]),
+  );
+  return { stored, shown: unlessSame(shown, before?.shown) };
+}
+
+/** With the bank rows that typed purchases stand for. */
+export const selectUnfoldedParts: Selector<Parts> = byPart(
+  byPart((state) => state.saved.tables.purchase, showPart, selectMerchantBook),
+  ({ shown }) => shown,
+);
+
+const folded = withTwinsFolded(selectUnfoldedParts);
+export const { selectTwins } = folded;
 
 /** A rating changes one part, and one purchase in it. The rest keep their reference. */
-export const selectPurchaseParts: Selector<readonly (readonly ShownPurchase[])[]> = byPart(
-  (state) => state.saved.tables.purchase,
-  (part, show) => part.map(show),
-  selectShower,
-);
+export const selectPurchaseParts: Selector<Parts> = folded.selectParts;
 
 /** In no particular order. */
 export const selectPurchases: Selector<ShownPurchase[]> = memoised([selectPurchaseParts], (parts) =>
@@ -31,8 +40,7 @@ export const selectPurchases: Selector<ShownPurchase[]> = memoised([selectPurcha
 );
 
 export function selectPurchase(state: RootState, id: string): ShownPurchase | undefined {
-  const stored = findEntity(state.saved.tables, 'purchase', id);
-  return stored && selectShower(state)(stored);
+  return selectPurchaseParts(state)[partOf('purchase', id)]?.find((each) => each.id === id);
 }
 
 export const selectUnrated: Selector<ShownPurchase[]> = memoised([selectPurchases], (purchases) =>
@@ -42,11 +50,6 @@ export const selectUnratedCount: Selector<number> = (state) => selectUnrated(sta
 export const selectPurchaseCount: Selector<number> = (state) => selectPurchases(state).length;
 export const selectRatedCount: Selector<number> = (state) =>
   selectPurchaseCount(state) - selectUnratedCount(state);
-
-export const selectKnownMerchants: Selector<KnownMerchant[]> = memoised(
-  [selectPurchases],
-  knownMerchants,
-);
 
 export const selectDemoCount: Selector<number> = memoised(
   [selectPurchases],
