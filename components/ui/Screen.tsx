@@ -15,6 +15,7 @@ import { Text } from './Text';
 
 interface Props {
   title?: string;
+  titleTestID?: string;
   overline?: string;
   /** A tab has Settings top right; a page has Back and a modal has Close, top left. */
   kind: 'tab' | 'page' | 'modal' | 'bare';
@@ -30,6 +31,7 @@ interface Props {
 
 export function Screen({
   title,
+  titleTestID,
   overline,
   kind,
   action,
@@ -51,6 +53,7 @@ export function Screen({
               <Text
                 variant={kind === 'tab' || kind === 'bare' ? 'title' : 'subtitle'}
                 role="heading"
+                testID={titleTestID}
               >
                 {title}
               </Text>
