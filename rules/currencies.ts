@@ -19,6 +19,12 @@ const DECIMALS = new Map(
 
 export const CURRENCIES: string[] = [...DECIMALS.keys()].sort();
 
+const COMMON =
+  'USD EUR GBP CAD AUD JPY CNY INR CHF BRL MXN NZD SGD HKD SEK NOK DKK PLN KRW TRY RUB ZAR';
+
+/** The order in which currencies are offered. */
+export const COMMON_FIRST: string[] = [...new Set([...COMMON.split(' '), ...CURRENCIES])];
+
 export function isCurrency(code: string): boolean {
   return DECIMALS.has(code);
 }

@@ -129,6 +129,15 @@ export const pastDay = day.test({
   test: (value, { options }) => value <= (options.context as FieldContext).latestDay,
 });
 
+/** For a form that has a `date` beside it. */
+export const pastTime = clockTime.test({
+  message: 'That time is later than now. Choose an earlier time, or another day.',
+  test: (value = '', { parent, options }) => {
+    const { latestDay, latestTime } = options.context as FormContext;
+    return parent.date !== latestDay || value <= latestTime;
+  },
+});
+
 /** Days that cannot have happened yet came from a wrong clock, and are dropped. */
 function unionOfDays(
   stored: Day[] | undefined,

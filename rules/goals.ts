@@ -1,7 +1,7 @@
 import type { GoalData, PurchaseData } from '@/rules/records';
 import type { Day } from '@/types/values';
 import { daysBetween, shiftDays, shiftMonths, type DaySpan } from './days';
-import { addTo, type Totals } from './money';
+import { addTo, spentOn, type Totals } from './money';
 
 export interface GoalResult extends DaySpan {
   target: number;
@@ -33,6 +33,10 @@ function periodsOf(goal: GoalData, today: Day): DaySpan[] {
   return periods;
 }
 
+export function runningPeriod(goal: GoalData, today: Day): DaySpan {
+  return periodsOf(goal, today).at(-1) as DaySpan;
+}
+
 function resultOf(
   goal: GoalData,
   span: DaySpan,
@@ -51,9 +55,10 @@ function resultOf(
   if (goal.type === 'spend_cap_category') {
     let spent = 0;
     for (const purchase of purchases) {
-      if (purchase.category !== goal.category) continue;
-      if (purchase.currency === goal.currency) spent += purchase.amountMinor;
-      else addTo(otherCurrencies, purchase);
+      const money = spentOn(purchase);
+      if (purchase.category !== goal.category || money.amountMinor === 0) continue;
+      if (money.currency === goal.currency) spent += money.amountMinor;
+      else addTo(otherCurrencies, money);
     }
     return result(spent, spent / target, spent <= target);
   }
@@ -77,7 +82,7 @@ export function currentResult(
   purchases: readonly PurchaseData[],
   today: Day,
 ): GoalResult {
-  const span = periodsOf(goal, today).at(-1) as DaySpan;
+  const span = runningPeriod(goal, today);
   const inPeriod = purchases.filter(({ date }) => date >= span.from && date <= span.to);
   return resultOf(goal, span, inPeriod, today);
 }
@@ -108,19 +113,28 @@ export function endedResults(
 
 export type GoalTerms = Pick<GoalData, 'type' | 'category' | 'currency' | 'target' | 'period'>;
 
+function startsAfresh(goal: GoalData, terms: GoalTerms): boolean {
+  return (['type', 'category', 'currency', 'period'] as const).some(
+    (name) => (goal[name] ?? null) !== (terms[name] ?? null),
+  );
+}
+
+/** How many ended periods these terms would drop. Undefined if they cost the goal not even a day. */
+export function resultsLostTo(terms: GoalTerms, goal: GoalData, today: Day): number | undefined {
+  const losesDays = startsAfresh(goal, terms) && goal.startDate < today;
+  return losesDays ? periodsOf(goal, today).length - 1 : undefined;
+}
+
 /** A new target applies from the running period on. Any other change starts the goal afresh. */
 export function withTerms(goal: GoalData, terms: GoalTerms, today: Day): GoalData {
-  const isSameGoal = (['type', 'category', 'currency', 'period'] as const).every(
-    (name) => (goal[name] ?? null) === (terms[name] ?? null),
-  );
-  if (!isSameGoal) return { ...goal, ...terms, startDate: today, earlierTargets: null };
-  const { from } = periodsOf(goal, today).at(-1) as DaySpan;
+  if (startsAfresh(goal, terms)) return { ...goal, ...terms, startDate: today, earlierTargets: null };
+  const { from } = runningPeriod(goal, today);
   const earlier = goal.earlierTargets ?? [];
   const keepsPast =
     terms.target !== goal.target && from > (earlier.at(-1)?.before ?? goal.startDate);
   return {
     ...goal,
     target: terms.target,
-    earlierTargets: keepsPast ? [...earlier, { before: from, target: goal.target }] : earlier,
+    earlierTargets: keepsPast ? [...earlier, { before: from, target: goal.target }] : goal.earlierTargets,
   };
 }

@@ -28,6 +28,10 @@ export function totalsOf(amounts: Iterable<Money>): Totals {
   return totals;
 }
 
+export function spendingOf(purchases: readonly (Money & { refundedOn?: Day | null })[]): Totals {
+  return totalsOf(purchases.map(spentOn));
+}
+
 /** One line per currency, the user's own first. With nothing to sum, a zero in their own. */
 export function linesOf(totals: Totals, ownCurrency: string): Money[] {
   const lines = Object.entries(totals)

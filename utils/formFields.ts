@@ -5,25 +5,8 @@ import {
   type FormikProps,
   type FormikValues,
 } from 'formik';
-import type { AnyObjectSchema, StringSchema } from 'yup';
-import { readAmount } from '@/rules/amountText';
+import type { AnyObjectSchema } from 'yup';
 import { localDay } from '@/rules/days';
-import { text } from '@/rules/fields';
-import { decimalMark } from './platform/locale';
-
-/** The rule for an amount that is still text. */
-export function amountText(currency: string): StringSchema {
-  return text().test('amount', (value = '', { createError }) => {
-    const reading = readAmount(value, currency, decimalMark());
-    return 'problem' in reading ? createError({ message: reading.problem }) : true;
-  });
-}
-
-/** Reads an amount that has passed `amountText`. Zero for any other. */
-export function minorUnitsOf(typed: string, currency: string): number {
-  const reading = readAmount(typed, currency, decimalMark());
-  return 'amountMinor' in reading ? reading.amountMinor : 0;
-}
 
 export interface BoundField {
   value: string;

@@ -1,4 +1,4 @@
-import { useFormik, validateYupSchema, yupToFormErrors, type FormikProps } from 'formik';
+import { useFormik, validateYupSchema, yupToFormErrors } from 'formik';
 import { useState } from 'react';
 import { ValidationError, type AnyObjectSchema } from 'yup';
 import { localDay, localTime } from '@/rules/days';
@@ -13,7 +13,7 @@ export interface BoundField {
   onChangeText: (value: string) => void;
 }
 
-export interface Form<Values> extends FormikProps<Values> {
+export interface Form<Values> {
   values: Values;
   isDirty: boolean;
   bind(name: keyof Values & string): BoundField;
@@ -21,7 +21,6 @@ export interface Form<Values> extends FormikProps<Values> {
   set<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
   /** The app's guess, which gives way to anything that the user has set there. */
   suggest<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
-  wasSet(name: keyof Values & string): boolean;
   focus(name: keyof Values & string): void;
   /** Goes on, or shows each message and focuses the first field that has one. */
   submit(goOn: (values: Values) => void): void;
@@ -36,7 +35,7 @@ export interface Form<Values> extends FormikProps<Values> {
  */
 export function useForm<Values extends Record<keyof Values, string>>(
   initialValues: Values,
-  schema: AnyObjectSchema,
+  schema: AnyObjectSchema | ((values: Values) => AnyObjectSchema),
 ): Form<Values> {
   const formik = useFormik({
     initialValues,
@@ -58,8 +57,9 @@ export function useForm<Values extends Record<keyof Values, string>>(
   function submit(goOn: (values: Values) => void): void {
     const now = Date.now();
     const context: FormContext = { latestDay: localDay(now), latestTime: localTime(now) };
+    const rules = typeof schema === 'function' ? schema(values) : schema;
     try {
-      void validateYupSchema(values, schema, true, context);
+      void validateYupSchema(values, rules, true, context);
     } catch (error) {
       if (!ValidationError.isError(error)) throw error;
       const problems = yupToFormErrors<Values>(error);
@@ -70,7 +70,6 @@ export function useForm<Values extends Record<keyof Values, string>>(
   }
 
   return {
-    ...formik,
     values,
     isDirty: formik.dirty,
     set,
@@ -82,7 +81,6 @@ export function useForm<Values extends Record<keyof Values, string>>(
       onChangeText: (value) => set(name, value),
     }),
     suggest: (name, value) => (touched[name] ? undefined : change(name, value)),
-    wasSet: (name) => touched[name] === true,
     focus: (name) => setCall({ name }),
     reset: (next) => formik.resetForm({ values: next }),
   };

@@ -1,1 +1,1 @@
-export { PurchaseForm as default } from '@/components/purchases/PurchaseForm';
+export { AddPurchaseScreen as default } from '@/components/purchases/PurchaseForm';

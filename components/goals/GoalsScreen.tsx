@@ -12,12 +12,12 @@ import { goalsCopy as copy } from '@/constants/copy/goals';
 import { currentResult, endedResults } from '@/rules/goals';
 import type { Goal } from '@/rules/records';
 import { useAppSelector } from '@/store/hooks';
-import { selectGoals } from '@/store/selectors/habits';
+import { selectGoals } from '@/store/selectors/goals';
 import { selectPurchases } from '@/store/selectors/purchases';
 import { selectToday } from '@/store/selectors/records';
 import { spanText } from '@/utils/format/dates';
 import { dotted } from '@/utils/format/dotted';
-import { goalCounts, goalPercent } from '@/utils/format/goals';
+import { capMargin, goalCounts, goalPercent } from '@/utils/format/goals';
 import { Challenges } from './Challenges';
 import { StreakCalendar } from './StreakCalendar';
 
@@ -41,7 +41,7 @@ function GoalCard({ goal }: { goal: Goal }): ReactElement {
       {ended.slice(0, RESULTS_SHOWN).map((past) => (
         <Row key={past.from} spread>
           <Text variant="caption" color="textMuted">
-            {dotted(spanText(past, today), goalCounts(goal, past), goalPercent(goal, past))}
+            {dotted(spanText(past, today), goalCounts(goal, past), goalPercent(goal, past), capMargin(goal, past))}
           </Text>
           <Badge
             label={copy.statuses[past.status]}

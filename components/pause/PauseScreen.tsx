@@ -1,58 +1,64 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { object } from 'yup';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { MoneyField } from '@/components/ui/MoneyField';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { pauseCopy as copy } from '@/constants/copy/pause';
-import * as field from '@/rules/fields';
+import { RECORDS } from '@/rules/records';
 import { startPause } from '@/store/actions/pauses';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCurrency } from '@/store/selectors/settings';
-import { amountText, bindField, minorUnitsOf, useForm, whenValid } from '@/utils/formFields';
+import { amountRule, moneyOf } from '@/utils/typedAmounts';
+import { useForm } from '@/utils/useForm';
 import { PauseSteps, type StartedPause } from './PauseSteps';
+
+const SCHEMA = RECORDS.pauseSession.schema.pick(['item', 'link']).shape({ amount: amountRule });
 
 export function PauseScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const currency = useAppSelector(selectCurrency);
+  const ownCurrency = useAppSelector(selectCurrency);
   const [started, setStarted] = useState<StartedPause>();
-  const wasSubmitted = useRef(false);
-  const form = useForm({ item: '', price: '', link: '' });
-  const schema = object({ item: field.item, price: amountText(currency), link: field.link });
-  const start = (): void => {
-    const { values } = form;
-    if (wasSubmitted.current) return;
-    wasSubmitted.current = true;
-    const item = values.item.trim();
-    const priceMinor = minorUnitsOf(values.price, currency);
-    const id = dispatch(
-      startPause({ item, priceMinor, currency, link: values.link.trim() || null }),
-    );
-    setStarted({ id, item, price: { amountMinor: priceMinor, currency }, at: Date.now() });
-  };
-  const guard = useDiscardGuard(form.dirty && !started);
+  const form = useForm({ item: '', amount: '', currency: ownCurrency, link: '' }, SCHEMA);
+  const guard = useDiscardGuard(form.isDirty && !started);
   if (started) return <PauseSteps pause={started} />;
+
+  const start = (): void =>
+    form.submit((values) => {
+      const item = values.item.trim();
+      const link = values.link.trim() || null;
+      const price = moneyOf(values);
+      const id = dispatch(
+        startPause({ item, priceMinor: price.amountMinor, currency: price.currency, link }),
+      );
+      setStarted({ id, item, price, at: Date.now() });
+    });
   return (
-    <Screen
-      kind="modal"
-      title={copy.title}
-      action={<Button label={copy.start} onPress={() => whenValid(form, schema, start)} />}
-    >
+    <Screen kind="modal" title={copy.title} action={<Button label={copy.start} onPress={start} />}>
       <Text color="textMuted">{copy.intro}</Text>
       <Field
         label={copy.item}
         placeholder={copy.itemExample}
         autoFocus
-        {...bindField(form, 'item')}
+        onSubmitEditing={() => form.focus('amount')}
+        {...form.bind('item')}
       />
-      <Field label={copy.price(currency)} isAmount {...bindField(form, 'price')} />
+      <MoneyField form={form} label={copy.price} onSubmitEditing={start} />
       <Field
         label={copy.link}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
-        {...bindField(form, 'link')}
+        onSubmitEditing={start}
+        {...form.bind('link')}
+      />
+      <Button
+        kind="plain"
+        icon="Clock"
+        label={copy.past}
+        onPress={() => router.navigate('/pauses')}
       />
       {guard.question}
     </Screen>

@@ -5,7 +5,7 @@ import { purchaseFormCopy } from '@/constants/copy/purchases';
 import { useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/selectors/settings';
 import { CATEGORIES } from '@/types/vocabulary';
-import type { PurchaseFormState } from './usePurchaseForm';
+import type { PurchaseFormState } from './purchaseValues';
 
 export function CategoryChoice({ form }: { form: PurchaseFormState }): ReactElement {
   const { focusCategories } = useAppSelector(selectSettings);
@@ -15,10 +15,7 @@ export function CategoryChoice({ form }: { form: PurchaseFormState }): ReactElem
       values={[...new Set([...focusCategories, ...CATEGORIES])]}
       names={CATEGORY_NAMES}
       chosen={form.values.category}
-      onChoose={(category) => {
-        void form.setFieldValue('category', category);
-        void form.setFieldTouched('category');
-      }}
+      onChoose={(category) => form.set('category', category)}
     />
   );
 }

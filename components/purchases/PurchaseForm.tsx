@@ -4,47 +4,140 @@ import { deletePurchase } from '@/components/shared/deletePurchase';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Message } from '@/components/ui/Message';
+import { MoneyField } from '@/components/ui/MoneyField';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { common } from '@/constants/copy/common';
 import { purchaseFormCopy as copy, purchasesCopy } from '@/constants/copy/purchases';
 import type { Purchase } from '@/rules/records';
-import { useAppDispatch, useAppStore } from '@/store/hooks';
+import { addPurchase, editPurchase } from '@/store/actions/purchases';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import { selectPurchase } from '@/store/selectors/purchases';
-import { bindField } from '@/utils/formFields';
+import { selectSettings } from '@/store/selectors/settings';
+import type { Thunk } from '@/store/types';
+import type { Category } from '@/types/vocabulary';
+import { priceText } from '@/utils/format/prices';
+import { showToast } from '@/utils/toast';
+import { useForm } from '@/utils/useForm';
 import { CategoryChoice } from './CategoryChoice';
 import { MerchantField } from './MerchantField';
-import { usePurchaseForm } from './usePurchaseForm';
+import {
+  blankValues,
+  detailsOf,
+  editSchema,
+  editsOf,
+  filledFrom,
+  NEW_PURCHASE,
+  valuesOf,
+  type PurchaseFormState,
+  type PurchaseValues,
+} from './purchaseValues';
 import { WhenFields } from './WhenFields';
 
-export function PurchaseForm({ purchase }: { purchase?: Purchase }): ReactElement {
+function addAndConfirm(values: PurchaseValues): Thunk {
+  return (dispatch) => {
+    const details = detailsOf(values);
+    dispatch(addPurchase(details));
+    showToast(purchasesCopy.added(priceText(details), details.merchant));
+  };
+}
+
+interface FieldsProps {
+  form: PurchaseFormState;
+  isNew: boolean;
+  onSuggestCategory: (category: Category | undefined, isPicked: boolean) => void;
+  onSubmit: () => void;
+}
+
+function PurchaseFields({ form, isNew, ...merchant }: FieldsProps): ReactElement {
+  return (
+    <>
+      <MoneyField
+        testID="amount"
+        form={form}
+        label={copy.amount}
+        autoFocus={isNew}
+        onSubmitEditing={() => form.focus('merchant')}
+      />
+      <MerchantField field={form.bind('merchant')} {...merchant} />
+      <CategoryChoice form={form} />
+      <WhenFields form={form} isNew={isNew} />
+      <Field label={copy.note} multiline {...form.bind('note')} />
+    </>
+  );
+}
+
+/** Starts from the `merchant`, `amountMinor` and `currency` in its address, if any. */
+export function AddPurchaseScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const { form, currency, saveWith } = usePurchaseForm(purchase);
-  const guard = useDiscardGuard(form.dirty);
-  const save = (): void => saveWith(guard.finish);
+  const params = useLocalSearchParams();
+  const settings = useAppSelector(selectSettings);
+  const [initial] = useState(() => filledFrom(params, blankValues(settings)));
+  const form = useForm(initial, NEW_PURCHASE);
+  const guard = useDiscardGuard(form.isDirty);
+
+  const save = (): void =>
+    form.submit((values) => guard.finish(() => dispatch(addAndConfirm(values))));
+  const saveAndStay = (): void =>
+    form.submit((values) => {
+      dispatch(addAndConfirm(values));
+      form.reset({ ...blankValues(settings, values.date), currency: values.currency });
+      form.focus('amount');
+    });
   return (
     <Screen
       kind="modal"
-      title={purchase ? copy.editTitle : copy.addTitle}
+      title={copy.addTitle}
       action={<Button testID="save-purchase" label={common.save} onPress={save} />}
     >
-      <Field
-        testID="amount"
-        label={copy.amount(currency)}
-        isAmount
-        autoFocus={!purchase}
-        onSubmitEditing={() => form.focus('merchant')}
-        {...bindField(form, 'amount')}
-      />
-      <MerchantField
-        field={form.bind('merchant')}
-        onSuggestCategory={(c) => c && !purchase && form.suggest('category', c)}
+      <PurchaseFields
+        form={form}
+        isNew
+        onSuggestCategory={(category) => form.suggest('category', category ?? initial.category)}
         onSubmit={save}
       />
-      <CategoryChoice form={form} />
-      <WhenFields form={form} isNew={!purchase} />
-      <Field label={copy.note} multiline {...bindField(form, 'note')} />
-      {purchase && (
+      <Button kind="secondary" icon="Plus" label={copy.saveAndAdd} onPress={saveAndStay} />
+      {guard.question}
+    </Screen>
+  );
+}
+
+function PurchaseEditor({ purchase }: { purchase: Purchase }): ReactElement {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const [isGone, setIsGone] = useState(false);
+  const form = useForm(valuesOf(purchase), (values) =>
+    isGone ? NEW_PURCHASE : editSchema(purchase, values),
+  );
+  const guard = useDiscardGuard(form.isDirty);
+
+  const save = (): void =>
+    form.submit((values) => {
+      if (!selectPurchase(store.getState(), purchase.id)) return setIsGone(true);
+      guard.finish(() => dispatch(editPurchase(purchase.id, editsOf(purchase, values))));
+    });
+  const saveAsNew = (): void =>
+    form.submit((values) => guard.finish(() => dispatch(addAndConfirm(values))));
+  return (
+    <Screen
+      kind="modal"
+      title={copy.editTitle}
+      action={<Button testID="save-purchase" label={common.save} onPress={save} />}
+      footer={
+        isGone && <Notice text={copy.gone} action={{ label: copy.saveAsNew, onPress: saveAsNew }} />
+      }
+    >
+      <PurchaseFields
+        form={form}
+        isNew={false}
+        // Mending a name's spelling is no reason to change a saved category.
+        onSuggestCategory={(category, isPicked) => {
+          if (category && isPicked) form.suggest('category', category);
+        }}
+        onSubmit={save}
+      />
+      {!isGone && (
         <Button
           kind="danger"
           label={purchasesCopy.deletePurchase}
@@ -60,7 +153,7 @@ export function EditPurchaseScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const store = useAppStore();
   const [purchase] = useState(() => selectPurchase(store.getState(), id));
-  if (purchase) return <PurchaseForm purchase={purchase} />;
+  if (purchase) return <PurchaseEditor purchase={purchase} />;
   return (
     <Screen kind="modal" title={copy.editTitle}>
       <Message icon="Receipt" title={purchasesCopy.goneTitle} body={purchasesCopy.goneBody} />

@@ -1,68 +1,74 @@
 import { useState, type ReactElement } from 'react';
+import { object } from 'yup';
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
 import { ListRow } from '@/components/ui/ListRow';
+import { MoneyField } from '@/components/ui/MoneyField';
 import { Sheet, type CloseSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { common } from '@/constants/copy/common';
 import { settingsCopy as copy } from '@/constants/copy/settings';
-import { amountToText, readAmount } from '@/rules/amountText';
 import { changeSettings } from '@/store/actions/settings';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCurrency, selectHourlyPay } from '@/store/selectors/settings';
+import type { Money } from '@/types/values';
 import { priceText } from '@/utils/format/prices';
-import { decimalMark } from '@/utils/platform/locale';
+import { amountRule, moneyOf, toTyped } from '@/utils/typedAmounts';
+import { useForm } from '@/utils/useForm';
 
-export function HourlyPayRow(): ReactElement {
+function PaySheet({ pay, onClosed }: { pay: Money | null; onClosed: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const currency = useAppSelector(selectCurrency);
-  const pay = useAppSelector(selectHourlyPay);
-  const [draft, setDraft] = useState<{ text: string; problem?: string }>();
+  const form = useForm(
+    // Pay in another currency carries its code, so that a bare number is in the user's own.
+    pay && pay.currency !== currency
+      ? { amount: `${toTyped(pay).amount} ${pay.currency}`, currency }
+      : { amount: pay ? toTyped(pay).amount : '', currency },
+    ({ amount }) => object(amount.trim() ? { amount: amountRule } : {}),
+  );
+  const save = (close: CloseSheet): void =>
+    form.submit((values) => {
+      const { amountMinor = null, currency: code = null } = values.amount.trim()
+        ? moneyOf(values)
+        : {};
+      if (form.isDirty) {
+        dispatch(changeSettings({ hourlyPayMinor: amountMinor, hourlyPayCurrency: code }));
+      }
+      close();
+    });
+  return (
+    <Sheet
+      title={copy.hourlyPay}
+      onClosed={onClosed}
+      action={(close) => <Button label={common.save} onPress={() => save(close)} />}
+    >
+      {(close) => (
+        <>
+          <MoneyField
+            form={form}
+            label={copy.hourlyPayField}
+            isInSheet
+            onSubmitEditing={() => save(close)}
+          />
+          <Text variant="caption" color="textMuted">
+            {copy.hourlyPayNote}
+          </Text>
+        </>
+      )}
+    </Sheet>
+  );
+}
 
-  const save = (close: CloseSheet): void => {
-    const text = draft?.text ?? '';
-    const reading = text.trim() === '' ? null : readAmount(text, currency, decimalMark());
-    if (reading && 'problem' in reading) return setDraft({ text, ...reading });
-    dispatch(
-      changeSettings({
-        hourlyPayMinor: reading && reading.amountMinor,
-        hourlyPayCurrency: reading && currency,
-      }),
-    );
-    close();
-  };
+export function HourlyPayRow(): ReactElement {
+  const pay = useAppSelector(selectHourlyPay);
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <ListRow
         label={copy.hourlyPay}
         value={pay ? priceText(pay) : copy.notSet}
-        onPress={() =>
-          setDraft({ text: pay?.currency === currency ? amountToText(pay, decimalMark()) : '' })
-        }
+        onPress={() => setIsOpen(true)}
       />
-      {draft && (
-        <Sheet
-          title={copy.hourlyPay}
-          onClosed={() => setDraft(undefined)}
-          action={(close) => <Button label={common.save} onPress={() => save(close)} />}
-        >
-          {(close) => (
-            <>
-              <Field
-                label={copy.hourlyPayField(currency)}
-                isAmount
-                value={draft.text}
-                error={draft.problem}
-                onChangeText={(text) => setDraft({ text })}
-                onSubmitEditing={() => save(close)}
-              />
-              <Text variant="caption" color="textMuted">
-                {copy.hourlyPayNote}
-              </Text>
-            </>
-          )}
-        </Sheet>
-      )}
+      {isOpen && <PaySheet pay={pay} onClosed={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -54,7 +54,6 @@ export interface FieldProps extends TextInputProps, Pick<FrameProps, 'error' | '
   isAmount?: boolean;
   /** A control beside the input. */
   beside?: ReactNode;
-  ref?: unknown;
 }
 
 export function Field({
@@ -64,7 +63,6 @@ export function Field({
   call,
   isAmount,
   beside,
-  ref,
   ...rest
 }: FieldProps): ReactElement {
   const styles = useStyles();
@@ -81,6 +79,8 @@ export function Field({
           placeholder={isAmount ? '0' : undefined}
           placeholderTextColor={colors.textMuted}
           maxFontSizeMultiplier={TEXT_STEPS[isAmount ? 'figure' : 'input'].cap}
+          // A refused form keeps its keyboard. The web build does not know `submitBehavior`.
+          blurOnSubmit={rest.onSubmitEditing ? false : undefined}
           {...rest}
           style={[styles.input, isAmount && styles.amount, Boolean(error) && styles.wrong]}
         />

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { goalsCopy } from '@/constants/copy/goals';
+import { SPACE } from '@/constants/theme';
 import type { GoalResult } from '@/rules/goals';
 import type { GoalData } from '@/rules/records';
 import type { Day } from '@/types/values';
 import { spanText } from '@/utils/format/dates';
-import { goalCounts, goalPercent, goalTitle } from '@/utils/format/goals';
+import { capMargin, goalCounts, goalPercent, goalTitle } from '@/utils/format/goals';
 import { totalsText } from '@/utils/format/prices';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { ProgressBar } from './Marks';
 import { Text } from './Text';
 
@@ -20,6 +22,7 @@ export function GoalProgress({
   today: Day;
 }): ReactElement {
   const title = goalTitle(goal);
+  const margin = capMargin(goal, result);
   return (
     <>
       <Row spread>
@@ -27,9 +30,21 @@ export function GoalProgress({
         <Text variant="amount">{goalPercent(goal, result)}</Text>
       </Row>
       <ProgressBar label={title} share={result.share} isQuiet={goal.type !== 'no_spend_days'} />
-      <Text variant="caption" color="textMuted">
-        {`${goalCounts(goal, result)}\n${spanText(result, today)}`}
-      </Text>
+      <Column gap={0}>
+        <Row spread wrap gap={0} style={styles.counts}>
+          <Text variant="caption" color="textMuted">
+            {goalCounts(goal, result)}
+          </Text>
+          {margin && (
+            <Text variant="label" color={result.share > 1 ? 'warning' : 'text'}>
+              {margin}
+            </Text>
+          )}
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {spanText(result, today)}
+        </Text>
+      </Column>
       {Object.keys(result.otherCurrencies).length > 0 && (
         <Text variant="caption" color="textMuted">
           {goalsCopy.notCounted(totalsText(result.otherCurrencies, '', ', '))}
@@ -38,3 +53,5 @@ export function GoalProgress({
     </>
   );
 }
+
+const styles = StyleSheet.create({ counts: { columnGap: SPACE.tight } });

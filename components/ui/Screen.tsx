@@ -19,6 +19,8 @@ interface Props {
   overline?: string;
   /** A tab has Settings top right; a page has Back and a modal has Close, top left. */
   kind: 'tab' | 'page' | 'modal' | 'bare';
+  /** Gives a bare screen a Back button. */
+  onBack?: () => void;
   /** Pinned in the header, where the keyboard cannot cover it. */
   action?: ReactNode;
   footer?: ReactNode;
@@ -34,6 +36,7 @@ export function Screen({
   titleTestID,
   overline,
   kind,
+  onBack = kind === 'page' ? goBack : undefined,
   action,
   footer,
   isFixed,
@@ -46,7 +49,7 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS !== 'web'} style={styles.screen}>
       <Column style={[styles.header, { paddingTop: insets.top + SPACE.gap }]}>
         <Row gap={SPACE.gap}>
-          {kind === 'page' && <RoundButton icon="ArrowLeft" label={common.back} onPress={goBack} />}
+          {onBack && <RoundButton icon="ArrowLeft" label={common.back} onPress={onBack} />}
           {kind === 'modal' && <RoundButton icon="X" label={common.close} onPress={goBack} />}
           <Column gap={0} grow>
             {title && (

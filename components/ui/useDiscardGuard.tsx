@@ -9,7 +9,7 @@ export interface DiscardGuard {
   /** To be rendered by the screen. */
   question: ReactNode;
   /** Does the form's last piece of work, once however often it is tapped, and leaves unasked. */
-  finish(work: () => void): void;
+  finish(work?: () => void): void;
 }
 
 /** Asks before typed text is lost by leaving the screen. */
@@ -33,7 +33,7 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     finish(work) {
       if (isFinished.current) return;
       isFinished.current = true;
-      work();
+      work?.();
       goBack();
     },
   };

@@ -25,7 +25,17 @@ export const goalsCopy = {
       regret_rate_below: 'Target: regret rate below (%)',
     })[type],
   editNote:
-    'A new target applies from this period on. Changing the type, category or period starts the goal afresh today.',
+    'A new target applies from this period on. Changing the type, category, currency or period starts the goal afresh today.',
+  restart: {
+    title: 'Restart this goal?',
+    body: (results: number): string =>
+      `This change starts the goal afresh today, and drops its progress so far${
+        results > 0 ? ` and the results of ${counted(results, 'earlier period')}` : ''
+      }. You can add a second goal instead.`,
+    confirm: 'Restart goal',
+  },
+  goneNote: 'This goal was deleted on another device, so your changes were not saved.',
+  saveAsNew: 'Save as a new goal',
   deleteGoal: 'Delete goal',
   deleted: 'Goal deleted',
   goneTitle: 'This goal is gone',
@@ -38,6 +48,8 @@ export const goalsCopy = {
   regretBelow: (percent: number, period: GoalPeriod): string =>
     `Regret rate under ${percent}% each ${period}`,
   spent: (spent: string, target: string): string => `${spent} of ${target}`,
+  left: (amount: string): string => `${amount} left`,
+  over: (amount: string): string => `${amount} over`,
   daysFree: (days: number, target: number): string => `${days} of ${counted(target, 'day')}`,
   regretted: (regrets: number, rated: number): string =>
     rated === 0 ? 'No ratings' : `${regrets} of ${rated} regretted`,

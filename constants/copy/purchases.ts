@@ -9,6 +9,8 @@ export const purchasesCopy = {
   emptyBody: 'Everything you add or import shows up here.',
   noMatchTitle: 'Nothing matches',
   noMatchBody: 'Try fewer words, or another rating.',
+  results: (count: number): string => counted(count, 'purchase'),
+  refunded: 'Refunded',
   rating: 'Rating',
   tags: 'Mood and trigger',
   noTags: 'Not set',
@@ -16,9 +18,6 @@ export const purchasesCopy = {
   deleted: (merchant: string): string => `Deleted ${merchant}`,
   added: (amount: string, merchant: string): string => `Added ${amount} at ${merchant}`,
   bankText: (text: string): string => `On your statement: ${text}`,
-  repeats: (count: number): string =>
-    `Your bank listed this ${count === 2 ? 'twice' : `${count} times`} that day.`,
-  countRepeats: (count: number): string => (count === 2 ? 'Count both' : `Count all ${count}`),
   countedRepeats: (count: number): string => `${counted(count, 'equal charge')} together`,
   goneTitle: 'This purchase is gone',
   goneBody: 'It may have been deleted on another device.',
@@ -38,6 +37,9 @@ export const purchaseFormCopy = {
   timeHint: 'Optional. It places the purchase in your time-of-day chart.',
   clearTime: 'Clear time',
   note: 'Note',
+  saveAndAdd: 'Save and add another',
+  gone: 'This purchase was deleted elsewhere, so your changes were not saved.',
+  saveAsNew: 'Save as a new purchase',
 };
 
 export const regretCopy = {

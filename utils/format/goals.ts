@@ -1,7 +1,7 @@
 import { CATEGORY_NAMES } from '@/constants/copy/common';
 import { goalsCopy } from '@/constants/copy/goals';
 import type { GoalResult } from '@/rules/goals';
-import { regretPercent } from '@/rules/insights/tally';
+import { regretPercent } from '@/rules/insights/counts';
 import type { GoalData } from '@/rules/records';
 import { priceText, roundPriceText } from './prices';
 
@@ -20,6 +20,16 @@ export function goalCounts(
   if (type === 'regret_rate_below') return goalsCopy.regretted(value, rated);
   const money = (amountMinor: number) => ({ amountMinor, currency: currency ?? '' });
   return goalsCopy.spent(priceText(money(value)), roundPriceText(money(target)));
+}
+
+/** How much of a cap is left, or how far it is passed. */
+export function capMargin(
+  { type, currency }: GoalData,
+  { value, target }: GoalResult,
+): string | undefined {
+  if (type !== 'spend_cap_category') return undefined;
+  const margin = priceText({ amountMinor: Math.abs(target - value), currency: currency ?? '' });
+  return value > target ? goalsCopy.over(margin) : goalsCopy.left(margin);
 }
 
 /** For a regret goal the rate itself, since a percentage of a percentage would mislead. */

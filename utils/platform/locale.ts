@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import type { DecimalMark } from '@/rules/amountText';
 import { currencyOfRegion, isCurrency } from '@/rules/currencies';
-import { readRegionHabits } from './region';
+import { likelyRegion, readRegionHabits } from './region';
 
 // The device's regional habits. Each is read once, when first needed, since asking is slow.
 
@@ -19,7 +19,7 @@ export const uses24HourClock = (): boolean => habits().uses24HourClock;
 
 export function deviceCurrency(): string {
   const { currencyCode, regionCode } = locale();
-  return currencyCode && isCurrency(currencyCode) ? currencyCode : currencyOfRegion(regionCode);
+  return currencyCode && isCurrency(currencyCode) ? currencyCode : currencyOfRegion(regionCode ?? likelyRegion(languageTag()));
 }
 
 /** Monday is 1 and Sunday is 7. */

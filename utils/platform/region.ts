@@ -14,3 +14,6 @@ export const readRegionHabits: (languageTag: string) => RegionHabits = () => {
     firstWeekday: (((firstWeekday ?? 2) + 5) % 7) + 1,
   };
 };
+
+/** A phone's settings name its region, so none is guessed from the language. */
+export const likelyRegion: (languageTag: string) => string | undefined = () => undefined;

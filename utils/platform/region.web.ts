@@ -13,3 +13,8 @@ export function readRegionHabits(languageTag: string): RegionHabits {
     firstWeekday: locale.getWeekInfo?.().firstDay ?? 1,
   };
 }
+
+/** Where a language that names no region is most spoken. */
+export function likelyRegion(languageTag: string): string | undefined {
+  return new Intl.Locale(languageTag).maximize().region;
+}
