@@ -1,85 +1,122 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type FlatList } from 'react-native';
+import { ImportButton } from '@/components/shared/ImportButton';
 import { PurchaseList } from '@/components/shared/PurchaseList';
-import { tagsText } from '@/components/shared/PurchaseRow';
 import { Button, RoundButton } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { Column, Row } from '@/components/ui/Layout';
 import { Message } from '@/components/ui/Message';
 import { Screen } from '@/components/ui/Screen';
 import { Switcher } from '@/components/ui/Switcher';
-import { CATEGORY_NAMES, common, RATING_NAMES } from '@/constants/copy/common';
+import { Text } from '@/components/ui/Text';
+import { common, RATING_NAMES } from '@/constants/copy/common';
+import { importCopy } from '@/constants/copy/imports';
 import { purchasesCopy as copy } from '@/constants/copy/purchases';
-import { amountToText } from '@/rules/amountText';
-import { matcherFor } from '@/rules/purchases';
+import { spendingOf } from '@/rules/money';
 import type { Purchase } from '@/rules/records';
 import { useAppSelector } from '@/store/hooks';
 import { selectPurchases } from '@/store/selectors/purchases';
+import { selectSearch } from '@/store/selectors/search';
+import { selectCurrency } from '@/store/selectors/settings';
 import { RATINGS } from '@/types/vocabulary';
-import { dotted } from '@/utils/format/dotted';
-import { decimalMark } from '@/utils/platform/locale';
+import { totalsText } from '@/utils/format/prices';
 
 const FILTERS = ['all', ...RATINGS] as const;
 const FILTER_NAMES = { all: copy.all, ...RATING_NAMES };
 
-function searchText(purchase: Purchase): string {
-  const { merchant, note, category } = purchase;
-  return dotted(
-    merchant,
-    note,
-    CATEGORY_NAMES[category],
-    tagsText(purchase),
-    amountToText(purchase, decimalMark()),
+const add = (): void => router.navigate('/purchases/new');
+
+function Total({ purchases }: { purchases: readonly Purchase[] }): ReactElement {
+  const currency = useAppSelector(selectCurrency);
+  return (
+    <Row testID="purchases-total" role="status" spread wrap style={styles.total}>
+      <Text color="textMuted">{copy.results(purchases.length)}</Text>
+      <Text variant="amount" style={styles.sums}>
+        {totalsText(spendingOf(purchases), currency)}
+      </Text>
+    </Row>
   );
 }
 
-export function PurchasesScreen(): ReactElement {
+/** Memoised, so that a key shows in the field before its results are worked out. */
+const Results = memo(function Results({ query }: { query: string }): ReactElement {
   const purchases = useAppSelector(selectPurchases);
-  const [typed, setTyped] = useState('');
+  const search = useAppSelector(selectSearch);
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const query = useDeferredValue(typed);
-  const shown = useMemo(
-    () =>
-      purchases
-        .filter(({ rating }) => filter === 'all' || rating === filter)
-        .filter(matcherFor(query, searchText)),
-    [purchases, filter, query],
+  const list = useRef<FlatList>(null);
+  const shown = useMemo(() => {
+    const rated = filter === 'all' ? purchases : purchases.filter(({ rating }) => rating === filter);
+    return search(rated, query);
+  }, [purchases, filter, search, query]);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+  return (
+    <PurchaseList
+      ref={list}
+      purchases={shown}
+      header={
+        <Column>
+          <Switcher
+            label={copy.filter}
+            values={FILTERS}
+            names={FILTER_NAMES}
+            chosen={filter}
+            onChoose={setFilter}
+          />
+          {shown.length > 0 && <Total purchases={shown} />}
+        </Column>
+      }
+      empty={
+        purchases.length > 0 ? (
+          <Message icon="Search" title={copy.noMatchTitle} body={copy.noMatchBody} />
+        ) : (
+          <Message icon="Receipt" title={copy.emptyTitle} body={copy.emptyBody}>
+            <Button label={common.addPurchase} onPress={add} />
+            <ImportButton kind="secondary" />
+          </Message>
+        )
+      }
+    />
   );
-  const add = (): void => router.navigate('/purchases/new');
+});
+
+export function PurchasesScreen(): ReactElement {
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
   return (
     <Screen
       kind="page"
       title={copy.title}
       isFixed
-      action={<RoundButton icon="Plus" label={common.addPurchase} onPress={add} />}
+      action={
+        <Row>
+          <RoundButton
+            icon="FileUp"
+            label={importCopy.title}
+            onPress={() => router.navigate('/import')}
+          />
+          <RoundButton icon="Plus" label={common.addPurchase} onPress={add} />
+        </Row>
+      }
     >
       <Field
         label={copy.search}
         hidesLabel
         placeholder={copy.search}
         inputMode="search"
+        autoCapitalize="none"
         autoCorrect={false}
         value={typed}
         onChangeText={setTyped}
       />
-      <Switcher
-        label={copy.filter}
-        values={FILTERS}
-        names={FILTER_NAMES}
-        chosen={filter}
-        onChoose={setFilter}
-      />
-      <PurchaseList
-        purchases={shown}
-        empty={
-          purchases.length > 0 ? (
-            <Message icon="Receipt" title={copy.noMatchTitle} body={copy.noMatchBody} />
-          ) : (
-            <Message icon="Receipt" title={copy.emptyTitle} body={copy.emptyBody}>
-              <Button label={common.addPurchase} onPress={add} />
-            </Message>
-          )
-        }
-      />
+      <Results query={query} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { alignItems: 'baseline' },
+  sums: { textAlign: 'right' },
+});

@@ -1,62 +1,89 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { groupByDay, newestFirst } from '@/rules/purchases';
+import { spendingOf } from '@/rules/money';
+import { groupByDay, newestFirst, type DayOfPurchases } from '@/rules/purchases';
 import type { Purchase } from '@/rules/records';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors/records';
-import type { Day } from '@/types/values';
+import { selectCurrency } from '@/store/selectors/settings';
 import { dayText } from '@/utils/format/dates';
+import { totalsText } from '@/utils/format/prices';
 import { PurchaseRow } from './PurchaseRow';
 import { PurchaseSheet } from './PurchaseSheet';
 
-/** Purchases under their days, newest first. Only the rows near the screen are rendered. */
-export function PurchaseList({
-  purchases,
-  empty,
-}: {
+type Item = DayOfPurchases | Purchase;
+
+/** Days are put in order only as the user scrolls towards them. */
+const ITEMS_PER_PAGE = 400;
+
+function itemsOf(days: readonly DayOfPurchases[], wanted: number): Item[] {
+  let items: Item[] = [];
+  for (const day of days) {
+    if (items.length >= wanted) break;
+    items = items.concat(day, day.purchases.sort(newestFirst));
+  }
+  return items;
+}
+
+const keyOf = (item: Item): string => ('day' in item ? `day/${item.day}` : item.id);
+
+const DayHeading = memo(function DayHeading({ day, purchases }: DayOfPurchases): ReactElement {
+  const today = useAppSelector(selectToday);
+  const currency = useAppSelector(selectCurrency);
+  return (
+    <Row testID="purchase-day" spread wrap gap={0} style={styles.day}>
+      <Text variant="overline" color="textMuted" role="heading" aria-level={2}>
+        {dayText(day, today)}
+      </Text>
+      <Text variant="label" color="textMuted">
+        {totalsText(spendingOf(purchases), currency, ' · ')}
+      </Text>
+    </Row>
+  );
+});
+
+interface Props {
   purchases: readonly Purchase[];
   empty: ReactElement;
-}): ReactElement {
-  const today = useAppSelector(selectToday);
+  /** Scrolls away with the list. */
+  header?: ReactElement;
+  ref?: Ref<FlatList>;
+}
+
+/** Purchases under their days, newest first. Only the rows near the screen are rendered. */
+export function PurchaseList({ purchases, empty, header, ref }: Props): ReactElement {
   const [opened, setOpened] = useState<Purchase>();
-  const items = useMemo(
-    () =>
-      groupByDay(purchases).flatMap((group): (Day | Purchase)[] => [
-        group.day,
-        ...group.purchases.sort(newestFirst),
-      ]),
-    [purchases],
+  const [wanted, setWanted] = useState(ITEMS_PER_PAGE);
+  const days = useMemo(() => groupByDay(purchases), [purchases]);
+  const items = useMemo(() => itemsOf(days, wanted), [days, wanted]);
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) =>
+      'day' in item ? <DayHeading {...item} /> : <PurchaseRow purchase={item} onOpen={setOpened} />,
+    [],
   );
   return (
     <>
       <FlatList
+        ref={ref}
         data={items}
-        keyExtractor={(item) => (typeof item === 'string' ? `day/${item}` : item.id)}
+        keyExtractor={keyOf}
         initialNumToRender={12}
-        windowSize={7}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
+        onEndReached={() => setWanted(Math.max(wanted, items.length + ITEMS_PER_PAGE))}
+        onEndReachedThreshold={5}
+        ListHeaderComponent={header}
         ListEmptyComponent={empty}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <Text
-              variant="overline"
-              color="textMuted"
-              role="heading"
-              aria-level={2}
-              style={styles.day}
-            >
-              {dayText(item, today)}
-            </Text>
-          ) : (
-            <PurchaseRow purchase={item} onOpen={setOpened} />
-          )
-        }
+        renderItem={renderItem}
       />
       {opened && <PurchaseSheet purchase={opened} onClosed={() => setOpened(undefined)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ day: { paddingVertical: SPACE.tight } });
+const styles = StyleSheet.create({
+  day: { paddingVertical: SPACE.tight, columnGap: SPACE.tight },
+});

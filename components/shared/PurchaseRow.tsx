@@ -10,6 +10,7 @@ import {
   RATING_NAMES,
   TRIGGER_NAMES,
 } from '@/constants/copy/common';
+import { purchasesCopy } from '@/constants/copy/purchases';
 import { CORNERS, SPACE } from '@/constants/theme';
 import type { Purchase } from '@/rules/records';
 import { timeText } from '@/utils/format/dates';
@@ -30,7 +31,7 @@ export const PurchaseRow = memo(function PurchaseRow({
   onOpen: (purchase: Purchase) => void;
 }): ReactElement {
   const styles = useStyles();
-  const { category, merchant, rating, time, demo } = purchase;
+  const { category, merchant, rating, time, demo, refundedOn } = purchase;
   return (
     <Tappable testID="purchase-row" onPress={() => onOpen(purchase)} style={styles.row}>
       <CategoryTile category={category} />
@@ -42,12 +43,13 @@ export const PurchaseRow = memo(function PurchaseRow({
           {dotted(
             time && timeText(time),
             tagsText(purchase) || CATEGORY_NAMES[category],
+            refundedOn && purchasesCopy.refunded,
             demo && common.demo,
           )}
         </Text>
       </Column>
       <Column gap={0} style={styles.end}>
-        <Text variant="amount">{priceText(purchase)}</Text>
+        <Text variant="amount" color={refundedOn ? 'textMuted' : 'text'} style={Boolean(refundedOn) && styles.refunded}>{priceText(purchase)}</Text>
         <Text
           variant="label"
           color={rating === 'unrated' ? 'textMuted' : VERDICT_LOOKS[rating].tone}
@@ -71,5 +73,6 @@ const useStyles = themed((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  end: { alignItems: 'flex-end' },
+  end: { alignItems: 'flex-end', maxWidth: '40%' },
+  refunded: { textDecorationLine: 'line-through' },
 }));
