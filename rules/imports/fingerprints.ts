@@ -1,3 +1,5 @@
+import type { DataByKind } from '../records';
+
 // A statement's record names purchases and refunds by the start of their hashes, run together.
 
 const LENGTH = 8;
@@ -20,4 +22,12 @@ export function packFingerprints(hashes: readonly string[]): string[] {
 
 export function unpackFingerprints(text: string | null | undefined): string[] {
   return text?.match(new RegExp(`.{${LENGTH}}`, 'g')) ?? [];
+}
+
+/** Tells a purchase that went with its import from one that was deleted by itself. */
+export function removedWith(
+  statements: readonly DataByKind['statement'][],
+): (purchaseId: string) => boolean {
+  const removed = new Set(statements.flatMap((each) => unpackFingerprints(each.removed)));
+  return (purchaseId) => removed.has(fingerprint(purchaseId));
 }

@@ -5,35 +5,32 @@ import type { BankRow, Holdings, Origin, Outcome } from './types';
 
 const LONGEST_WAIT_DAYS = 90;
 
-type Refundable = Pick<
-  Identified,
-  'id' | 'merchantId' | 'amountMinor' | 'currency' | 'date' | 'countedRepeats' | 'refundedOn'
->;
-
 /**
  * Finds each refund's purchase: the latest before it, of its merchant and amount. A purchase that
  * counts equal rows is also refunded by as many equal refunds on one day.
  */
 export function matchRefunds(
   refunds: readonly BankRow[],
-  purchases: readonly Refundable[],
+  purchases: readonly Identified[],
   origin: Origin,
   { merchantOf }: Holdings,
 ): Map<BankRow, Outcome> {
   const outcomes = new Map<BankRow, Outcome>(refunds.map((row) => [row, { status: 'unmatched' }]));
   const amounts = new Set(refunds.map(({ amountMinor }) => amountMinor));
-  const candidates = new Map<string, { purchase: Refundable; needs: number }[]>();
+  const candidates = new Map<string, { purchase: Identified; needs: number }[]>();
   for (const purchase of purchases) {
-    const { amountMinor, currency, merchantId, countedRepeats } = purchase;
+    const { amountMinor, currency, bankText, countedRepeats } = purchase;
     for (const needs of (countedRepeats ?? 1) > 1 ? [1, countedRepeats ?? 1] : [1]) {
       if (!amounts.has(amountMinor / needs)) continue;
+      // By the bank's text where there is one, since the user may have renamed the purchase.
+      const merchantId = bankText ? merchantOf({ bankText }).id : purchase.merchantId;
       addToList(candidates, `${currency} ${amountMinor / needs} ${merchantId}`, {
         purchase,
         needs,
       });
     }
   }
-  const order = ({ purchase }: { purchase: Refundable }): string => purchase.date + purchase.id;
+  const order = ({ purchase }: { purchase: Identified }): string => purchase.date + purchase.id;
   for (const list of candidates.values()) list.sort((a, b) => (order(a) < order(b) ? 1 : -1));
 
   const keyOf = (row: BankRow): string =>
@@ -41,7 +38,7 @@ export function matchRefunds(
   const equalRefunds = new Map<string, BankRow[]>();
   for (const row of refunds) addToList(equalRefunds, `${row.date} ${keyOf(row)}`, row);
 
-  const marked = new Set<Refundable>();
+  const marked = new Set<Identified>();
   for (const dateAndKey of [...equalRefunds.keys()].sort()) {
     const rows = equalRefunds.get(dateAndKey) as [BankRow, ...BankRow[]];
     const { date } = rows[0];

@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { DataByKind } from '../records';
-import { fingerprint, packFingerprints, unpackFingerprints } from './fingerprints';
+import { fingerprint, packFingerprints, removedWith, unpackFingerprints } from './fingerprints';
 import { addToList } from './pairUp';
 import type { BankRow, ImportPlan, Origin } from './types';
 
@@ -32,13 +32,12 @@ export function statementOrigin(
   id: string,
   statements: readonly DataByKind['statement'][],
 ): Origin {
-  const removed = new Set(statements.flatMap((each) => unpackFingerprints(each.removed)));
+  const wasRemoved = removedWith(statements);
   const refunded = new Map<string, string[]>();
   statements
     .flatMap(({ refunds }) => unpackFingerprints(refunds))
     .forEach((purchase, index, pairs) => {
-      if (index % 2 === 1 && !removed.has(purchase))
-        addToList(refunded, pairs[index - 1], purchase);
+      if (index % 2 === 1 && !wasRemoved(purchase)) addToList(refunded, pairs[index - 1], purchase);
     });
   const ids = new Map<BankRow, string>();
 
@@ -49,7 +48,7 @@ export function statementOrigin(
     mayHold: () => true,
     purchaseIdOf(row) {
       let purchaseId = ids.get(row);
-      for (let generation = 0; !purchaseId || removed.has(fingerprint(purchaseId)); generation++) {
+      for (let generation = 0; !purchaseId || wasRemoved(purchaseId); generation++) {
         purchaseId = hashOf(row, generation);
       }
       ids.set(row, purchaseId);

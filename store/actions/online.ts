@@ -1,5 +1,5 @@
 import type { Institution } from '@/rules/wire';
-import type { Api } from '@/services/api';
+import { ApiFailure, type Api } from '@/services/api';
 import type { SyncOutcome } from '../status';
 import type { Thunk } from '../types';
 
@@ -9,12 +9,24 @@ export function syncNow(): Thunk<Promise<SyncOutcome>> {
   return (_dispatch, _getState, { sync }) => sync();
 }
 
-/** The server changes the records, and they reach the device as any change does. */
+/**
+ * The server changes the records, and they reach the device as any change does. Until they have,
+ * the work counts as cut off. Every call is safe to repeat.
+ */
 function onServer(call: (api: Api) => Promise<unknown>): Thunk<Promise<void>> {
   return async (_dispatch, _getState, { api, sync }) => {
     await call(api);
-    await sync();
+    const outcome = await sync();
+    if (outcome !== 'synced') throw new ApiFailure(outcome, 0, 'The changes were not fetched');
   };
+}
+
+/** Passes over an account that is unlinked already: by another device, or a call whose answer was lost. */
+function forLinked(accountIds: string[], call: (id: string) => Promise<unknown>): Promise<unknown> {
+  const unlessUnlinked = (failure: ApiFailure): void => {
+    if (failure.code !== 'unknown_account') throw failure;
+  };
+  return Promise.all(accountIds.map((id) => call(id).catch(unlessUnlinked)));
 }
 
 export function listInstitutions(): Thunk<Promise<Institution[]>> {
@@ -26,11 +38,11 @@ export function linkInstitution(institutionId: string): Thunk<Promise<void>> {
 }
 
 export function refreshAccounts(accountIds: string[]): Thunk<Promise<void>> {
-  return onServer((api) => Promise.all(accountIds.map((id) => api.refresh(id))));
+  return onServer((api) => forLinked(accountIds, api.refresh));
 }
 
 export function unlinkAccounts(accountIds: string[]): Thunk<Promise<void>> {
-  return onServer((api) => Promise.all(accountIds.map((id) => api.unlink(id))));
+  return onServer((api) => forLinked(accountIds, api.unlink));
 }
 
 export function removeDemoData(): Thunk<Promise<void>> {

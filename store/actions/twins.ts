@@ -2,7 +2,8 @@ import { counting } from '@/rules/imports/repeats';
 import { lentByTwin } from '@/rules/imports/twins';
 import type { Purchase, PurchaseData } from '@/rules/records';
 import { MOST_APART } from '@/rules/records/purchase';
-import { selectBankTwin, selectTwins } from '../selectors/imports';
+import { selectBankTwin } from '../selectors/imports';
+import { selectTwins } from '../selectors/purchases';
 import type { Thunk } from '../types';
 import { deleteRecord, updateRecord, type WriteOptions } from './write';
 

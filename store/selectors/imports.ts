@@ -1,10 +1,46 @@
+import type { DaySpan } from '@/rules/days';
+import { addToList } from '@/rules/imports/pairUp';
+import { spanOf } from '@/rules/imports/statementRows';
 import type { Purchase } from '@/rules/records';
+import type { Instant } from '@/types/values';
 import { findEntity } from '../tables';
 import type { RootState } from '../types';
-import { selectPurchaseParts } from './purchases';
-import { withTwinsFolded } from './twins';
+import { selectTwins } from './purchases';
+import { allOf, memoised, type Selector } from './records';
 
-export const { selectTwins } = withTwinsFolded(selectPurchaseParts);
+export interface PastImport {
+  id: string;
+  importedAt: Instant;
+  /** The purchases that it added and that are still there. */
+  count: number;
+  /** Of those, or else of the purchases that it marked refunded. */
+  span: DaySpan;
+}
+
+export const selectStatements = allOf('statement');
+
+/** The latest first. One that has nothing left to remove is not among them. */
+export const selectPastImports: Selector<PastImport[]> = memoised(
+  [selectStatements, allOf('purchase')],
+  (statements, purchases) => {
+    const added = new Map<string, Purchase[]>();
+    const refunded = new Map<string, Purchase[]>();
+    for (const purchase of purchases) {
+      if (purchase.statementId) addToList(added, purchase.statementId, purchase);
+      if (purchase.refundedBy) addToList(refunded, purchase.refundedBy, purchase);
+    }
+    return statements
+      .flatMap(({ id, importedAt }) => {
+        const touched = added.get(id) ?? refunded.get(id);
+        const count = (added.get(id) ?? []).reduce(
+          (sum, each) => sum + (each.countedRepeats ?? 1),
+          0,
+        );
+        return touched ? { id, importedAt, count, span: spanOf(touched) } : [];
+      })
+      .sort((a, b) => (a.importedAt < b.importedAt ? 1 : -1));
+  },
+);
 
 function stored(state: RootState, id: string | undefined): Purchase | undefined {
   return id === undefined ? undefined : findEntity(state.saved.tables, 'purchase', id);
