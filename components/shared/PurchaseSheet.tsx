@@ -22,6 +22,7 @@ import { deletePurchase } from './deletePurchase';
 import { tagsText } from './PurchaseRow';
 import { RegretSheet } from './RegretSheet';
 import { Repeats } from './Repeats';
+import { SamePurchase } from './SamePurchase';
 import { VERDICTS } from './verdicts';
 
 interface Props {
@@ -63,6 +64,7 @@ function DetailsSheet({
             </Text>
           )}
           <Repeats purchase={purchase} />
+          <SamePurchase purchase={purchase} onAnswered={() => close()} />
           <Switcher<Rating>
             label={copy.rating}
             values={VERDICTS}

@@ -8,12 +8,12 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GuardedView } from '@/components/ui/GuardedView';
+import { ToastKeeper } from '@/components/ui/ToastKeeper';
 import { COLORS, COLUMN_WIDTH } from '@/constants/theme';
 import { followMotionSetting } from '@/utils/platform/motion';
 import { useSystemScheme } from '@/utils/platform/systemScheme';
 import { SchemeContext } from '@/utils/theme';
-import { SwitcherCover } from './SwitcherCover';
-import { Toasts } from './Toasts';
+import { Overlays } from './Overlays';
 
 const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, InstrumentSerif_400Regular };
 
@@ -38,10 +38,11 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         <StatusBar style="auto" />
         <GuardedView style={[styles.window, { backgroundColor: page }]}>
           <View role="main" style={styles.column}>
-            {canShow && children}
-            <Toasts />
+            <ToastKeeper>
+              {canShow && children}
+              <Overlays />
+            </ToastKeeper>
           </View>
-          <SwitcherCover />
         </GuardedView>
       </ThemeProvider>
     </SchemeContext>

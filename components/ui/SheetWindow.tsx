@@ -9,6 +9,7 @@ import {
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
+import { SheetToasts } from './Toasts';
 
 interface Occupant {
   title: string;
@@ -35,6 +36,7 @@ function NativeWindow({ children }: { children: ReactNode }): ReactElement {
       >
         <OccupyContext value={occupy}>{children}</OccupyContext>
       </KeyboardAvoidingView>
+      <SheetToasts />
     </Modal>
   );
 }

@@ -1,0 +1,1 @@
+export { Toasts as Overlays } from '@/components/ui/Toasts';
