@@ -23,6 +23,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, CORNERS, DURATIONS, SPACE } from '@/constants/theme';
 import { usePrefersStillness } from '@/utils/platform/motion';
 import { themed } from '@/utils/theme';
+import { FieldInSight } from './FieldInSight';
 import { useMeantPress, usePressGuard } from './GuardedView';
 import { Column, Row } from './Layout';
 import { StandingWarning } from './Notice';
@@ -147,6 +148,7 @@ function Panel({ title, subtitle, testID, onClosed, action, children }: Props): 
           onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
           contentContainerStyle={styles.content}
         >
+          <FieldInSight />
           <StandingWarning />
           {children(close)}
         </Scroller>

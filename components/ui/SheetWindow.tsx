@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
 import { SheetToasts } from './Toasts';
@@ -21,6 +21,10 @@ const OccupyContext = createContext<((occupant: Occupant) => void) | undefined>(
 function NativeWindow({ children }: { children: ReactNode }): ReactElement {
   const [occupant, occupy] = useState<Occupant>();
   const { top } = useSafeAreaInsets();
+  // The sheet makes room only for a keyboard that opens after it. A browser moves the focus itself.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
   return (
     <Modal
       transparent
