@@ -22,6 +22,9 @@ const ESM_PACKAGES = [
   'nanoid',
 ];
 
+// Metro handles `import()` itself; under Jest it has to become a `require`.
+const plugins = ['@babel/plugin-transform-dynamic-import'];
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [`/node_modules/(?!.*(${ESM_PACKAGES.join('|')}))`],
@@ -30,8 +33,7 @@ const shared = {
 function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, options] = preset.transform['\\.[jt]sx?$'];
-  // Metro handles `import()` itself; under Jest it has to become a `require`.
-  const babel = [transformer, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+  const babel = [transformer, { ...options, plugins }];
   return {
     ...shared,
     preset: `jest-expo/${platform}`,
@@ -56,7 +58,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transform: { '\\.m?[jt]sx?$': ['babel-jest', { plugins }] },
     },
   ],
 };
