@@ -1,4 +1,4 @@
-import { merchantKey } from '@/rules/merchants';
+import { nameKey } from '@/rules/merchants/identity';
 
 export const GENERIC_CANCEL_STEPS = [
   'Find the latest receipt to see who bills you. If it is Apple, Google or your phone carrier, cancel with them.',
@@ -22,6 +22,6 @@ const CANCEL_PAGES: [RegExp, string][] = [
 ];
 
 export function cancelPageOf(merchant: string): string | undefined {
-  const key = merchantKey(merchant);
+  const key = nameKey(merchant);
   return CANCEL_PAGES.find(([start]) => start.test(key))?.[1];
 }

@@ -57,8 +57,14 @@ export type ChallengeChoice = (typeof CHALLENGE_CHOICES)[number];
 export const CADENCES = ['weekly', 'monthly', 'yearly'] as const;
 export type Cadence = (typeof CADENCES)[number];
 
-/** What a user can choose for a subscription. Detected is worked out on reading. */
-export const SUBSCRIPTION_CHOICES = ['kept', 'cancel_pending', 'cancelled', 'dismissed'] as const;
+/** What a user can choose for a subscription. A stored `detected` is a choice taken back. */
+export const SUBSCRIPTION_CHOICES = [
+  'kept',
+  'cancel_pending',
+  'cancelled',
+  'dismissed',
+  'detected',
+] as const;
 export type SubscriptionChoice = (typeof SUBSCRIPTION_CHOICES)[number];
 
 export const ACCOUNT_TYPES = ['checking', 'credit', 'savings'] as const;

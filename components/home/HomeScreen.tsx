@@ -23,6 +23,7 @@ import {
 import { selectLinkedAccounts, selectPurchaseCount } from '@/store/selectors/purchases';
 import { selectToday } from '@/store/selectors/records';
 import { selectToRateCount } from '@/store/selectors/review';
+import { selectFlaggedSubscriptions } from '@/store/selectors/subscriptions';
 import { weekdayAndDate } from '@/utils/format/dates';
 import { openLesson } from '@/utils/navigation';
 import { CheckIns } from './CheckIns';
@@ -46,6 +47,20 @@ function ExpiredAccess(): ReactElement[] {
       action={{ label: copy.reconnect, onPress: openAccounts }}
     />
   ));
+}
+
+function FlaggedSubscriptions(): ReactElement | null {
+  const flagged = useAppSelector(selectFlaggedSubscriptions);
+  if (flagged.length === 0) return null;
+  return (
+    <Card testID="home-subscription">
+      <ListRow
+        icon="Repeat"
+        label={copy.flagged(flagged)}
+        onPress={() => router.navigate('/subscriptions')}
+      />
+    </Card>
+  );
 }
 
 /** Leads with the cards while any wait, else with Pause, and on an empty account with a way in. */
@@ -146,6 +161,7 @@ export function HomeScreen(): ReactElement {
       <SyncLine />
       <ExpiredAccess />
       <Now />
+      <FlaggedSubscriptions />
       <Lapses />
       <CheckIns />
       <WaitingPauses />

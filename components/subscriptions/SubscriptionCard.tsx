@@ -1,83 +1,31 @@
-import { useState, type ReactElement } from 'react';
-import { Linking } from 'react-native';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Badge } from '@/components/ui/Marks';
-import { Notice, RequestProblem } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { common } from '@/constants/copy/common';
 import { subscriptionsCopy as copy } from '@/constants/copy/subscriptions';
-import { cancelPageOf, GENERIC_CANCEL_STEPS } from '@/data/cancelGuides';
 import type { SubscriptionRow } from '@/rules/subscriptions/rows';
-import { reviewSubscription } from '@/store/actions/subscriptions';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors/records';
 import type { SubscriptionChoice } from '@/types/vocabulary';
 import { dateText } from '@/utils/format/dates';
 import { dotted } from '@/utils/format/dotted';
 import { priceText } from '@/utils/format/prices';
-import { useRequest } from '@/utils/useRequest';
 
-function CancelSteps({
-  merchant,
-  onCancelled,
-  onClosed,
-}: {
-  merchant: string;
-  onCancelled: () => void;
-  onClosed: () => void;
-}): ReactElement {
-  const request = useRequest();
-  const page = cancelPageOf(merchant);
-  return (
-    <Sheet
-      title={copy.howTo(merchant)}
-      onClosed={onClosed}
-      action={(close) => <Button kind="plain" label={common.close} onPress={() => close()} />}
-    >
-      {(close) => (
-        <>
-          {GENERIC_CANCEL_STEPS.map((step, index) => (
-            <Text key={step}>{`${index + 1}. ${step}`}</Text>
-          ))}
-          {page && (
-            <Text variant="caption" color="textMuted" selectable>
-              {page}
-            </Text>
-          )}
-          {page && (
-            <Button
-              kind="secondary"
-              label={copy.openPage}
-              onPress={() => request.run(() => Linking.openURL(`https://${page}`))}
-            />
-          )}
-          <RequestProblem request={request} />
-          <Button
-            label={copy.markCancelled}
-            onPress={() =>
-              close(() => {
-                onClosed();
-                onCancelled();
-              })
-            }
-          />
-        </>
-      )}
-    </Sheet>
-  );
+interface Props {
+  row: SubscriptionRow;
+  onChoose: (row: SubscriptionRow, choice: SubscriptionChoice) => void;
+  onCancel: (row: SubscriptionRow) => void;
 }
 
-export function SubscriptionCard({ row }: { row: SubscriptionRow }): ReactElement {
-  const dispatch = useAppDispatch();
+export function SubscriptionCard({ row, onChoose, onCancel }: Props): ReactElement {
   const today = useAppSelector(selectToday);
-  const [showsSteps, setShowsSteps] = useState(false);
   const { status, flag, currency } = row;
-  const choose = (choice: SubscriptionChoice) => (): void =>
-    dispatch(reviewSubscription(row, choice));
-  const isRunning = status !== 'cancelled';
+  const choose = (choice: SubscriptionChoice) => (): void => onChoose(row, choice);
+  const isRunning = !row.isCancelled;
   return (
     <Card testID="subscription-row">
       <Row spread wrap>
@@ -86,7 +34,10 @@ export function SubscriptionCard({ row }: { row: SubscriptionRow }): ReactElemen
       </Row>
       <Row wrap>
         <Badge label={copy.cadences[row.cadence]} />
-        <Badge label={copy.statuses[status]} tone={isRunning ? 'textMuted' : 'accent'} />
+        <Badge
+          label={copy.statuses[isRunning ? status : 'cancelled']}
+          tone={isRunning ? 'textMuted' : 'accent'}
+        />
         {row.demo && <Badge label={common.demo} />}
       </Row>
       <Text variant="caption" color="textMuted">
@@ -100,7 +51,7 @@ export function SubscriptionCard({ row }: { row: SubscriptionRow }): ReactElemen
           text={
             flag === 'charged_again'
               ? copy.chargedAgain
-              : copy.priceRose(priceText({ amountMinor: row.reviewedAmountMinor ?? 0, currency }))
+              : copy.priceRose(priceText({ amountMinor: row.choice?.amountMinor ?? 0, currency }))
           }
         />
       )}
@@ -109,15 +60,7 @@ export function SubscriptionCard({ row }: { row: SubscriptionRow }): ReactElemen
           <Button grow kind="secondary" label={copy.keep} onPress={choose('kept')} />
         )}
         {isRunning && (
-          <Button
-            grow
-            kind="secondary"
-            label={copy.cancel}
-            onPress={() => {
-              choose('cancel_pending')();
-              setShowsSteps(true);
-            }}
-          />
+          <Button grow kind="secondary" label={copy.cancel} onPress={() => onCancel(row)} />
         )}
       </Row>
       <Row wrap spread>
@@ -128,13 +71,6 @@ export function SubscriptionCard({ row }: { row: SubscriptionRow }): ReactElemen
           <Button kind="plain" label={copy.dismiss} onPress={choose('dismissed')} />
         )}
       </Row>
-      {showsSteps && (
-        <CancelSteps
-          merchant={row.merchant}
-          onCancelled={choose('cancelled')}
-          onClosed={() => setShowsSteps(false)}
-        />
-      )}
     </Card>
   );
 }

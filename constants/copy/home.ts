@@ -1,4 +1,5 @@
 import type { Streak } from '@/rules/streak';
+import type { SubscriptionRow } from '@/rules/subscriptions/rows';
 import { counted } from './common';
 
 export const homeCopy = {
@@ -35,8 +36,10 @@ export const homeCopy = {
       ? `You let ${items[0]} go for a week, so it counts as skipped: ${total} added to what you saved.`
       : `${items.length} waits ran out, so they count as skipped: ${total} added to what you saved.`,
   correct: 'Correct it',
-  flagged: (names: string[]): string =>
-    names.length === 1
-      ? `${names[0]} needs another look`
-      : `${names.length} subscriptions need another look`,
+  flagged: ([first, ...others]: SubscriptionRow[]): string => {
+    if (others.length > 0) return `${others.length + 1} subscriptions need another look`;
+    return first?.flag === 'charged_again'
+      ? `${first.merchant} charged again after you cancelled`
+      : `${first?.merchant} has gone up in price`;
+  },
 };

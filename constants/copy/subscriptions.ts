@@ -6,6 +6,10 @@ export const subscriptionsCopy = {
   emptyTitle: 'No subscriptions found',
   emptyBody:
     'One shows up after three similar charges from a merchant, a week, a month or a year apart.',
+  perMonth: 'A month',
+  perYear: 'A year',
+  totalNote: 'The ones still running, at their latest prices.',
+  habits: 'Maybe just a habit',
   stale: 'No recent charge',
   showDismissed: (count: number): string => `Show ${count} dismissed`,
   dismissed: 'Dismissed',
@@ -24,6 +28,7 @@ export const subscriptionsCopy = {
   next: (day: string): string => `Next expected ${day}`,
   chargedAgain: 'Charged again after you cancelled',
   priceRose: (before: string): string => `The price went up from ${before}`,
+  chosen: (merchant: string, status: string): string => `${merchant}: ${status.toLowerCase()}`,
   keep: 'Keep',
   cancel: 'Cancel',
   markCancelled: 'Mark cancelled',

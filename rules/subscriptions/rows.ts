@@ -1,67 +1,42 @@
 import hash from '@emotion/hash';
-import type { Purchase, Subscription } from '@/rules/records';
 import type { Day, Money } from '@/types/values';
-import type { Cadence, SubscriptionChoice } from '@/types/vocabulary';
-import { daysBetween, shiftDays, shiftMonths } from '../days';
-import { merchantKey, readableMerchant } from '../merchants';
-import { findSeries, GAP_DAYS, isWithinTenPercent, type Series } from './series';
+import type { Cadence, Category, SubscriptionChoice } from '@/types/vocabulary';
+import { daysBetween } from '../days';
+import type { ShownPurchase } from '../merchants/shown';
+import { totalsOf, type Totals } from '../money';
+import type { Subscription } from '../records';
+import { chargesPerYear, dueDate, GAP_DAYS, nextExpected } from './cadence';
+import { cancelledOn, chargeAfterCancelling, choicesBySeries } from './choices';
+import { detectSeries, type DetectedSeries, type MerchantIdOf } from './detect';
+import { unitPrice } from './prices';
 
-export interface DetectedSeries extends Series {
-  id: string;
-  /** The merchant's key and the currency. */
-  payee: string;
-}
+/** Where people go at a steady pace without being billed. */
+const HABIT_CATEGORIES: Category[] = ['dining', 'groceries', 'transport'];
 
 export interface SubscriptionRow extends Money {
+  /** The id of its choice. It comes from a charge, never from a merchant's name. */
   id: string;
   merchant: string;
   cadence: Cadence;
-  status: SubscriptionChoice | 'detected';
+  status: SubscriptionChoice;
   /** Why a row that the user had settled is suggested again. */
   flag: 'price_rose' | 'charged_again' | null;
-  /** The price when the user last decided. */
-  reviewedAmountMinor: number | null;
-  reviewedOn: Day | null;
+  isCancelled: boolean;
   lastChargeDate: Day;
   nextExpectedDate: Day;
+  perYearMinor: number;
   isRecent: boolean;
+  mayBeHabit: boolean;
   demo: boolean;
+  choice: Subscription | undefined;
+  series: DetectedSeries;
 }
 
-/** The costly half, which depends on the purchases alone. */
-export function detectSeries(purchases: readonly Purchase[]): DetectedSeries[] {
-  const keys = new Map<string, string>();
-  const byPayee = new Map<string, Purchase[]>();
-  for (const purchase of purchases) {
-    let key = keys.get(purchase.merchant);
-    if (key === undefined) keys.set(purchase.merchant, (key = merchantKey(purchase.merchant)));
-    const payee = `${key} ${purchase.currency}`;
-    const group = byPayee.get(payee);
-    if (group) group.push(purchase);
-    else byPayee.set(payee, [purchase]);
-  }
-  return [...byPayee].flatMap(([payee, group]) =>
-    findSeries(group).map((series) => {
-      const firstAmount = (series.charges[0] as Purchase).amountMinor;
-      return { ...series, payee, id: `${series.cadence}-${hash(payee)}-${firstAmount}` };
-    }),
-  );
-}
-
-function nextExpected({ cadence, charges }: Series): Day {
-  const [previous, last] = charges.slice(-2).map(({ date }) => date) as [Day, Day];
-  if (cadence === 'weekly') return shiftDays(last, 7);
-  const months = cadence === 'monthly' ? 1 : 12;
-  // A bill due on the 31st falls on the 28th in February, then goes back to the 31st.
-  return shiftMonths(previous, months) === last
-    ? shiftMonths(previous, 2 * months)
-    : shiftMonths(last, months);
-}
-
-function flagOf(choice: Subscription, last: Purchase): SubscriptionRow['flag'] {
-  if (choice.status === 'cancelled') return last.date > choice.reviewedOn ? 'charged_again' : null;
-  const hasRisen = last.amountMinor * 10 > choice.amountMinor * 11;
-  return hasRisen && choice.status !== 'cancel_pending' ? 'price_rose' : null;
+function flagOf(choice: Subscription | undefined, price: number): SubscriptionRow['flag'] {
+  const isSettled = choice?.status === 'kept' || choice?.status === 'dismissed';
+  return isSettled && !cancelledOn(choice) && price * 10 > choice.amountMinor * 11
+    ? 'price_rose'
+    : null;
 }
 
 function rowOf(
@@ -69,52 +44,74 @@ function rowOf(
   choice: Subscription | undefined,
   today: Day,
 ): SubscriptionRow {
-  const last = series.charges.at(-1) as Purchase;
-  const flag = choice ? flagOf(choice, last) : null;
+  const { cadence, rhythm, charges } = series;
+  const again = choice && chargeAfterCancelling(series, choice);
+  const lastInSeries = charges.at(-1) as ShownPurchase;
+  const last = again && again.date > lastInSeries.date ? again : lastInSeries;
+  const amountMinor = unitPrice(last);
+  const flag = again ? 'charged_again' : flagOf(choice, amountMinor);
+  const status = choice && !flag ? choice.status : 'detected';
+  const varies = charges.some((charge) => unitPrice(charge) !== amountMinor);
   return {
-    id: choice?.id ?? series.id,
-    merchant: readableMerchant(last.merchant),
-    amountMinor: last.amountMinor,
+    id: choice?.id ?? `${cadence}-${hash((charges[0] as ShownPurchase).id)}`,
+    merchant: (charges.findLast(({ formerName }) => !formerName) ?? last).merchant,
+    amountMinor,
     currency: last.currency,
-    cadence: series.cadence,
-    status: choice && !flag ? choice.status : 'detected',
+    cadence,
+    status,
     flag,
-    reviewedAmountMinor: choice?.amountMinor ?? null,
-    reviewedOn: choice?.reviewedOn ?? null,
+    isCancelled: !flag && choice !== undefined && cancelledOn(choice) !== null,
     lastChargeDate: last.date,
-    nextExpectedDate: nextExpected(series),
-    isRecent: daysBetween(last.date, today) <= 2 * GAP_DAYS[series.cadence].most,
+    nextExpectedDate:
+      last === lastInSeries
+        ? nextExpected(
+            charges.map(({ date }) => date),
+            rhythm,
+          )
+        : dueDate(last.date, rhythm, 1),
+    perYearMinor: amountMinor * chargesPerYear(rhythm),
+    isRecent: daysBetween(last.date, today) <= 2 * GAP_DAYS[cadence].most,
+    mayBeHabit:
+      !flag && status === 'detected' && varies && HABIT_CATEGORIES.includes(last.category),
     demo: last.demo === true,
+    choice,
+    series,
   };
 }
 
-function isAbout(choice: Subscription, series: DetectedSeries): boolean {
-  return (
-    choice.cadence === series.cadence &&
-    `${merchantKey(choice.merchant)} ${choice.currency}` === series.payee &&
-    series.charges.some(({ amountMinor }) => isWithinTenPercent(amountMinor, choice.amountMinor))
-  );
+function lastSeen({ lastChargeDate, choice }: SubscriptionRow): Day {
+  const isReviewed = choice && choice.status !== 'detected' && choice.reviewedOn > lastChargeDate;
+  return isReviewed ? choice.reviewedOn : lastChargeDate;
 }
 
-function lastSeen({ lastChargeDate, reviewedOn }: SubscriptionRow): Day {
-  return reviewedOn && reviewedOn > lastChargeDate ? reviewedOn : lastChargeDate;
-}
-
-/** Detected series with the user's choices applied, the longest out of mind first. */
+/** Recurring charges with the user's choices applied: flagged, then the longest out of mind. */
 export function subscriptionRows(
-  detected: readonly DetectedSeries[],
+  purchases: readonly ShownPurchase[],
   choices: readonly Subscription[],
   today: Day,
+  idOf: MerchantIdOf,
 ): SubscriptionRow[] {
-  // An id moves when an older charge turns up or the first is deleted; the choice must follow.
-  const strays = new Set(choices.filter(({ id }) => !detected.some((series) => series.id === id)));
+  const detected = detectSeries(purchases, idOf);
+  const chosen = choicesBySeries(detected, choices, idOf);
   return detected
-    .map((series) => {
-      const choice =
-        choices.find(({ id }) => id === series.id) ??
-        [...strays].find((stray) => isAbout(stray, series));
-      if (choice) strays.delete(choice);
-      return rowOf(series, choice, today);
-    })
-    .sort((a, b) => daysBetween(lastSeen(b), lastSeen(a)) || (a.id < b.id ? -1 : 1));
+    .map((series) => rowOf(series, chosen.get(series), today))
+    .sort(
+      (a, b) =>
+        Number(!a.flag) - Number(!b.flag) ||
+        daysBetween(lastSeen(b), lastSeen(a)) ||
+        (a.id < b.id ? -1 : 1),
+    );
+}
+
+/** What the subscriptions that are still running come to, at their latest prices. */
+export function runningCost(rows: readonly SubscriptionRow[]): { month: Totals; year: Totals } {
+  const year = totalsOf(
+    rows
+      .filter(
+        (row) => row.isRecent && !row.isCancelled && !row.mayBeHabit && row.status !== 'dismissed',
+      )
+      .map(({ perYearMinor, currency }) => ({ amountMinor: perYearMinor, currency })),
+  );
+  const month = Object.entries(year).map(([currency, sum]) => [currency, Math.round(sum / 12)]);
+  return { month: Object.fromEntries(month), year };
 }

@@ -1,15 +1,11 @@
-import type { Purchase } from '@/rules/records';
 import { CADENCES, type Cadence } from '@/types/vocabulary';
 import { dayNumber } from '../days';
-
-export const GAP_DAYS: Record<Cadence, { least: number; most: number }> = {
-  weekly: { least: 6, most: 8 },
-  monthly: { least: 28, most: 32 },
-  yearly: { least: 360, most: 370 },
-};
+import type { ShownPurchase } from '../merchants/shown';
+import { fitsCadence, GAP_DAYS, isNextCharge } from './cadence';
+import { isHalfToTwice, isWithinTenPercent, unitPrice } from './prices';
 
 interface Charge {
-  purchase: Purchase;
+  purchase: ShownPurchase;
   day: number;
   amount: number;
 }
@@ -22,15 +18,19 @@ interface Run {
 /** A recurring charge at one merchant, oldest charge first. */
 export interface Series {
   cadence: Cadence;
-  charges: Purchase[];
+  charges: ShownPurchase[];
 }
 
-export function isWithinTenPercent(amount: number, reference: number): boolean {
-  return Math.abs(amount - reference) * 10 <= reference;
-}
+const byDay = (a: Charge, b: Charge): number => a.day - b.day;
 
-function fits(gap: number, cadence: Cadence): boolean {
-  return gap >= GAP_DAYS[cadence].least && gap <= GAP_DAYS[cadence].most;
+function equalAmounts(charges: Charge[]): Charge[][] {
+  const groups = new Map<number, Charge[]>();
+  for (const charge of charges) {
+    const group = groups.get(charge.amount);
+    if (group) group.push(charge);
+    else groups.set(charge.amount, [charge]);
+  }
+  return [...groups.values()].filter((group) => group.length >= 3);
 }
 
 /** Splits charges, sorted by amount, into bands of like amounts, the fullest band first. */
@@ -57,49 +57,81 @@ function bandsOf(charges: Charge[]): Charge[][] {
 
 /** Three charges in a row must fit, and so must half of all gaps, or every cafe would qualify. */
 function runOf(band: Charge[]): Run | undefined {
-  const charges = band.sort((a, b) => a.day - b.day);
+  const charges = band.sort(byDay);
   const gaps = charges.slice(1).map(({ day }, index) => day - (charges[index] as Charge).day);
   const cadence = CADENCES.find((candidate) => {
-    const fitting = gaps.map((gap) => fits(gap, candidate));
+    const fitting = gaps.map((gap) => fitsCadence(gap, candidate));
     const hasThreeInARow = fitting.some((isFit, index) => isFit && fitting[index + 1]);
     return hasThreeInARow && fitting.filter(Boolean).length * 2 >= gaps.length;
   });
   return cadence && { cadence, charges };
 }
 
-/** Follows a run through a change of price, taking over what continues it from `unclaimed`. */
+function follows(charge: Charge, last: Charge, cadence: Cadence): boolean {
+  const gap = charge.day - last.day;
+  const isClose = gap > 0 && gap < 2 * GAP_DAYS[cadence].usual;
+  return isClose && isNextCharge(charge.purchase.date, last.purchase.date, cadence);
+}
+
+/** One plan at two prices takes turns. Two plans are charged side by side. */
+function isSamePlan(run: Run, other: Run): boolean {
+  if (run.cadence !== other.cadence) return false;
+  const theirs = new Set(other.charges);
+  const all = [...run.charges, ...other.charges].sort(byDay);
+  const turns = all.slice(1).flatMap((charge, index) => {
+    const last = all[index] as Charge;
+    return theirs.has(charge) === theirs.has(last) ? [] : [{ charge, last }];
+  });
+  return turns.every(({ charge, last }, index) =>
+    index === 0
+      ? follows(charge, last, run.cadence)
+      : charge.day - last.day >= GAP_DAYS[run.cadence].least,
+  );
+}
+
+/** Follows a run through a change of price, taking over what continues it. */
 function extend(run: Run, unclaimed: Set<Charge>, laterRuns: Set<Run>): void {
+  const after = (last: Charge): Charge[] =>
+    [...unclaimed]
+      .filter((charge) => follows(charge, last, run.cadence))
+      .sort((a, b) => Math.abs(a.amount - last.amount) - Math.abs(b.amount - last.amount));
+  const hasRepeated = (charge: Charge): boolean =>
+    after(charge).some(({ amount }) => isWithinTenPercent(amount, charge.amount));
   for (;;) {
-    const last = run.charges.at(-1) as Charge;
-    const isNext = (charge: Charge): boolean => fits(charge.day - last.day, run.cadence);
-    const distance = (charge: Charge): number => Math.abs(charge.amount - last.amount);
-    const sequel = [...laterRuns].find(
-      ({ cadence, charges }) => cadence === run.cadence && isNext(charges[0] as Charge),
-    );
-    const [single] = [...unclaimed].filter(isNext).sort((a, b) => distance(a) - distance(b));
+    const sequel = [...laterRuns].find((other) => isSamePlan(run, other));
     if (sequel) {
       laterRuns.delete(sequel);
-      run.charges.push(...sequel.charges);
-    } else if (single) {
-      unclaimed.delete(single);
-      run.charges.push(single);
-    } else return;
+      run.charges = [...run.charges, ...sequel.charges].sort(byDay);
+      continue;
+    }
+    const last = run.charges.at(-1) as Charge;
+    const candidates = after(last);
+    const next =
+      candidates.find(({ amount }) => isHalfToTwice(amount, last.amount)) ??
+      candidates.find(hasRepeated);
+    if (!next) return;
+    unclaimed.delete(next);
+    run.charges.push(next);
   }
 }
 
 /** The recurring charges among one merchant's purchases in one currency. */
-export function findSeries(purchases: readonly Purchase[]): Series[] {
-  const charges = purchases
-    .map((purchase) => ({ purchase, day: dayNumber(purchase.date), amount: purchase.amountMinor }))
-    .sort((a, b) => a.amount - b.amount);
-  const runs = bandsOf(charges)
-    .flatMap((band) => runOf(band) ?? [])
-    .sort((a, b) => (a.charges[0] as Charge).day - (b.charges[0] as Charge).day);
-  if (runs.length === 0) return [];
-
-  const unclaimed = new Set(charges);
-  for (const run of runs) for (const charge of run.charges) unclaimed.delete(charge);
-  const waiting = new Set(runs);
+export function findSeries(purchases: readonly ShownPurchase[]): Series[] {
+  if (purchases.length < 3) return [];
+  const unclaimed = new Set(
+    purchases
+      .map((purchase) => ({ purchase, day: dayNumber(purchase.date), amount: unitPrice(purchase) }))
+      .sort((a, b) => a.amount - b.amount || (a.purchase.id < b.purchase.id ? -1 : 1)),
+  );
+  // Equal amounts go first, so that a second plan or a stray at a like price hides nothing.
+  const runs = [equalAmounts, bandsOf].flatMap((groupsOf) => {
+    const found = groupsOf([...unclaimed]).flatMap((group) => runOf(group) ?? []);
+    for (const run of found) for (const charge of run.charges) unclaimed.delete(charge);
+    return found;
+  });
+  const waiting = new Set(
+    runs.sort((a, b) => byDay(a.charges[0] as Charge, b.charges[0] as Charge)),
+  );
   const series: Series[] = [];
   for (const run of runs) {
     if (!waiting.delete(run)) continue;
