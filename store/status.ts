@@ -13,11 +13,20 @@ export interface Status {
   syncOutcome: SyncOutcome | null;
   /** Set while a pull takes more than one page. */
   download: { done: number; total: number } | null;
+  /** The sync under way has taken longer than one usually does. */
+  isSyncSlow: boolean;
   isSavingBroken: boolean;
 }
 
 export function statusAt(now: number): Status {
-  return { now, today: localDay(now), syncOutcome: null, download: null, isSavingBroken: false };
+  return {
+    now,
+    today: localDay(now),
+    syncOutcome: null,
+    download: null,
+    isSyncSlow: false,
+    isSavingBroken: false,
+  };
 }
 
 function setClock(status: Status, now: number): void {
@@ -33,9 +42,13 @@ const slice = createSlice({
     downloadProgressed(status, { payload }: PayloadAction<Status['download']>) {
       status.download = payload;
     },
+    syncDragged(status) {
+      status.isSyncSlow = true;
+    },
     syncEnded(status, { payload }: PayloadAction<SyncOutcome>) {
       status.syncOutcome = payload;
       status.download = null;
+      status.isSyncSlow = false;
     },
     saveEnded(status, { payload }: PayloadAction<{ hasFailed: boolean }>) {
       status.isSavingBroken = payload.hasFailed;
@@ -46,4 +59,4 @@ const slice = createSlice({
 });
 
 export const statusReducer = slice.reducer;
-export const { clockTicked, downloadProgressed, syncEnded, saveEnded } = slice.actions;
+export const { clockTicked, downloadProgressed, syncDragged, syncEnded, saveEnded } = slice.actions;

@@ -56,7 +56,9 @@ export class Disk {
 
   private refuses(key: string, text: string): boolean {
     const growth = text.length - (this.values.get(key)?.length ?? -key.length);
-    return this.isFull || (this.capacity < Infinity && growth > 0 && this.size + growth > this.capacity);
+    return (
+      this.isFull || (this.capacity < Infinity && growth > 0 && this.size + growth > this.capacity)
+    );
   }
 
   seenBy(writer: Phone): KeyValueStore {
@@ -165,6 +167,11 @@ export class Phone {
     return [...selectPurchases(this.state)].sort((a, b) => (a.id < b.id ? -1 : 1));
   }
 
+  /** The purchases as stored, before anything is worked out for showing them. */
+  get records(): Purchase[] {
+    return this.state.saved.tables.purchase.flat().sort((a, b) => (a.id < b.id ? -1 : 1));
+  }
+
   purchase(id: string): Purchase | undefined {
     return selectPurchase(this.state, id);
   }
@@ -239,8 +246,12 @@ export class World {
   /** What the server holds for the user that a device is signed in as. */
   async stored({ disk }: Phone): Promise<Purchase[]> {
     const { token } = JSON.parse(disk.values.get('coach.session') ?? '');
-    const { body } = await this.server.call(token, 'GET', '/sync');
-    return (body.changes as Change[])
+    const changes: Change[] = [];
+    for (let page = { cursor: '', hasMore: true, changes }; page.hasMore;) {
+      page = (await this.server.call(token, 'GET', `/sync?since=${page.cursor}`)).body;
+      changes.push(...page.changes);
+    }
+    return changes
       .filter(({ kind, data }) => kind === 'purchase' && data)
       .map(({ id, updatedAt, data }) => ({ ...(data as PurchaseData), id, updatedAt }))
       .sort((a, b) => (a.id < b.id ? -1 : 1));
@@ -255,10 +266,10 @@ export class World {
 }
 
 /** Timers only run when a test moves them, so nothing syncs behind its back. */
-export function setUpWorld(): World {
+export function setUpWorld(serve = (now: () => number) => startServer({ now })): World {
   const world = new World();
   beforeAll(async () => {
-    world.server = await startServer({ now: () => world.now });
+    world.server = await serve(() => world.now);
     jest.useFakeTimers({
       doNotFake: [
         'Date',

@@ -1,10 +1,11 @@
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { SQLITE_FILE } from '@/server/db/open';
+import { serveFixture } from '../harness/database';
 import { startServer, type TestServer } from '../harness/server';
-import { MINUTE, newUser, NOON, purchase, refusal, REGRET, ROOT, userOf } from './support';
+import { MINUTE, newUser, NOON, purchase, refusal, REGRET, userOf } from './support';
 
 let folder: string;
 let servers: TestServer[];
@@ -34,9 +35,8 @@ afterEach(async () => {
 });
 
 it('opens a database of release 0.1.0 whole', async () => {
-  const dump = readFileSync(path.join(ROOT, '__tests__/fixtures/server-0.1.0.sql'), 'utf8');
-  await withFile(folder, (file) => file.exec(dump));
-  const server = await serveFrom(folder);
+  const server = await serveFixture('server-0.1.0.sql', () => NOON);
+  servers.push(server);
   const { userId } = await server.signIn('ada@example.com');
   const user = userOf(server, { token: 'fixture-token', userId });
   await user.push({ ...purchase('dinner'), writeId: 'first-write' });

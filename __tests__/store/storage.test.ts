@@ -174,7 +174,7 @@ describe('a kill between any two storage writes', () => {
     for (const disk of kills) {
       const relaunched = await world.launch(disk);
       await relaunched.sync();
-      expect(withoutNulls(relaunched.purchases)).toEqual(stored);
+      expect(withoutNulls(relaunched.records)).toEqual(stored);
     }
   });
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { DAY_MS, HOUR_MS } from '@/rules/days';
+import { DAY_MS, HOUR_MS, shiftDays } from '@/rules/days';
 import { TIMEOUT_MS } from '@/services/api';
 import { exportData } from '@/store/actions/export';
 import * as online from '@/store/actions/online';
@@ -199,7 +199,8 @@ it('stores and exports odd names as typed, and exports nothing while offline', a
   for (const name of names) expect(a.files[0]!.text).toContain(name);
 });
 
-it('brings three devices level with the server, losing a write only to a later one', async () => {
+it('brings three devices level with the server, losing a field only to a later write of it', async () => {
+  const FIELDS = ['note', 'merchant', 'date'] as const;
   const step = fc.record({
     device: fc.nat(2),
     does: fc.constantFrom(
@@ -214,6 +215,7 @@ it('brings three devices level with the server, losing a write only to a later o
       'restart',
     ),
     pick: fc.nat(),
+    field: fc.constantFrom(...FIELDS),
     network: fc.constantFrom<Network>(
       'online',
       'online',
@@ -228,23 +230,29 @@ it('brings three devices level with the server, losing a write only to a later o
     async (steps) => {
       await world.reset();
       const phones = [await world.signedIn(), await world.signedIn(), await world.signedIn()];
-      /** For each purchase, the versions that no edit was made on top of. */
+      /** For each field of each purchase, the values that no edit was made on top of. */
       const newest = new Map<string, Set<string>>();
+      const added: string[] = [];
       const deleted = new Set<string>();
-      for (const [index, { device, does, pick, network, clockError }] of steps.entries()) {
+      for (const [index, { device, does, pick, field, network, clockError }] of steps.entries()) {
         const phone = Object.assign(phones[device]!, { network, clockError });
-        const held = phone.purchases.sort((a, b) => a.amountMinor - b.amountMinor);
+        const held = phone.records.sort((a, b) => a.amountMinor - b.amountMinor);
         const target = held[pick % held.length];
-        const note = `version ${index}`;
+        const values = {
+          note: `Note ${index}`,
+          merchant: `Shop ${index}`,
+          date: shiftDays('2026-01-01', index),
+        };
         world.now += 1000;
         if (does === 'restart') await phone.restart();
         if (does === 'restart' || does === 'sync') await phone.sync();
         else if (does === 'add' || !target) {
-          const id = phone.dispatch(addPurchase({ ...COFFEE, amountMinor: index + 1, note }));
-          newest.set(id, new Set([note]));
+          const id = phone.dispatch(addPurchase({ ...COFFEE, amountMinor: index + 1, ...values }));
+          for (const name of FIELDS) newest.set(`${id}/${name}`, new Set([values[name]]));
+          added.push(id);
         } else if (does === 'edit') {
-          phone.dispatch(editPurchase(target.id, { note }));
-          newest.get(target.id)!.add(note).delete(target.note!);
+          phone.dispatch(editPurchase(target.id, { [field]: values[field] }));
+          newest.get(`${target.id}/${field}`)!.add(values[field]).delete(target[field]!);
         } else {
           phone.dispatch(deleteRecord('purchase', target.id));
           deleted.add(target.id);
@@ -256,16 +264,17 @@ it('brings three devices level with the server, losing a write only to a later o
       }
 
       const stored = await world.stored(phones[0]!);
-      expect(stored.map(({ id }) => id)).toEqual(
-        [...newest.keys()].filter((id) => !deleted.has(id)).sort(),
-      );
-      for (const { id, note } of stored) expect(newest.get(id)).toContain(note);
+      expect(stored.map(({ id }) => id)).toEqual(added.filter((id) => !deleted.has(id)).sort());
+      for (const purchase of stored) {
+        for (const name of FIELDS)
+          expect(newest.get(`${purchase.id}/${name}`)).toContain(purchase[name]);
+      }
       for (const phone of phones) {
         phone.network = 'offline';
         await phone.restart();
         await settle();
         expect(phone.state.saved.queue).toEqual([]);
-        expect(withoutNulls(phone.purchases)).toEqual(withoutNulls(stored));
+        expect(withoutNulls(phone.records)).toEqual(withoutNulls(stored));
       }
     },
   );

@@ -7,6 +7,8 @@ export interface Preferences {
   reminderOffered: boolean;
   /** Waits that lapsed up to this time have been told of. */
   lapsesSeenUntil: number;
+  /** When this device last had the linked accounts refreshed by themselves. */
+  accountsRefreshedAt: number;
 }
 
 /** A damaged preference goes back to its default, and an unknown one is kept. */
@@ -18,5 +20,6 @@ export function readPreferences(text: string | null): Preferences {
     gesturesExplained: stored.gesturesExplained === true,
     reminderOffered: stored.reminderOffered === true,
     lapsesSeenUntil: Number(stored.lapsesSeenUntil) || 0,
+    accountsRefreshedAt: Number(stored.accountsRefreshedAt) || 0,
   };
 }

@@ -1,19 +1,24 @@
+import { STREAK_ID } from '@/rules/limits';
 import type { Kind } from '@/rules/records';
 import type { QueuedWrite } from '@/services/storage/state';
 import { isUnsent, recordKey } from '../queue';
 import { memoised, type Selector } from './records';
+
+/** A download was cut off, or history made room for unsent writes. */
+export const selectIsPartial: Selector<boolean> = (state) => !state.saved.hasPulled;
 
 export const selectRejected: Selector<QueuedWrite[]> = memoised(
   [(state) => state.saved.queue],
   (queue) => queue.filter((write) => !isUnsent(write)),
 );
 
-/** Leaves out the streak, which the user never changed as such, unless it is all there is. */
+/** Counts records, less the streak, which the user never changed as such, unless it is all there is. */
 export const selectUnsentCount: Selector<number> = memoised(
   [(state) => state.saved.queue],
   (queue) => {
-    const unsent = queue.filter(isUnsent);
-    return unsent.filter(({ kind }) => kind !== 'streak').length || unsent.length;
+    const unsent = new Set(queue.filter(isUnsent).map(recordKey));
+    const hasStreak = unsent.has(recordKey({ kind: 'streak', id: STREAK_ID }));
+    return unsent.size - Number(hasStreak) || unsent.size;
   },
 );
 
