@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { TopFinding } from '@/components/shared/TopFinding';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { GoalProgress } from '@/components/ui/GoalProgress';
@@ -166,6 +167,7 @@ export function HomeScreen(): ReactElement {
       <CheckIns />
       <WaitingPauses />
       <NewestGoal today={today} />
+      <TopFinding />
       <SuggestedLesson />
       {hasPauses && (
         <Button

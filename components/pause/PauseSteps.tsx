@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { OwnRecord } from '@/components/shared/OwnRecord';
 import { offerPurchase } from '@/components/shared/pausePurchase';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -10,6 +11,7 @@ import { notificationPermission } from '@/services/notificationPermission';
 import { decidePause } from '@/store/actions/pauses';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectHourlyPay, selectSettings } from '@/store/selectors/settings';
+import { findEntity } from '@/store/tables';
 import type { Money } from '@/types/values';
 import { dotted } from '@/utils/format/dotted';
 import { priceText } from '@/utils/format/prices';
@@ -28,6 +30,9 @@ export function PauseSteps({ pause }: { pause: StartedPause }): ReactElement {
   const dispatch = useAppDispatch();
   const minutes = minutesOfWork(pause.price, useAppSelector(selectHourlyPay));
   const { pauseReminders } = useAppSelector(selectSettings);
+  const link = useAppSelector(
+    (state) => findEntity(state.saved.tables, 'pauseSession', pause.id)?.link ?? undefined,
+  );
   const [hasBreathed, setHasBreathed] = useState(false);
   const [answers, setAnswers] = useState<string[]>([]);
   const work =
@@ -77,6 +82,7 @@ export function PauseSteps({ pause }: { pause: StartedPause }): ReactElement {
           </Text>
         </>
       )}
+      <OwnRecord item={pause.item} link={link} />
     </Screen>
   );
 }

@@ -54,7 +54,7 @@ function rowOf(
   const varies = charges.some((charge) => unitPrice(charge) !== amountMinor);
   return {
     id: choice?.id ?? `${cadence}-${hash((charges[0] as ShownPurchase).id)}`,
-    merchant: (charges.findLast(({ formerName }) => !formerName) ?? last).merchant,
+    merchant: (charges.findLast(({ formerName }) => !formerName) ?? last).merchantName,
     amountMinor,
     currency: last.currency,
     cadence,

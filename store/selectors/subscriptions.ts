@@ -2,12 +2,8 @@ import { shallowEqual } from 'react-redux';
 import type { ShownPurchase } from '@/rules/merchants/shown';
 import { subscriptionRows, type SubscriptionRow } from '@/rules/subscriptions/rows';
 import type { RootState } from '../types';
-import {
-  selectMerchantIdOf,
-  selectPurchase,
-  selectPurchaseParts,
-  selectPurchases,
-} from './purchases';
+import { selectMerchantIdOf } from './merchants';
+import { selectPurchase, selectPurchaseParts, selectPurchases } from './purchases';
 import { allOf, byPart, memoised, selectToday, unlessSame, type Selector } from './records';
 
 const NO_ROWS: SubscriptionRow[] = [];
