@@ -5,11 +5,12 @@ import type { QueuedWrite } from '@/services/storage/state';
 import { pulled, pushed, serverRefilled } from './events';
 import { HOLD_MS, isHeld, isUnsent, nextBatch, recordKey } from './queue';
 import { lostRecords } from './restore';
-import { downloadProgressed, syncEnded, type SyncOutcome } from './status';
+import { downloadProgressed, syncDragged, syncEnded, type SyncOutcome } from './status';
 import type { AppStore } from './types';
 
 /** Long enough for a swipe and its tags to travel together. */
 const AFTER_CHANGE_MS = 500;
+const SLOW_MS = 2000;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 60_000;
 
@@ -64,6 +65,7 @@ export class Syncer {
 
   private async run(): Promise<SyncOutcome> {
     let outcome: SyncOutcome = 'synced';
+    const slow = setTimeout(() => this.store.dispatch(syncDragged()), SLOW_MS);
     try {
       await this.push();
       await this.pull();
@@ -74,6 +76,7 @@ export class Syncer {
         this.device.reportFailure(`sync_${failure?.code ?? 'failed'}`, error);
       }
     }
+    clearTimeout(slow);
     if (this.isStopped) return 'failed';
     this.store.dispatch(syncEnded(outcome));
     this.failures = outcome === 'synced' ? 0 : this.failures + 1;
