@@ -12,7 +12,7 @@ import { forgetOldHistory, POSITIONS_PER_MS } from './history';
 /** Keeps a statement under both databases' limits on parameters. */
 const ROWS_PER_STATEMENT = 1000;
 
-function inBatches<Item>(items: readonly Item[]): Item[][] {
+export function inBatches<Item>(items: readonly Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, index) =>
     items.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
   );
