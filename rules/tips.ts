@@ -1,39 +1,45 @@
-import type { Purchase } from '@/rules/records';
 import type { Tip } from '@/types/content';
 import type { Trigger } from '@/types/vocabulary';
+import type { Purchase } from './records';
+import { firstAmong } from './waiting';
 
 const RECENT_REGRETS = 10;
+/** Once all were seen, a tip still waits for this many others: 150 cards. */
+const TIPS_BETWEEN_REPEATS = 30;
 
-/** The triggers of the regrets rated last. Keeps a short list as it goes, instead of sorting all. */
-export function recentTriggers(purchases: readonly Purchase[]): Trigger[] {
-  const recent: { ratedAt: string; trigger: Trigger }[] = [];
-  for (const { trigger, ratedAt, date } of purchases) {
-    const when = ratedAt ?? date;
-    if (!trigger || when <= (recent[RECENT_REGRETS - 1]?.ratedAt ?? '')) continue;
-    recent.push({ ratedAt: when, trigger });
-    recent.sort((a, b) => (a.ratedAt < b.ratedAt ? 1 : -1)).splice(RECENT_REGRETS);
-  }
-  return recent.map(({ trigger }) => trigger);
+function lastRatedFirst(a: Purchase, b: Purchase): number {
+  return (a.ratedAt ?? a.date) > (b.ratedAt ?? b.date) ? -1 : 1;
 }
 
-/** The unseen tip that answers most of the recent triggers. */
+/** The regrets with a trigger that were rated last. */
+export function latestTagged(purchases: readonly Purchase[]): Purchase[] {
+  return purchases
+    .filter(({ trigger }) => trigger)
+    .sort(lastRatedFirst)
+    .slice(0, RECENT_REGRETS);
+}
+
+/** Takes `latestTagged` of each part of the purchases. */
+export function recentTriggers(parts: readonly (readonly Purchase[])[]): Trigger[] {
+  return firstAmong(parts, RECENT_REGRETS, lastRatedFirst).flatMap(({ trigger }) => trigger ?? []);
+}
+
+/** The unseen tip that answers most of the recent triggers. `seen` has the latest last. */
 export function chooseTip(
   tips: readonly Tip[],
   seen: readonly string[],
-  recentTriggers: readonly Trigger[],
+  recent: readonly Trigger[],
 ): Tip {
+  const hasUnseen = tips.some(({ id }) => !seen.includes(id));
+  const barred = hasUnseen ? seen : seen.slice(-TIPS_BETWEEN_REPEATS);
   const fit = ({ id, triggers }: Tip): number => {
-    if (seen.includes(id)) return -1;
+    if (barred.includes(id)) return -1;
     // A general tip beats one about a trigger that the user has not named.
-    return triggers.length === 0
-      ? 0.5
-      : recentTriggers.filter((it) => triggers.includes(it)).length;
+    return triggers.length === 0 ? 0.5 : recent.filter((it) => triggers.includes(it)).length;
   };
   return tips.reduce((best, tip) => (fit(tip) > fit(best) ? tip : best));
 }
 
-/** Once all were seen a new round starts, remembering the last so it does not come twice running. */
-export function withTipSeen(tips: readonly Tip[], seen: readonly string[], id: string): string[] {
-  const all = [...seen, id];
-  return tips.every((tip) => all.includes(tip.id)) ? [id] : all;
+export function withTipSeen(seen: readonly string[], id: string): string[] {
+  return [...seen.filter((other) => other !== id), id];
 }

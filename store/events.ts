@@ -6,9 +6,7 @@ import type { QueuedWrite } from '@/services/storage/state';
 // Everything that changes what a device saves.
 
 /** The user changed records. One event updates the records and the queue together. */
-export const written = createAction<{ writes: QueuedWrite[]; now: number; isUndo?: boolean }>(
-  'written',
-);
+export const written = createAction<{ writes: QueuedWrite[]; now: number }>('written');
 /** Writes turned up in storage: at launch, or from another tab. */
 export const writesFound = createAction<readonly QueuedWrite[]>('writesFound');
 /** A write is taken back, and its record is put as given. */
@@ -17,6 +15,8 @@ export const writeWithdrawn = createAction<{
   restore: Change;
   pullAgain?: boolean;
 }>('writeWithdrawn');
+/** The deletes with these write ids are held until they are released, or the app is closed. */
+export const deletesPinned = createAction<string[]>('deletesPinned');
 export const deletesReleased = createAction('deletesReleased');
 export const rejectionsRetried = createAction('rejectionsRetried');
 export const pushed = createAction<PushAnswer & { writeIds: string[] }>('pushed');

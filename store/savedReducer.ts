@@ -108,6 +108,11 @@ export function savedReducer(state: SavedState = emptyState(), action: UnknownAc
       ...(pullAgain && { cursor: '', hasPulled: false }),
     };
   }
+  if (events.deletesPinned.match(action)) {
+    const pinned = (write: QueuedWrite): QueuedWrite =>
+      action.payload.includes(write.writeId) ? { ...write, isPinned: true } : write;
+    return { ...state, queue: state.queue.map(pinned) };
+  }
   if (events.deletesReleased.match(action)) {
     const released = (write: QueuedWrite): QueuedWrite =>
       write.isPinned ? { ...write, isPinned: undefined, heldUntil: undefined } : write;

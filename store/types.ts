@@ -9,7 +9,7 @@ import type { Status, SyncOutcome } from './status';
 export interface RootState {
   saved: SavedState;
   status: Status;
-  readings?: Readings;
+  readings: Readings;
   /** The open deck, if any. It is never stored. */
   visit: Visit | null;
 }

@@ -4,13 +4,15 @@ import type { Api } from '@/services/api';
 import type { Device } from '@/services/device';
 import { Saver } from '@/services/storage/saver';
 import type { SavedState } from '@/services/storage/state';
-import { refreshDeck } from './actions/review';
-import { pulled, pushed, rejectionsRetried, writesFound, writeWithdrawn, written } from './events';
+import { pushed, rejectionsRetried, writesFound, writeWithdrawn, written } from './events';
+import { keepMerchantsRead } from './merchantKeeper';
+import { readingsReducer } from './merchantReadings';
 import { followOtherTabs } from './otherTabs';
 import { savedReducer } from './savedReducer';
 import { saveEnded, statusAt, statusReducer } from './status';
 import { Syncer } from './syncer';
 import type { AppStore, RootState, Tools } from './types';
+import { visitFollower } from './visitFollower';
 import { visitReducer } from './visitReducer';
 
 /** One user's store. Another user gets another, so a late answer can never reach the wrong one. */
@@ -24,9 +26,9 @@ const rootReducer = combineReducers({
   saved: savedReducer,
   status: statusReducer,
   visit: visitReducer,
+  readings: readingsReducer,
 });
 const needsSending = isAnyOf(written, writesFound, writeWithdrawn, rejectionsRetried);
-const mayChangeDeck = isAnyOf(pulled, writesFound, writeWithdrawn);
 
 /** Takes a state that has loaded: after a failed read there is no store, so nothing can overwrite. */
 export async function openUserStore(
@@ -55,21 +57,13 @@ export async function openUserStore(
     setItem: (_key: string, { saved = loaded }: Partial<RootState>) => save(saved),
   };
 
-  const followUp: Middleware<object, RootState> =
-    ({ getState }) =>
-    (next) =>
-    (action) => {
-      const before = getState().saved;
-      const result = next(action);
-      const after = getState().saved;
-      if (mayChangeDeck(action) && after.tables.purchase !== before.tables.purchase) {
-        store.dispatch(refreshDeck({ holdTop: true }));
-      }
-      if (needsSending(action)) syncer.soon();
-      // Left alone, redux-persist would wait for a timer, and a kill in between would lose the write.
-      if (needsSending(action) || pushed.match(action)) void persistor.flush();
-      return result;
-    };
+  const followUp: Middleware<object, RootState> = () => (next) => (action) => {
+    const result = next(action);
+    if (needsSending(action)) syncer.soon();
+    // Left alone, redux-persist would wait for a timer, and a kill in between would lose the write.
+    if (needsSending(action) || pushed.match(action)) void persistor.flush();
+    return result;
+  };
 
   let isClosed = false;
   const tools: Tools = {
@@ -93,7 +87,9 @@ export async function openUserStore(
         thunk: { extraArgument: tools },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(followUp),
+      })
+        .prepend(visitFollower)
+        .concat(followUp),
   });
   const store: AppStore = reduxStore;
   const syncer = new Syncer(store, api, device);
@@ -109,6 +105,7 @@ export async function openUserStore(
       void syncer.now();
     }),
     followOtherTabs(store, device, userId),
+    await keepMerchantsRead(store, device, userId),
   ];
   void syncer.now();
 

@@ -2,7 +2,7 @@ import { CHALLENGE_TEMPLATES } from '@/data/challenges';
 import { LESSONS } from '@/data/lessons';
 import { TIPS } from '@/data/tips';
 import { isIdentifier } from '@/rules/fields';
-import { chooseTip, recentTriggers, withTipSeen } from '@/rules/tips';
+import { chooseTip, latestTagged, recentTriggers, withTipSeen } from '@/rules/tips';
 import { TRIGGERS } from '@/types/vocabulary';
 import { purchaseOf } from '../harness/device';
 
@@ -52,17 +52,22 @@ describe('tips', () => {
     const newer = Array.from({ length: 10 }, () =>
       purchaseOf('new', { trigger, ratedAt: '2026-03-02T10:00:00Z' }),
     );
-    expect(chooseTip(TIPS, [], recentTriggers([...older, ...newer])).triggers).toContain(trigger);
+    const recent = recentTriggers([older, newer, older].map(latestTagged));
+    expect(recent).toEqual(Array(10).fill(trigger));
+    expect(chooseTip(TIPS, [], recent).triggers).toContain(trigger);
+    expect(TIPS.filter(({ triggers }) => triggers.includes(trigger)).length).toBeGreaterThan(4);
   });
 
-  it('all come before any comes again, and never twice running', () => {
+  it('all come before any comes again, and none comes twice in 150 cards', () => {
     let seen: string[] = [];
     const shown = Array.from({ length: 3 * TIPS.length }, () => {
       const { id } = chooseTip(TIPS, seen, ['sale']);
-      seen = withTipSeen(TIPS, seen, id);
+      seen = withTipSeen(seen, id);
       return id;
     });
     expect(new Set(shown.slice(0, TIPS.length)).size).toBe(TIPS.length);
-    expect(shown.filter((id, index) => id === shown[index - 1])).toEqual([]);
+    expect(shown.filter((id, index) => shown.slice(index + 1, index + 31).includes(id))).toEqual(
+      [],
+    );
   });
 });

@@ -1,193 +1,205 @@
-import fc from 'fast-check';
 import type { PurchaseData } from '@/rules/records';
-import { upcoming } from '@/rules/visit';
-import { addPurchase, ratePurchase, tagRegret } from '@/store/actions/purchases';
+import { onTop, progressOf, slotKey, type Outcome } from '@/rules/visit';
+import { editPurchase, ratePurchase, tagRegret } from '@/store/actions/purchases';
 import {
-  dismissTip,
-  handleCard,
+  answerCard,
+  closeDeck,
   openDeck,
-  resumeDeck,
-  takeUpPostponed,
-  undoCard,
+  showSheet,
+  takeUpCards,
+  undoStep,
 } from '@/store/actions/review';
-import { deleteRecord } from '@/store/actions/write';
-import { pulled } from '@/store/events';
-import { MOODS, TRIGGERS, type Rating } from '@/types/vocabulary';
-import { COFFEE, purchaseOf, setUpWorld, type Phone } from '../harness/device';
+import { deleteWithTwin, joinTwins } from '@/store/actions/twins';
+import { putRecord } from '@/store/actions/write';
+import { selectPurchase } from '@/store/selectors/purchases';
+import { selectCardFacts, selectSetAsideCount, selectToRateCount } from '@/store/selectors/review';
+import { COFFEE, settle, setUpWorld, type Phone } from '../harness/device';
 
 const world = setUpWorld();
+const FROM_BANK = { source: 'linked' } as const;
 
-async function withDeck(size: number): Promise<Phone> {
+/** Their ids are p1, p2 and so on, and that is their order unless they are given dates. */
+async function withDeck(purchases: number | Partial<PurchaseData>[]): Promise<Phone> {
   const phone = await world.signedIn();
-  phone.network = 'offline';
-  for (let index = 0; index < size; index += 1) {
-    phone.dispatch(addPurchase({ ...COFFEE, time: `10:${10 + index}` }));
+  const list = typeof purchases === 'number' ? Array(purchases).fill({}) : purchases;
+  for (const [index, fields] of list.entries()) {
+    const time = `10:${59 - index}`;
+    const data = {
+      ...COFFEE,
+      amountMinor: 100 + index,
+      time,
+      source: 'manual',
+      rating: 'unrated',
+      ...fields,
+    };
+    phone.dispatch(putRecord('purchase', `p${index + 1}`, data));
   }
+  await phone.sync();
   phone.dispatch(openDeck());
   return phone;
 }
 
-function arrive(phone: Phone, id: string, data: PurchaseData | null): void {
-  const changes = [{ kind: 'purchase' as const, id, updatedAt: 1, data }];
-  phone.dispatch(pulled({ changes, since: '', cursor: '', hasMore: false, remaining: 0 }));
+function answer(phone: Phone, ...answers: (Outcome | 'muted')[]): void {
+  for (const each of answers) {
+    world.now += 1000;
+    phone.dispatch(answerCard(phone.state.visit!.place, each));
+    phone.dispatch(showSheet(undefined));
+  }
 }
 
-const topOf = (phone: Phone): string => phone.state.visit!.cards[0]!.id;
+/** A purchase's id, or a tip's. */
+function topOf({ state: { visit } }: Phone): string | undefined {
+  const top = onTop(visit!);
+  return top?.slot ? visit!.tips[slotKey(top.slot)]!.id : top?.purchase.id;
+}
 
-it.each([
-  [5, []],
-  [10, [5]],
-  [11, [5, 10]],
-])('shows a deck of %i its tips after %j, never last', async (size, expected) => {
-  const phone = await withDeck(size);
-  const tips: number[] = [];
-  for (let rated = 1; rated <= size; rated += 1) {
-    phone.dispatch(handleCard(topOf(phone), 'neutral'));
-    if (phone.state.visit!.showsTip) tips.push(rated);
-    phone.dispatch(dismissTip());
-  }
-  expect(tips).toEqual(expected);
-});
+const ratingsOn = async (phone: Phone) => (await world.stored(phone)).map(({ rating }) => rating);
 
-it('takes a gesture that is reported twice only once', async () => {
-  const phone = await withDeck(2);
-  const id = topOf(phone);
-  expect([1, 2].map(() => phone.dispatch(handleCard(id, 'regret')))).toEqual([true, false]);
-  expect(phone.state.visit!.cards).toHaveLength(1);
-});
-
-it('clears the tags of a regret that is undone or rated anew', async () => {
-  const phone = await withDeck(1);
-  const id = topOf(phone);
-  for (const change of [undoCard(), ratePurchase(id, 'worth_it')]) {
-    phone.dispatch(handleCard(id, 'regret'));
-    phone.dispatch(tagRegret(id, { mood: 'sad' }));
-    phone.dispatch(tagRegret(id, { trigger: 'ad' }));
-    expect(phone.purchase(id)).toMatchObject({ mood: 'sad', trigger: 'ad' });
-    phone.dispatch(change);
-    expect([phone.purchase(id)?.mood ?? null, phone.purchase(id)?.trigger ?? null]).toEqual([
-      null,
-      null,
-    ]);
-  }
-});
-
-it('never skips, repeats or loses a purchase', async () => {
-  const step = fc.record({
-    does: fc.oneof(
-      { weight: 5, arbitrary: fc.constantFrom('worth_it', 'neutral', 'regret', 'later') },
-      {
-        weight: 4,
-        arbitrary: fc.constantFrom(
-          'undo',
-          'undo',
-          'arrives',
-          'arrives',
-          'ratedElsewhere',
-          'deletedElsewhere',
-        ),
-      },
-      { weight: 3, arbitrary: fc.constantFrom('mood', 'trigger', 'undoneDelete', 'takeUpLater') },
-      { weight: 1, arbitrary: fc.constantFrom('restart', 'undo', 'arrives') },
-    ),
-    pick: fc.nat(),
+describe('rounds', () => {
+  it.each([
+    [5, []],
+    [10, ['5 of 10']],
+    [17, ['5 of 10', '10 of 10', '5 of 7']],
+  ])('give a deck of %i its tips at %j, and never one last', async (size, expected) => {
+    const phone = await withDeck(size);
+    const tips: string[] = [];
+    while (topOf(phone)) {
+      const { passed, size: ofRound } = progressOf(phone.state.visit!);
+      if (onTop(phone.state.visit!)!.slot) tips.push(`${passed} of ${ofRound}`);
+      answer(phone, 'neutral');
+    }
+    expect(tips).toEqual(expected);
   });
-  const property = fc.asyncProperty(
-    fc.array(step, { minLength: 55, maxLength: 90 }),
-    async (steps) => {
-      await world.reset();
-      const phone = await withDeck(3);
-      const ratings = new Map<string, Rating>(phone.purchases.map(({ id }) => [id, 'unrated']));
-      const receive = (id: string): void => {
-        arrive(phone, id, purchaseOf(id));
-        ratings.set(id, 'unrated');
-      };
-      for (let index = 0; index < 12; index += 1) receive(`bank-${index}`);
-      let history: { id: string; before: Rating; wasRated: boolean }[] = [];
-      let tipsShown = 0;
-      const tags: Record<string, object | undefined> = {};
 
-      for (const [index, { does, pick }] of steps.entries()) {
-        const { cards, showsTip } = phone.state.visit!;
-        const top = cards[0]?.id;
-        const untouched = [...ratings.keys()].filter(
-          (id) =>
-            id.startsWith('bank') && !phone.state.saved.queue.some((write) => write.id === id),
-        );
-        const other = untouched[pick % untouched.length];
-        if (does === 'restart') {
-          await phone.restart();
-          phone.dispatch(openDeck());
-          [history, tipsShown] = [[], 0];
-        } else if (does === 'undo') {
-          history = history.slice(0, history.findLastIndex(({ id }) => ratings.has(id)) + 1);
-          const last = history.pop();
-          expect(phone.dispatch(undoCard())?.before.id).toBe(last?.id);
-          if (last?.wasRated) ratings.set(last.id, last.before);
-          if (last) delete tags[last.id];
-          if (last) expect(topOf(phone)).toBe(last.id);
-        } else if (does === 'mood' || does === 'trigger') {
-          const id = history.at(-1)?.id ?? '';
-          const chips = does === 'mood' ? MOODS : TRIGGERS;
-          const chip = { [does]: chips[pick % chips.length] };
-          if (ratings.get(id) === 'regret') {
-            phone.dispatch(tagRegret(id, chip));
-            tags[id] = { ...tags[id], ...chip };
-          }
-        } else if (does === 'undoneDelete') {
-          const undoDelete = phone.dispatch(deleteRecord('purchase', top ?? ''));
-          phone.dispatch(resumeDeck());
-          undoDelete();
-        } else if (does === 'takeUpLater') {
-          phone.dispatch(takeUpPostponed());
-          history = history.filter(({ wasRated }) => wasRated);
-        } else if (does === 'arrives' || does === 'ratedElsewhere' || does === 'deletedElsewhere') {
-          if (does === 'arrives' || !other) receive(`bank-new-${index}`);
-          else if (does === 'ratedElsewhere') {
-            arrive(phone, other, purchaseOf(other, { rating: 'neutral' }));
-            ratings.set(other, 'neutral');
-          } else {
-            arrive(phone, other, null);
-            ratings.delete(other);
-          }
-          if (top && !showsTip) expect(topOf(phone)).toBe(top);
-        } else if (showsTip) phone.dispatch(dismissTip());
-        else if (top) {
-          const before = ratings.get(top);
-          const [, ...foreseen] = upcoming(phone.state.visit!, 3);
-          expect(phone.dispatch(handleCard(top, does))).toBe(before !== undefined);
-          if (before) history.push({ id: top, before, wasRated: does !== 'later' });
-          if (before && does !== 'later') {
-            ratings.set(top, does);
-            expect(upcoming(phone.state.visit!, 2)).toEqual(foreseen);
-          }
-          if (phone.state.visit!.showsTip) {
-            tipsShown += 1;
-            expect(history.filter(({ wasRated }) => wasRated).length).toBeGreaterThanOrEqual(
-              5 * tipsShown,
-            );
-          }
-        }
+  it('bring a tip again after an Undo across it', async () => {
+    const phone = await withDeck(8);
+    answer(phone, ...Array(5).fill('worth_it'));
+    const tip = topOf(phone);
+    answer(phone, 'neutral', 'neutral');
+    phone.dispatch(undoStep());
+    phone.dispatch(undoStep());
+    expect(topOf(phone)).toBe('p5');
+    answer(phone, 'neutral');
+    expect([topOf(phone), phone.state.saved.preferences.seenTips]).toEqual([tip, [tip]]);
+  });
 
-        const visit = phone.state.visit!;
-        const dealt = visit.cards.map(({ id }) => id);
-        const isDue = (id: string) =>
-          ratings.get(id) === 'unrated' && !history.some((it) => it.id === id);
-        expect(new Map(phone.purchases.map(({ id, rating }) => [id, rating]))).toEqual(ratings);
-        const tagged = phone.purchases
-          .filter(({ mood, trigger }) => mood || trigger)
-          .map(({ id, mood, trigger }) => [
-            id,
-            { mood: mood ?? undefined, trigger: trigger ?? undefined },
-          ]);
-        expect(Object.fromEntries(tagged)).toEqual(tags);
-        // Only the top card may be one that was settled elsewhere.
-        expect(dealt.filter((id, position) => position > 0 || isDue(id)).sort()).toEqual(
-          [...ratings.keys()].filter(isDue).sort(),
-        );
-        expect(visit.showsTip && dealt.length === 0).toBe(false);
-      }
-    },
-  );
-  await fc.assert(property, { seed: 3, numRuns: 40, endOnFailure: true });
+  it('take a gesture that is reported twice only once', async () => {
+    const phone = await withDeck(2);
+    for (const report of [1, 2])
+      phone.dispatch(answerCard(0, report === 1 ? 'worth_it' : 'neutral'));
+    expect(phone.purchases.map(({ rating }) => rating)).toEqual(['worth_it', 'unrated']);
+  });
+});
+
+describe('Undo', () => {
+  it('clears the tags of a regret, and keeps its note', async () => {
+    const phone = await withDeck(1);
+    phone.dispatch(answerCard(0, 'regret'));
+    phone.dispatch(tagRegret('p1', { mood: 'sad', trigger: 'ad' }));
+    phone.dispatch(editPurchase('p1', { note: 'Cold' }));
+    await phone.sync();
+    phone.dispatch(undoStep());
+    await phone.sync();
+    const [{ rating, mood, trigger, note }] = (await world.stored(phone)) as any;
+    expect([rating, mood ?? null, trigger ?? null, note]).toEqual(['unrated', null, null, 'Cold']);
+  });
+
+  it.each(['has', 'has not'])('leaves alone a newer rating that it %s heard of', async (heard) => {
+    const phone = await withDeck(2);
+    answer(phone, 'worth_it');
+    await phone.sync();
+    const other = await world.signedIn();
+    world.now += 5000;
+    other.dispatch(ratePurchase('p1', 'regret'));
+    await other.sync();
+    if (heard === 'has') await phone.sync();
+    world.now += 5000;
+    phone.dispatch(undoStep());
+    await phone.sync();
+    expect(await ratingsOn(phone)).toEqual(['regret', 'unrated']);
+    expect(phone.purchase('p1')?.rating).toBe('regret');
+  });
+
+  it('brings back a delete an hour and several syncs later', async () => {
+    const phone = await withDeck(3);
+    phone.dispatch(deleteWithTwin('p1'));
+    answer(phone, 'later');
+    world.now += 3_600_000;
+    await phone.sync();
+    phone.dispatch(undoStep());
+    phone.dispatch(undoStep());
+    answer(phone, 'worth_it');
+    phone.dispatch(closeDeck());
+    await phone.sync();
+    expect(await ratingsOn(phone)).toEqual(['worth_it', 'unrated', 'unrated']);
+  });
+
+  it.each(['closed', 'killed'])('lets a delete take effect once the visit is %s', async (end) => {
+    const phone = await withDeck(2);
+    phone.dispatch(deleteWithTwin('p1'));
+    await settle();
+    world.now += 60_000;
+    if (end === 'closed') phone.dispatch(closeDeck());
+    else await phone.restart();
+    await phone.sync();
+    expect(await world.stored(phone)).toMatchObject([{ id: 'p2' }]);
+  });
+
+  it('takes back "Same", and the delete of a purchase with its bank row, in one step each', async () => {
+    const phone = await withDeck([{ ...FROM_BANK, merchant: 'Ccs Ltd' }, { amountMinor: 100 }]);
+    phone.dispatch(joinTwins('p2', 'p1'));
+    expect([topOf(phone), progressOf(phone.state.visit!).size]).toEqual(['p2', 1]);
+    phone.dispatch(deleteWithTwin('p2'));
+    expect(topOf(phone)).toBeUndefined();
+    phone.dispatch(undoStep());
+    expect(topOf(phone)).toBe('p2');
+    phone.dispatch(undoStep());
+    expect([topOf(phone), selectToRateCount(phone.state)]).toEqual(['p1', 2]);
+  });
+});
+
+describe('set aside', () => {
+  const counts = ({ state }: Phone) => [selectToRateCount(state), selectSetAsideCount(state)];
+
+  it('are bills from a bank, and rows over 90 days older than its newest', async () => {
+    const phone = await withDeck([
+      { ...FROM_BANK, date: '2025-06-30', rating: 'neutral' },
+      { ...FROM_BANK, date: '2025-06-01', category: 'bills' },
+      { ...FROM_BANK, date: '2025-04-01' },
+      { ...FROM_BANK, date: '2025-03-31' },
+      { date: '2020-01-01', category: 'bills' },
+    ]);
+    expect(counts(phone)).toEqual([2, 2]);
+    expect(phone.state.visit!.cards.map(({ id }) => id)).toEqual(['p3', 'p5']);
+    answer(phone, 'neutral', 'neutral');
+    phone.dispatch(takeUpCards('setAside'));
+    expect(phone.state.visit!.cards.map(({ id }) => id)).toEqual(['p2', 'p4']);
+  });
+
+  it('are the purchases of a muted merchant, on every device, until Undo', async () => {
+    const phone = await withDeck([{}, { merchant: 'Bakery' }, {}]);
+    answer(phone, 'muted');
+    await phone.sync();
+    const other = await world.signedIn();
+    expect([topOf(phone), counts(phone), counts(other)]).toEqual(['p2', [1, 2], [1, 2]]);
+    phone.dispatch(undoStep());
+    await phone.sync();
+    await other.sync();
+    expect([topOf(phone), counts(phone), counts(other)]).toEqual(['p1', [3, 0], [3, 0]]);
+  });
+});
+
+it("gives a card its place in its month, and the merchant's usual amount in its currency", async () => {
+  const phone = await withDeck([
+    { date: '2026-03-09', amountMinor: 9000 },
+    { date: '2026-03-05', amountMinor: 400, currency: 'EUR' },
+    { date: '2026-03-04', amountMinor: 500 },
+    { date: '2026-03-01', amountMinor: 450 },
+    { date: '2026-02-28', amountMinor: 3000 },
+    { date: '2026-03-02', merchant: 'Bakery' },
+  ]);
+  const facts = (id: string) => selectCardFacts(phone.state, selectPurchase(phone.state, id)!);
+  expect(facts('p1')).toEqual({ placeInMonth: 4, usual: { amountMinor: 500, currency: 'USD' } });
+  expect(facts('p2')).toEqual({ placeInMonth: 3, usual: undefined });
+  expect(facts('p6')).toEqual({ placeInMonth: 1, usual: undefined });
 });

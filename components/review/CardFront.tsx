@@ -3,69 +3,100 @@ import {
   useContext,
   useEffect,
   useRef,
+  type ComponentProps,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  AccessibilityInfo,
+  ScrollView,
+  StyleSheet,
+  TouchableWithoutFeedback,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { VERDICTS } from '@/components/shared/verdicts';
-import { ShrinkToFit } from '@/components/ui/ShrinkToFit';
+import { useMeantPress } from '@/components/ui/GuardedView';
+import { Text } from '@/components/ui/Text';
 import { RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
-import { SPACE } from '@/constants/theme';
+import { CORNERS, SPACE, TEXT_STEPS } from '@/constants/theme';
 import type { Verdict } from '@/types/vocabulary';
+import { SCROLLS_UPRIGHT_ONLY } from '@/utils/platform/claimTouches';
 
 const RATING_ACTIONS = VERDICTS.map((name) => ({ name, label: RATING_NAMES[name] }));
+/** With this as `onLongPress`, a finger that rests on the card while its owner thinks is no tap. */
+const doNothing = (): void => undefined;
 
-interface TopCard {
+export interface TopCard {
   place: number;
-  isFocused: boolean;
   /** The regret sheet is open. */
   isAsking: boolean;
   /** A screen reader was on the card before, and would be left with nothing under its focus. */
   takesReader: boolean;
-  onRate?: (verdict: Verdict) => void;
+  /** False once the latest touch has become a drag. */
+  isTap: () => boolean;
+  onAnswer: (verdict: Verdict, how?: { byReader: boolean }) => void;
 }
 
 /** Not props, so that turning a card does not render the animated views again. */
-export const TopCardContext = createContext<TopCard>({
-  place: 0,
-  isFocused: false,
-  isAsking: false,
-  takesReader: false,
-});
+export const TopCardContext = createContext<TopCard | null>(null);
 
-interface FrontProps {
-  place: number;
-  isRateable: boolean;
-  children: ReactNode;
+export function useTopCard(): TopCard {
+  const top = useContext(TopCardContext);
+  if (!top) throw new Error('A card was rendered outside the deck.');
+  return top;
 }
 
-/** Only the top card is there for a finger or a screen reader. */
-export function CardFront({ place, isRateable, children }: FrontProps): ReactElement {
-  const view = useRef<View>(null);
-  const top = useContext(TopCardContext);
-  const isTop = top.isFocused && place === top.place;
+/** Centred, and enlarged no more than a control's label is. */
+export function CardText(props: ComponentProps<typeof Text>): ReactElement {
+  const { cap } = TEXT_STEPS.label;
+  const isCapped = TEXT_STEPS[props.variant ?? 'body'].cap > cap;
+  return (
+    <Text
+      centered
+      maxFontSizeMultiplier={isCapped ? cap : undefined}
+      {...props}
+      style={[styles.line, props.style]}
+    />
+  );
+}
+
+interface Props {
+  place: number;
+  isRateable: boolean;
+  /** A tap on this answers the card, and a screen reader reads it as one. */
+  children?: ReactNode;
+  /** What has controls of its own. A tap on it answers nothing. */
+  footer?: ReactNode;
+}
+
+/** Only the top card is there for a finger or a screen reader. What does not fit on it scrolls. */
+export function CardFront({ place, isRateable, children, footer }: Props): ReactElement {
+  const face = useRef<View>(null);
+  const top = useTopCard();
+  const isTop = place === top.place;
   const takesReader = isTop && top.takesReader && !top.isAsking;
   useEffect(() => {
-    if (takesReader && view.current)
-      AccessibilityInfo.sendAccessibilityEvent(view.current, 'focus');
+    if (takesReader && face.current)
+      AccessibilityInfo.sendAccessibilityEvent(face.current, 'focus');
   }, [takesReader]);
+  const tap = useMeantPress(() => isTop && top.onAnswer('neutral'));
   const rating: ViewProps = {
     accessibilityHint: copy.cardHint,
     accessibilityActions: RATING_ACTIONS,
     onAccessibilityAction({ nativeEvent }) {
       const verdict = VERDICTS.find((name) => name === nativeEvent.actionName);
-      if (verdict && isTop) top.onRate?.(verdict);
+      if (verdict && isTop) top.onAnswer(verdict, { byReader: true });
     },
   };
   const testID = isRateable ? 'top-card' : 'tip-card';
   return (
-    <View
-      ref={view}
-      accessible
+    <ScrollView
       aria-hidden={!isTop}
       testID={isTop ? testID : undefined}
-      {...(isRateable && rating)}
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
       style={[
         styles.front,
         place < top.place ? styles.untouchable : styles.touchable,
@@ -73,14 +104,42 @@ export function CardFront({ place, isRateable, children }: FrontProps): ReactEle
         top.isAsking && place >= top.place && styles.blank,
       ]}
     >
-      <ShrinkToFit style={styles.face}>{children}</ShrinkToFit>
-    </View>
+      {/* A Pressable would render again as each drag begins. */}
+      <TouchableWithoutFeedback
+        accessible={false}
+        focusable={false}
+        onPress={(event) => top.isTap() && tap(event)}
+        onLongPress={doNothing}
+      >
+        <View style={styles.tapArea}>
+          <View ref={face} accessible {...(isRateable && rating)} style={styles.face}>
+            {children}
+          </View>
+        </View>
+      </TouchableWithoutFeedback>
+      {/* In a browser, `inert` keeps the Tab key off the controls of the cards beneath. */}
+      {footer && (
+        <View {...{ inert: !isTop }} style={styles.footer}>
+          {footer}
+        </View>
+      )}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  front: { flex: 1, padding: SPACE.inCard, overflow: 'hidden' },
-  face: { alignItems: 'center', gap: 6 },
+  front: { flex: 1, borderRadius: CORNERS.card, ...SCROLLS_UPRIGHT_ONLY },
+  content: { flexGrow: 1 },
+  tapArea: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.inCard,
+    paddingVertical: SPACE.tight,
+  },
+  face: { alignItems: 'center', gap: 4 },
+  footer: { paddingHorizontal: SPACE.gap, paddingBottom: SPACE.gap, gap: SPACE.tight },
+  // A name without spaces has to break too.
+  line: { flexShrink: 0, maxWidth: '100%' },
   blank: { opacity: 0 },
   touchable: { pointerEvents: 'auto' },
   untouchable: { pointerEvents: 'none' },

@@ -1,69 +1,80 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { VERDICT_LOOKS, VERDICTS } from '@/components/shared/verdicts';
+import { NewFindings } from '@/components/shared/NewFindings';
+import { ReminderOffer } from '@/components/shared/ReminderOffer';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
-import { IconTile, Stat } from '@/components/ui/Marks';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { IconTile } from '@/components/ui/Marks';
 import { Text } from '@/components/ui/Text';
-import { common, RATING_NAMES } from '@/constants/copy/common';
+import { common } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
-import { SPACE } from '@/constants/theme';
 import { RATINGS_TO_UNLOCK } from '@/rules/insights/tally';
-import { summarizeVisit, type Visit } from '@/rules/visit';
-import { useAppSelector } from '@/store/hooks';
-import { selectStreak } from '@/store/selectors/streak';
+import { stepsOfRound, type Visit } from '@/rules/visit';
+import { summarize } from '@/rules/visitSummary';
+import { takeUpCards } from '@/store/actions/review';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectRatedCount } from '@/store/selectors/purchases';
-import { selectCurrency } from '@/store/selectors/settings';
-import { totalsText } from '@/utils/format/prices';
+import { selectPile, selectSetAsideCount, selectToRateCount } from '@/store/selectors/review';
 import { goBack } from '@/utils/navigation';
+import { MoveLine } from './MoveLine';
+import { Tally } from './Tally';
 
-export function CaughtUp({
-  visit,
-  onTakeUpLater,
-}: {
-  visit: Visit;
-  onTakeUpLater: () => void;
-}): ReactElement {
-  const { counts, rated, regretted } = summarizeVisit(visit);
-  const streak = useAppSelector(selectStreak);
-  const currency = useAppSelector(selectCurrency);
+function closingWords(rated: number, left: number): string {
+  const sentences = [rated > 0 && copy.ratedBody(rated), left > 0 && copy.waitingBody(left)];
+  return sentences.filter(Boolean).join(' ') || copy.nothingBody;
+}
+
+/** The end of the cards. What it says is left is Home's own count: all of that was put off. */
+export function CaughtUp({ visit: { steps, round, move } }: { visit: Visit }): ReactElement {
+  const dispatch = useAppDispatch();
+  const pile = useAppSelector(selectPile);
+  const left = useAppSelector(selectToRateCount);
+  const setAside = useAppSelector(selectSetAsideCount);
   const toUnlock = RATINGS_TO_UNLOCK - useAppSelector(selectRatedCount);
+  const whole = summarize(steps, pile);
+  const rated = whole.ratedIds.length;
+  const lastRound = useMemo(
+    () => summarize(stepsOfRound(steps, round.number), pile),
+    [steps, round, pile],
+  );
   return (
     <Column grow style={styles.middle}>
+      <MoveLine move={move} />
       <Column gap={4} style={styles.words}>
-        <IconTile icon="Check" tone="accent" size={56} />
+        <IconTile icon={left > 0 ? 'Clock' : 'Check'} tone="accent" size={56} />
         <Text variant="figure" role="heading" centered>
-          {counts.later > 0 ? copy.doneForNowTitle : copy.doneTitle}
+          {left > 0 ? copy.doneForNowTitle : copy.doneTitle}
         </Text>
         <Text color="textMuted" centered>
-          {rated > 0 ? copy.ratedBody(rated) : copy.nothingBody}
+          {closingWords(rated, left)}
         </Text>
       </Column>
       {rated > 0 && (
-        <>
-          <Card>
-            {VERDICTS.map((verdict) => (
-              <Row key={verdict} gap={SPACE.gap} accessible>
-                <IconTile {...VERDICT_LOOKS[verdict]} size={32} />
-                <Text variant="strong" style={styles.name}>
-                  {RATING_NAMES[verdict]}
-                </Text>
-                <Text variant="subtitle">{counts[verdict]}</Text>
-              </Row>
-            ))}
-          </Card>
-          <Card>
-            <Row>
-              <Stat label={copy.regretted} value={totalsText(regretted, currency)} />
-              <Stat label={copy.streak} value={copy.days(streak.current)} />
-            </Row>
-          </Card>
-        </>
+        <Card style={styles.summary}>
+          <Tally {...whole} />
+          <NewFindings purchaseIds={lastRound.ratedIds} />
+          <ReminderOffer />
+        </Card>
       )}
-      {counts.later > 0 && (
-        <Button kind="secondary" label={copy.rateLater(counts.later)} onPress={onTakeUpLater} />
+      {left > 0 && (
+        <Button
+          kind="secondary"
+          label={copy.rateLater(left)}
+          onPress={() => dispatch(takeUpCards('putOff'))}
+        />
+      )}
+      {left === 0 && setAside > 0 && (
+        <Card testID="set-aside">
+          <ListRow
+            icon="Archive"
+            label={copy.rateSetAside(setAside)}
+            note={copy.setAsideNote}
+            onPress={() => dispatch(takeUpCards('setAside'))}
+          />
+        </Card>
       )}
       {toUnlock > 0 ? (
         <>
@@ -83,6 +94,6 @@ export function CaughtUp({
 
 const styles = StyleSheet.create({
   middle: { justifyContent: 'center', flexBasis: 'auto' },
-  name: { flex: 1 },
   words: { alignItems: 'center', marginBottom: 8 },
+  summary: { gap: 16 },
 });

@@ -1,62 +1,57 @@
-import { useIsFocused } from 'expo-router';
 import {
   createContext,
   memo,
   useContext,
-  useImperativeHandle,
   useLayoutEffect,
   useMemo,
   useState,
   type ReactElement,
-  type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
-  type ComposedGesture,
+  type PanGesture,
 } from 'react-native-gesture-handler';
-import useLatestCallback from 'use-latest-callback';
 import { SPACE } from '@/constants/theme';
-import type { Outcome } from '@/rules/visit';
-import type { Verdict } from '@/types/vocabulary';
+import type { Move, Visit } from '@/rules/visit';
+import { answerCard } from '@/store/actions/review';
+import { useAppDispatch } from '@/store/hooks';
 import { claimTouches } from '@/utils/platform/claimTouches';
 import { usePrefersStillness } from '@/utils/platform/motion';
-import { TopCardContext } from './CardFront';
-import { dealCards } from './dealCards';
+import { TopCardContext, type TopCard } from './CardFront';
 import {
-  bringBack,
   createDeckGesture,
-  sendAway,
   showPlace,
   useDeckMotion,
+  type DeckMotion,
   type Direction,
 } from './deckMotion';
 import { MovingCard } from './MovingCard';
-import { useCurrentReview } from './useReview';
+import type { DeckCard } from './useDealtCards';
 
-const VERDICT_OF = { [-1]: 'regret', 0: 'neutral', 1: 'worth_it' } as const;
-const DIRECTION_OF = { regret: -1, neutral: 0, later: 0, worth_it: 1 } as const;
-
-export interface DeckHandle {
-  sendAway(outcome: Outcome, place: number): void;
-}
-
-interface Props {
-  ref: Ref<DeckHandle>;
-  /** A screen reader's action. */
-  onRate: (verdict: Verdict) => void;
+/** The side that the last card left by, or comes back from. */
+function directionOf(move: Move | undefined): Direction {
+  const act = move?.undid ?? move?.what;
+  if (act === 'regret') return -1;
+  return act === 'worth_it' || act === 'tipPassed' ? 1 : 0;
 }
 
 const CardsContext = createContext<ReactElement[]>([]);
 const Cards = (): ReactElement[] => useContext(CardsContext);
 
 /** The detector sets its handlers up again on every render, so the cards are passed around it. */
-const TouchArea = memo(function TouchArea({ gesture }: { gesture: ComposedGesture }): ReactElement {
+const TouchArea = memo(function TouchArea({
+  gesture,
+  motion,
+}: {
+  gesture: PanGesture;
+  motion: DeckMotion;
+}): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <GestureDetector gesture={gesture}>
-        <View ref={claimTouches} collapsable={false} style={styles.stack}>
+        <View ref={claimTouches(() => motion.touch.get())} collapsable={false} style={styles.stack}>
           <Cards />
         </View>
       </GestureDetector>
@@ -65,58 +60,50 @@ const TouchArea = memo(function TouchArea({ gesture }: { gesture: ComposedGestur
 });
 
 /** One gesture serves the whole deck, so the next card takes input without anything being attached. */
-export function Deck({ ref, onRate }: Props): ReactElement {
-  const review = useCurrentReview();
-  const { place, undone } = review;
-  const isAsking = review.regret !== undefined;
-  const isFocused = useIsFocused();
+export function Deck({ visit, cards }: { visit: Visit; cards: DeckCard[] }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { place, sheet } = visit;
+  const isAsking = sheet?.kind === 'regret';
+  const takesInput = !sheet;
+  const direction = directionOf(visit.move);
   const isStill = usePrefersStillness();
   const motion = useDeckMotion(place);
   const [releases, setReleases] = useState(0);
-  const onRelease = useLatestCallback((direction: Direction, releasedPlace: number): void => {
-    if (releasedPlace === place) review.decide(VERDICT_OF[direction]);
-    setReleases((count) => count + 1);
-  });
-  const [gesture] = useState(() => createDeckGesture(motion, onRelease));
+  const [gesture] = useState(() =>
+    createDeckGesture(motion, (side, releasedPlace) => {
+      dispatch(answerCard(releasedPlace, side > 0 ? 'worth_it' : 'regret'));
+      setReleases((count) => count + 1);
+    }),
+  );
 
   // After each release, even one that changed nothing, but not after every render: on a phone the
   // gesture runs ahead of React, and a render in between would bring the card that left back.
   useLayoutEffect(
-    () => showPlace(motion, place, isFocused && !isAsking),
-    [motion, place, isFocused, isAsking, releases],
-  );
-  useLayoutEffect(() => {
-    if (undone && !isStill) bringBack(motion, DIRECTION_OF[undone.outcome]);
-  }, [motion, undone, isStill]);
-  useImperativeHandle(
-    ref,
-    () => ({ sendAway: (outcome, from) => sendAway(motion, DIRECTION_OF[outcome], from) }),
-    [motion],
+    () => showPlace(motion, place, { direction, takesInput, isStill }),
+    [motion, place, direction, takesInput, isStill, releases],
   );
 
-  const cards = dealCards(review);
   const [readerPlace, setReaderPlace] = useState<number>();
   const top = useMemo(
-    () => ({
+    (): TopCard => ({
       place,
-      isFocused,
       isAsking,
       takesReader: place === readerPlace,
-      onRate(verdict: Verdict): void {
-        setReaderPlace(place + 1);
-        onRate(verdict);
+      isTap: () => motion.touch.get().isTap,
+      onAnswer(verdict, how) {
+        if (how?.byReader) setReaderPlace(place + 1);
+        dispatch(answerCard(place, verdict));
       },
     }),
-    [place, isFocused, isAsking, readerPlace, onRate],
+    [dispatch, motion, place, isAsking, readerPlace],
   );
+  const shown = cards.map(({ key, purchase, slot, ...card }) => (
+    <MovingCard key={key} place={card.place} {...slot} {...{ purchase, motion, isStill }} />
+  ));
   return (
     <TopCardContext value={top}>
-      <CardsContext
-        value={cards.reverse().map(({ key, ...card }) => (
-          <MovingCard key={key} {...card} motion={motion} isStill={isStill} />
-        ))}
-      >
-        <TouchArea gesture={gesture} />
+      <CardsContext value={shown.reverse()}>
+        <TouchArea gesture={gesture} motion={motion} />
       </CardsContext>
     </TopCardContext>
   );
@@ -124,5 +111,5 @@ export function Deck({ ref, onRate }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   root: { flex: 1, justifyContent: 'center', paddingBottom: SPACE.gap, zIndex: 1 },
-  stack: { flex: 1, maxHeight: 460 },
+  stack: { flex: 1, maxHeight: 520 },
 });

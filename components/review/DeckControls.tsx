@@ -1,48 +1,43 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { LessonOrPause } from '@/components/shared/LessonOrPause';
-import { Repeats } from '@/components/shared/Repeats';
 import { VERDICT_LOOKS, VERDICTS, type VerdictLook } from '@/components/shared/verdicts';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { ClearOfToasts } from '@/components/ui/ToastKeeper';
 import { common, RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
-import { CORNERS, SPACE } from '@/constants/theme';
-import type { Outcome } from '@/rules/visit';
+import { CORNERS, SPACE, TEXT_STEPS } from '@/constants/theme';
+import { CARDS_PER_ROUND, type Outcome, type TipSlot } from '@/rules/visit';
 import { useAppSelector } from '@/store/hooks';
-import { selectPurchase } from '@/store/selectors/purchases';
-import type { Tip } from '@/types/content';
+import { selectTipAt } from '@/store/selectors/review';
+import { goBack } from '@/utils/navigation';
 import { themed, useColors } from '@/utils/theme';
-
-interface ButtonsProps {
-  /** On the first visit, each button has its gesture under it. */
-  explains: boolean;
-  onPress: (outcome: Outcome) => void;
-  onEdit: () => void;
-}
 
 interface Choice extends VerdictLook {
   label: string;
-  gesture: string;
   onPress: () => void;
 }
 
 interface RowsProps {
   choices: Choice[];
-  explains: boolean;
+  /** On the first visit, the gestures are named under the buttons. */
+  gestures: string[] | false;
   /** The lesser buttons, above the choices. */
   children: ReactNode;
 }
 
 /** A tip and a purchase have the same rows, so that the cards keep their size and place. */
-function ButtonRows({ choices, explains, children }: RowsProps): ReactElement {
+function ButtonRows({ choices, gestures, children }: RowsProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <>
-      <Row style={styles.centered}>{children}</Row>
+    <ClearOfToasts style={styles.controls}>
+      <Row wrap gap={0} style={styles.lesser}>
+        {children}
+      </Row>
       <Row style={styles.even}>
         {choices.map(({ label, icon, tone, tint, onPress }) => (
           <Tappable
@@ -58,56 +53,90 @@ function ButtonRows({ choices, explains, children }: RowsProps): ReactElement {
           </Tappable>
         ))}
       </Row>
-      {explains && (
+      {gestures && (
         <Row>
-          {choices.map(({ gesture }) => (
-            <Text key={gesture} variant="tiny" color="textMuted" centered style={styles.gesture}>
+          {gestures.map((gesture) => (
+            <Text
+              key={gesture}
+              variant="caption"
+              color="textMuted"
+              centered
+              maxFontSizeMultiplier={TEXT_STEPS.hero.cap}
+              style={styles.gesture}
+            >
               {gesture}
             </Text>
           ))}
         </Row>
       )}
-    </>
+    </ClearOfToasts>
   );
 }
 
+interface Props {
+  explains: boolean;
+  onAnswer: (answer: Outcome | 'muted') => void;
+}
+
+interface PurchaseProps extends Props {
+  isMuted: boolean;
+  onEdit: () => void;
+  onUnmute: () => void;
+}
+
 /** The same for every purchase, so turning a card leaves them alone. */
-const PurchaseButtons = memo(function PurchaseButtons({
+export const PurchaseControls = memo(function PurchaseControls({
   explains,
-  onPress,
+  isMuted,
+  onAnswer,
   onEdit,
-}: ButtonsProps): ReactElement {
+  onUnmute,
+}: PurchaseProps): ReactElement {
   const choices = VERDICTS.map((verdict) => ({
     ...VERDICT_LOOKS[verdict],
     label: RATING_NAMES[verdict],
-    gesture: copy.gestures[verdict],
-    onPress: () => onPress(verdict),
+    onPress: () => onAnswer(verdict),
   }));
   return (
-    <ButtonRows choices={choices} explains={explains}>
+    <ButtonRows choices={choices} gestures={explains && VERDICTS.map((it) => copy.gestures[it])}>
       <Button kind="plain" icon="Pencil" label={common.edit} onPress={onEdit} />
-      <Button kind="plain" icon="Clock" label={copy.later} onPress={() => onPress('later')} />
+      <Button kind="plain" icon="Clock" label={copy.later} onPress={() => onAnswer('later')} />
+      {isMuted ? (
+        <Button
+          kind="plain"
+          icon="Bell"
+          label={copy.unmuteShort}
+          aria-label={copy.unmute}
+          onPress={onUnmute}
+        />
+      ) : (
+        <Button
+          kind="plain"
+          icon="BellOff"
+          label={copy.muteShort}
+          aria-label={copy.mute}
+          onPress={() => onAnswer('muted')}
+        />
+      )}
     </ButtonRows>
   );
 });
 
-interface TipProps {
-  tip: Tip;
-  explains: boolean;
-  onNext: () => void;
-}
+const STOP: Choice = { ...VERDICT_LOOKS.neutral, icon: 'Check', label: copy.stop, onPress: goBack };
 
-function TipButtons({ tip: { lessonId }, explains, onNext }: TipProps): ReactElement {
-  const next: Choice = {
+export function TipControls({ slot, explains, onAnswer }: Props & { slot: TipSlot }): ReactElement {
+  const { lessonId } = useAppSelector((state) => selectTipAt(state, slot));
+  const goOn: Choice = {
+    ...VERDICT_LOOKS.worth_it,
     icon: 'ChevronRight',
-    tone: 'accent',
-    tint: 'accentTint',
     label: copy.tipNext,
-    gesture: copy.gestures.tip,
-    onPress: onNext,
+    onPress: () => onAnswer('later'),
   };
   return (
-    <ButtonRows choices={[next]} explains={explains}>
+    <ButtonRows
+      choices={slot.after === CARDS_PER_ROUND ? [STOP, goOn] : [goOn]}
+      gestures={explains && [copy.gestures.tip]}
+    >
       <LessonOrPause
         kind="plain"
         lessonId={lessonId}
@@ -117,41 +146,15 @@ function TipButtons({ tip: { lessonId }, explains, onNext }: TipProps): ReactEle
   );
 }
 
-export interface ControlsProps extends ButtonsProps {
-  purchaseId: string;
-  tip: Tip | undefined;
-  onPassTip: () => void;
-}
-
-export const DeckControls = memo(function DeckControls({
-  purchaseId,
-  tip,
-  onPassTip,
-  ...buttons
-}: ControlsProps): ReactElement {
-  const purchase = useAppSelector((state) => selectPurchase(state, purchaseId));
-  return (
-    <Column gap={SPACE.tight} style={useStyles().controls}>
-      {tip ? (
-        <TipButtons tip={tip} explains={buttons.explains} onNext={onPassTip} />
-      ) : (
-        <>
-          {purchase && <Repeats purchase={purchase} />}
-          <PurchaseButtons {...buttons} />
-        </>
-      )}
-    </Column>
-  );
-});
-
 const useStyles = themed((colors) => ({
-  controls: { paddingBottom: SPACE.inCard },
-  centered: { justifyContent: 'center' },
+  controls: { gap: 6, paddingBottom: SPACE.gap },
+  // It reaches into the gutters, so that three buttons fit a narrow phone.
+  lesser: { justifyContent: 'center', marginHorizontal: -SPACE.gutter },
   even: { alignItems: 'stretch' },
   gesture: { flex: 1 },
   choice: {
     flex: 1,
-    minHeight: 68,
+    minHeight: 64,
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACE.tight,

@@ -6,11 +6,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RATING_NAMES } from '@/constants/copy/common';
 import { CORNERS, SPACE } from '@/constants/theme';
+import type { ShownPurchase } from '@/rules/merchants/shown';
 import { themed, useColors } from '@/utils/theme';
-import { PurchaseFace, TipFace } from './CardFaces';
-import { CardFront } from './CardFront';
-import type { DeckCard } from './dealCards';
 import { useCardStyle, useVerdictStyle, type DeckMotion } from './deckMotion';
+import { PurchaseFace } from './PurchaseFace';
+import { TipFace } from './TipFace';
 
 /** The alpha of the verdict's colour, which lies over the card so that no name covers its words. */
 const SEE_THROUGH = '24';
@@ -46,7 +46,12 @@ function VerdictWash({ motion, place, side }: WashProps): ReactElement {
   );
 }
 
-interface Props extends Omit<DeckCard, 'key'> {
+/** A tip's slot comes as plain numbers, so that a card is not rendered again as others turn. */
+interface Props {
+  place: number;
+  purchase?: ShownPurchase;
+  round?: number;
+  after?: number;
   motion: DeckMotion;
   isStill: boolean;
 }
@@ -54,7 +59,8 @@ interface Props extends Omit<DeckCard, 'key'> {
 export const MovingCard = memo(function MovingCard({
   place,
   purchase,
-  tip,
+  round = 0,
+  after = 0,
   motion,
   isStill,
 }: Props): ReactElement {
@@ -63,10 +69,11 @@ export const MovingCard = memo(function MovingCard({
     <Animated.View
       style={[StyleSheet.absoluteFill, styles.card, useCardStyle(motion, place, isStill)]}
     >
-      <CardFront place={place} isRateable={purchase !== undefined}>
-        {purchase && <PurchaseFace purchase={purchase} />}
-        {tip && <TipFace tip={tip} />}
-      </CardFront>
+      {purchase ? (
+        <PurchaseFace place={place} purchase={purchase} />
+      ) : (
+        <TipFace place={place} slot={{ round, after }} />
+      )}
       {purchase &&
         ([-1, 1] as const).map((side) => (
           <VerdictWash key={side} motion={motion} place={place} side={side} />

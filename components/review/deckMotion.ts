@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ViewStyle } from 'react-native';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   ReduceMotion,
   useAnimatedStyle,
@@ -10,14 +10,12 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { DURATIONS, TOUCH_TARGET } from '@/constants/theme';
-import { lastPress, type Press } from '@/utils/lastPress';
+import { DURATIONS } from '@/constants/theme';
 import { tick } from '@/utils/platform/haptics';
 
 // Every worklet of the app is here. They capture only numbers, shared values and stable callbacks.
-// Times come from `Date`: on iOS, each thread's `performance.now` reads a different clock.
 
-/** -1 is left, 1 is right and 0 is a tap. */
+/** -1 is left, 1 is right and 0 is neither. */
 export type Direction = -1 | 0 | 1;
 
 const COMMIT_DISTANCE = 100;
@@ -25,16 +23,30 @@ const FLICK_DISTANCE = 56;
 const FLICK_SPEED = 650;
 /** A finger that rested this long before lifting was not flicking. */
 const REST_MS = 100;
-const TAP_SLOP = 6;
-const TAP_GUARD_MS = DURATIONS.doubleTap;
-/** Counted from the start of the first tap, so it allows for that tap too. */
-const SAME_SPOT_GUARD_MS = DURATIONS.tap + DURATIONS.doubleTap;
+const TAP_SLOP = 8;
+const RETURN_SLOP = 12;
 const FLIGHT_DISTANCE = 620;
 const SUNK_BY = 24;
 const SHRUNK_BY = 0.06;
 const SPRING = { damping: 26, stiffness: 320, mass: 0.8 };
 /** Reduced motion is handled here, by fading, so the library must not skip the timing. */
 const FLIGHT = { duration: DURATIONS.sheet, reduceMotion: ReduceMotion.Never };
+
+interface Touch {
+  /** Where it began, and on which card. */
+  x: number;
+  y: number;
+  place: number;
+  /** Its reach to the left and to the right. */
+  least: number;
+  most: number;
+  /** When it last moved the card. */
+  movedAt: number;
+  /** One finger that has stayed where it landed. */
+  isTap: boolean;
+}
+
+const NEW_TOUCH: Touch = { x: 0, y: 0, place: 0, least: 0, most: 0, movedAt: 0, isTap: true };
 
 /**
  * Cards are told apart by their place in the visit. The dragged card and the leaving card have
@@ -47,11 +59,8 @@ export interface DeckMotion {
   dragX: SharedValue<number>;
   dragY: SharedValue<number>;
   flight: SharedValue<number>;
-  leaving: SharedValue<{ x: number; y: number; direction: number; at: number }>;
-  /** Where and when the touch began, and on which card. */
-  touch: SharedValue<Press & { place: number; least: number; most: number; movedAt: number }>;
-  /** The press of a control that came before the top card. */
-  openedBy: SharedValue<Press>;
+  leaving: SharedValue<{ x: number; y: number; direction: number }>;
+  touch: SharedValue<Touch>;
 }
 
 export function useDeckMotion(firstPlace: number): DeckMotion {
@@ -61,27 +70,24 @@ export function useDeckMotion(firstPlace: number): DeckMotion {
     dragX: useSharedValue(0),
     dragY: useSharedValue(0),
     flight: useSharedValue(1),
-    leaving: useSharedValue({ x: 0, y: 0, direction: 0, at: 0 }),
-    touch: useSharedValue({ x: 0, y: 0, at: 0, place: 0, least: 0, most: 0, movedAt: 0 }),
-    openedBy: useSharedValue(lastPress()),
+    leaving: useSharedValue({ x: 0, y: 0, direction: 0 }),
+    touch: useSharedValue(NEW_TOUCH),
   };
   return useState(values)[0];
 }
 
-/** Sends the top card away. A button calls it too, so it looks the same as a swipe. */
-export function sendAway(motion: DeckMotion, direction: number, place: number): void {
+function sendAway(motion: DeckMotion, direction: number): void {
   'worklet';
   motion.leaving.set({
     x: motion.dragX.get(),
     y: motion.dragY.get(),
     direction,
-    at: Date.now(),
   });
   motion.dragX.set(0);
   motion.dragY.set(0);
   motion.flight.set(0);
   motion.flight.set(withTiming(1, FLIGHT));
-  motion.top.set(place + 1);
+  motion.top.set(motion.top.get() + 1);
 }
 
 /** Whether a drag that ended here rates the card. `farthestBack` is its reach on the other side. */
@@ -97,42 +103,45 @@ function commits(
   const outward = speed * Math.sign(x);
   if (distance < Math.abs(y) || outward < -FLICK_SPEED) return false;
   if (distance >= COMMIT_DISTANCE) return true;
-  const wasBroughtBack = farthestBack > FLICK_DISTANCE || farthest - distance > TAP_SLOP * 2;
+  const wasBroughtBack = farthestBack > FLICK_DISTANCE || farthest - distance > RETURN_SLOP;
   return distance >= FLICK_DISTANCE && outward >= FLICK_SPEED && !wasBroughtBack;
 }
 
-/** Either way round, so that a clock that was set back does not hold off taps. */
-function isWithin(ms: number, one: number, other: number): boolean {
-  'worklet';
-  return Math.abs(one - other) < ms;
-}
-
+/** It takes only sideways drags, so a card that is too tall for its screen can be scrolled. */
 export function createDeckGesture(
   motion: DeckMotion,
-  onRelease: (direction: Direction, place: number) => void,
-): ComposedGesture {
-  const { top, isOpen, dragX, dragY, touch, leaving, openedBy } = motion;
+  onRelease: (side: -1 | 1, place: number) => void,
+): PanGesture {
+  const { top, isOpen, dragX, dragY, touch } = motion;
   // A button or Undo may change the card while a finger is down; that touch then counts for nothing.
   const isLive = (): boolean => {
     'worklet';
     return isOpen.get() === 1 && touch.get().place === top.get();
   };
-  const release = (direction: Direction): void => {
+  const release = (side: -1 | 1): void => {
     'worklet';
     const place = top.get();
     isOpen.set(0);
-    sendAway(motion, direction, place);
-    scheduleOnRN(onRelease, direction, place);
+    sendAway(motion, side);
+    scheduleOnRN(onRelease, side, place);
   };
 
-  const pan = Gesture.Pan()
+  return Gesture.Pan()
     .withTestId('deck-pan')
-    .minDistance(TAP_SLOP)
+    .activeOffsetX([-TAP_SLOP, TAP_SLOP])
     .maxPointers(1)
     .onBegin(({ absoluteX, absoluteY }) => {
       // Measured from here, since the library's own translation starts only once a drag is recognised.
-      const press = { x: absoluteX, y: absoluteY, at: Date.now() };
-      touch.set({ ...press, place: top.get(), least: 0, most: 0, movedAt: 0 });
+      touch.set({ ...NEW_TOUCH, x: absoluteX, y: absoluteY, place: top.get() });
+    })
+    .onTouchesDown(({ numberOfTouches }) => {
+      if (numberOfTouches > 1) touch.set({ ...touch.get(), place: NaN, isTap: false });
+    })
+    .onTouchesMove(({ allTouches: [finger] }) => {
+      const start = touch.get();
+      if (!start.isTap || !finger) return;
+      const distance = Math.hypot(finger.absoluteX - start.x, finger.absoluteY - start.y);
+      if (distance > TAP_SLOP) touch.set({ ...start, isTap: false });
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       if (!isLive()) return;
@@ -164,37 +173,26 @@ export function createDeckGesture(
         dragY.set(withSpring(0, SPRING));
       }
     });
-
-  const tap = Gesture.Tap()
-    .withTestId('deck-tap')
-    .maxDistance(TAP_SLOP)
-    .onTouchesDown(({ numberOfTouches }) => {
-      if (numberOfTouches > 1) touch.set({ ...touch.get(), place: NaN });
-    })
-    .onEnd((_event, wasTapped) => {
-      const { x, y, at, movedAt } = touch.get();
-      const opener = openedBy.get();
-      const isSecondTap =
-        isWithin(TAP_GUARD_MS, at, leaving.get().at) ||
-        (isWithin(SAME_SPOT_GUARD_MS, at, opener.at) &&
-          Math.hypot(x - opener.x, y - opener.y) < TOUCH_TARGET);
-      // The library reports a finger that lands during a drag as a tap of its own.
-      if (wasTapped && isLive() && movedAt === 0 && !isSecondTap) release(0);
-    });
-  return Gesture.Race(pan, tap);
 }
 
-/** Brings the motion in line with the visit. */
-export function showPlace(motion: DeckMotion, place: number, takesInput: boolean): void {
+/** Brings the motion in line with the visit. A button thus sends a card off just as a swipe does. */
+export function showPlace(
+  motion: DeckMotion,
+  place: number,
+  {
+    direction,
+    takesInput,
+    isStill,
+  }: { direction: Direction; takesInput: boolean; isStill: boolean },
+): void {
+  const shown = motion.top.get();
+  if (place > shown) sendAway(motion, direction);
+  if (place < shown && !isStill) {
+    motion.dragX.set(direction * COMMIT_DISTANCE * 2);
+    motion.dragX.set(withTiming(0, { duration: DURATIONS.sheet }));
+  }
   motion.top.set(place);
   motion.isOpen.set(takesInput ? 1 : 0);
-  motion.openedBy.set(lastPress());
-}
-
-/** Slides the top card in from the side that it left by. */
-export function bringBack(motion: DeckMotion, direction: Direction): void {
-  motion.dragX.set(direction * COMMIT_DISTANCE * 2);
-  motion.dragX.set(withTiming(0, { duration: DURATIONS.sheet }));
 }
 
 type Style = ReturnType<typeof useAnimatedStyle<ViewStyle>>;

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chips';
+import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { Sheet, type CloseSheet } from '@/components/ui/Sheet';
 import { common, MOOD_NAMES, TRIGGER_NAMES } from '@/constants/copy/common';
-import { regretCopy as copy } from '@/constants/copy/purchases';
+import { regretCopy as copy } from '@/constants/copy/review';
 import type { Purchase } from '@/rules/records';
 import { tagRegret } from '@/store/actions/purchases';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -13,10 +14,11 @@ import { MOODS, TRIGGERS } from '@/types/vocabulary';
 import { dotted } from '@/utils/format/dotted';
 import { priceText } from '@/utils/format/prices';
 import { tick } from '@/utils/platform/haptics';
+import { useNoteDraft } from './useNoteDraft';
 
 interface Props {
   purchase: Purchase;
-  /** Closes by itself once a mood and a trigger are chosen. */
+  /** Closes by itself once a mood and a trigger are chosen, unless a note is being added. */
   closesWhenFull?: boolean;
   /** Shown before the purchase's name, such as its place in a run of them. */
   note?: string;
@@ -26,24 +28,33 @@ interface Props {
   onClosed: () => void;
 }
 
-/** The regret is already stored, and each chip is stored as it is tapped, so any way out keeps all. */
+/** The regret is already stored, and the rest is stored as it is given, so any way out keeps all. */
 export function RegretSheet({
   purchase: opened,
   closesWhenFull,
   note,
   onUndo,
-  onFinished,
   onClosed,
+  onFinished = onClosed,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const purchase = useAppSelector((state) => selectPurchase(state, opened.id)) ?? opened;
   const { mood, trigger } = purchase;
+  const { save, ...draft } = useNoteDraft(purchase);
+  const [noteCall, callNote] = useState<object>();
+  const closesItself = closesWhenFull && !noteCall;
 
+  const savingNote = (next: () => void) => (): void => {
+    save();
+    next();
+  };
+  const finish = (close: CloseSheet): void =>
+    draft.error ? callNote({}) : close(savingNote(onFinished));
   const choose = (change: Pick<Purchase, 'mood' | 'trigger'>, close: CloseSheet): void => {
     tick();
     dispatch(tagRegret(purchase.id, change));
     const tags = { mood, trigger, ...change };
-    if (closesWhenFull && tags.mood && tags.trigger) close(onFinished);
+    if (closesItself && tags.mood && tags.trigger) close(onFinished, { byItself: true });
   };
 
   return (
@@ -51,7 +62,11 @@ export function RegretSheet({
       testID="regret-sheet"
       title={copy.title}
       subtitle={dotted(note, priceText(purchase), purchase.merchant)}
-      onClosed={onClosed}
+      // In the header, where the keyboard cannot cover it.
+      action={(close) =>
+        !closesItself && <Button label={common.done} onPress={() => finish(close)} />
+      }
+      onClosed={savingNote(onClosed)}
     >
       {(close) => (
         <>
@@ -71,15 +86,31 @@ export function RegretSheet({
             chosen={trigger}
             onChoose={(value) => choose({ trigger: value === trigger ? null : value }, close)}
           />
-          <Row wrap>
-            {onUndo && (
-              <Button kind="plain" icon="Undo2" label={common.undo} onPress={() => close(onUndo)} />
-            )}
-            {closesWhenFull && (
-              <Button grow kind="secondary" label={common.skip} onPress={() => close(onFinished)} />
-            )}
-            <Button grow label={common.done} onPress={() => close(onFinished)} />
-          </Row>
+          {noteCall ? (
+            <Field
+              testID="regret-note"
+              label={copy.note}
+              placeholder={copy.noteExample}
+              multiline
+              call={noteCall}
+              {...draft}
+            />
+          ) : (
+            <Row wrap>
+              {onUndo && (
+                <Button
+                  kind="plain"
+                  icon="Undo2"
+                  label={common.undo}
+                  onPress={() => close(onUndo)}
+                />
+              )}
+              <Button grow kind="secondary" label={copy.addNote} onPress={() => callNote({})} />
+              {closesItself && (
+                <Button grow kind="secondary" label={common.skip} onPress={() => finish(close)} />
+              )}
+            </Row>
+          )}
         </>
       )}
     </Sheet>

@@ -1,14 +1,17 @@
 import { common } from '@/constants/copy/common';
 import { purchasesCopy } from '@/constants/copy/purchases';
 import type { Purchase } from '@/rules/records';
-import { deleteRecord } from '@/store/actions/write';
+import { deleteWithTwin } from '@/store/actions/twins';
 import { UNDO_MS } from '@/store/queue';
+import { selectHasCardOnTop } from '@/store/selectors/review';
 import type { Thunk } from '@/store/types';
 import { showToast } from '@/utils/toast';
 
 export function deletePurchase({ id, merchant }: Purchase): Thunk {
-  return (dispatch) => {
-    const undo = dispatch(deleteRecord('purchase', id));
+  return (dispatch, getState) => {
+    const undo = dispatch(deleteWithTwin(id));
+    // The cards have an Undo of their own, which lasts the whole visit.
+    if (selectHasCardOnTop(getState())) return;
     showToast(purchasesCopy.deleted(merchant), {
       action: { label: common.undo, onPress: undo },
       lasts: UNDO_MS,

@@ -1,34 +1,48 @@
 import { Stack } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
-import { device } from '@/services/device';
-import { useAppSelector } from '@/store/hooks';
-import { selectCurrency } from '@/store/selectors/settings';
-import { priceText } from '@/utils/format/prices';
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
+import { closeDeck } from '@/store/actions/review';
+import { useAppDispatch } from '@/store/hooks';
 import type { LazyCode } from '@/utils/lazyCode';
-import { screenLayout } from './WhileFocused';
+import { UntilCovered, WhileFocused } from './WhileFocused';
 
 /** Soon enough to be there for the first tap, and before a browser can go offline. */
 const PRELOAD_AFTER_MS = 150;
 const MODAL = { presentation: 'fullScreenModal' } as const;
+const TABS = '(tabs)';
+const CARDS = 'review';
+
+const screenLayout: ComponentProps<typeof Stack>['screenLayout'] = ({
+  route,
+  navigation,
+  children,
+}) => (
+  <UntilCovered navigation={navigation}>
+    {route.name === TABS ? children : <WhileFocused>{children}</WhileFocused>}
+  </UntilCovered>
+);
 
 export function Navigator({ preload }: { preload: LazyCode<unknown>[] }): ReactElement {
-  const currency = useAppSelector(selectCurrency);
+  const dispatch = useAppDispatch();
   useEffect(() => {
-    const timer = setTimeout(() => {
-      // The first price loads the locale's data and the first id its library. Both take frames.
-      device.newId();
-      priceText({ amountMinor: 0, currency });
-      // After a failure, the screen that needs the code tries again and shows it.
-      void Promise.allSettled(preload.map((code) => code.load()));
-    }, PRELOAD_AFTER_MS);
+    // After a failure, the screen that needs the code tries again and shows it.
+    const load = (): void => void Promise.allSettled(preload.map((code) => code.load()));
+    const timer = setTimeout(load, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [preload, currency]);
+  }, [preload]);
   return (
-    <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-      <Stack.Screen name="(tabs)" />
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
+      screenListeners={{
+        state({ data: { state } }) {
+          if (!state.routes.some(({ name }) => name === CARDS)) dispatch(closeDeck());
+        },
+      }}
+    >
+      <Stack.Screen name={TABS} />
       {/* iOS swipes back from anywhere on the screen, in the same direction as "worth it". */}
       <Stack.Screen
-        name="review"
+        name={CARDS}
         options={{ gestureEnabled: false, fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="pause" options={MODAL} />

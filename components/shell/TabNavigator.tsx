@@ -1,12 +1,12 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { common } from '@/constants/copy/common';
 import { themed } from '@/utils/theme';
-import { screenLayout } from './WhileFocused';
+import { WhileFocused } from './WhileFocused';
 
 const TABS: { name: string; label: string; icon: IconName }[] = [
   { name: 'index', label: common.tabs.home, icon: 'House' },
@@ -41,6 +41,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
     </View>
   );
 }
+
+const screenLayout: ComponentProps<typeof Tabs>['screenLayout'] = ({
+  route,
+  navigation,
+  children,
+}) => {
+  const { routes, index } = navigation.getState();
+  return <WhileFocused isOtherTab={routes[index]?.key !== route.key}>{children}</WhileFocused>;
+};
 
 export function TabNavigator(): ReactElement {
   return (

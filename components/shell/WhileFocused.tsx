@@ -1,61 +1,69 @@
-import { legacy_createStore as createStore, type Store } from '@reduxjs/toolkit';
-import { useNavigation } from 'expo-router';
-import { useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Provider, useStore } from 'react-redux';
-import { SETTLE_MS, useIsPrepared } from '@/utils/preparedScreens';
-import { useAfterPaint } from '@/utils/useAfterPaint';
+import { createAction } from '@reduxjs/toolkit';
+import { useIsFocused } from 'expo-router';
+import {
+  Activity,
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Platform } from 'react-native';
+import { useAppDispatch } from '@/store/hooks';
 
-interface Focus {
-  isFocused(): boolean;
-  addListener(event: 'focus', listener: () => void): () => void;
+type Transition = 'transitionStart' | 'transitionEnd';
+
+interface Transitions {
+  addListener(
+    type: Transition,
+    listener: (event: { data: { closing: boolean } }) => void,
+  ): () => void;
 }
 
-/** Dispatches to the real store, but shows its state only as of the last `catchUp`. */
-function laggingView(store: Store): Store & { catchUp(): void } {
-  const shown = createStore(() => store.getState());
-  return {
-    ...shown,
-    dispatch: store.dispatch,
-    catchUp: () => void shown.dispatch({ type: 'caughtUp' }),
-  };
+const screenShown = createAction('screenShown');
+
+/** A phone shows a screen without the focus while another slides over it, or is swiped off it. */
+const OnDisplayContext = createContext(false);
+
+export function UntilCovered({
+  navigation,
+  children,
+}: {
+  navigation: Transitions;
+  children: ReactNode;
+}): ReactElement {
+  const [isOnDisplay, setIsOnDisplay] = useState(Platform.OS !== 'web');
+  useEffect(() => {
+    const stops = [
+      navigation.addListener(
+        'transitionStart',
+        ({ data }) => !data.closing && setIsOnDisplay(true),
+      ),
+      navigation.addListener('transitionEnd', ({ data }) => setIsOnDisplay(!data.closing)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [navigation]);
+  return <OnDisplayContext value={isOnDisplay}>{children}</OnDisplayContext>;
 }
 
 /**
- * Keeps hidden screens from slowing the one in sight. A covered screen keeps the state it last saw
- * until it is back. A prepared one mounts in the background and catches up between changes.
+ * Keeps hidden screens from slowing the one in sight. A hidden screen keeps its state but not its
+ * effects, so it hears nothing from the store. A navigator must not be hidden: it needs its effects.
  */
-function WhileFocused({ children }: { children: ReactNode }): ReactElement {
-  const store = useStore();
-  const navigation = useNavigation<Focus>();
-  const isPrepared = useIsPrepared();
-  const isWaitOver = useAfterPaint(isPrepared, false);
-  const view = useMemo(() => laggingView(store), [store]);
-
-  useLayoutEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const follow = (): void => {
-      clearTimeout(timer);
-      if (navigation.isFocused()) view.catchUp();
-      else if (isPrepared) timer = setTimeout(view.catchUp, SETTLE_MS);
-    };
-    follow();
-    const stops = [store.subscribe(follow), navigation.addListener('focus', follow)];
-    return () => {
-      clearTimeout(timer);
-      for (const stop of stops) stop();
-    };
-  }, [store, view, navigation, isPrepared]);
-
-  return (
-    <Provider store={view}>
-      {(!isPrepared || isWaitOver) && children}
-      {/* The page's style sheet finds a prepared screen by this. */}
-      {isPrepared && <View id="prepared-screen" />}
-    </Provider>
-  );
-}
-
-export function screenLayout({ children }: { children: ReactNode }): ReactElement {
-  return <WhileFocused>{children}</WhileFocused>;
+export function WhileFocused({
+  isOtherTab = false,
+  children,
+}: {
+  isOtherTab?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const isOnDisplay = useContext(OnDisplayContext) && !isOtherTab;
+  const isShown = useIsFocused() || isOnDisplay;
+  // React subscribes the screen again, but does not look for changes that it missed. Any action does.
+  useEffect(() => {
+    if (isShown) dispatch(screenShown());
+  }, [dispatch, isShown]);
+  return <Activity mode={isShown ? 'visible' : 'hidden'}>{children}</Activity>;
 }

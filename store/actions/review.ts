@@ -1,96 +1,88 @@
-import { TIPS } from '@/data/tips';
 import { withTipSeen } from '@/rules/tips';
-import {
-  advance,
-  ratedCards,
-  refreshVisit,
-  stepBack,
-  type HandledCard,
-  type Outcome,
-} from '@/rules/visit';
+import { stillStands, type Reversals } from '@/rules/undo';
+import * as visits from '@/rules/visit';
+import type { Outcome, Pile, Visit } from '@/rules/visit';
 import { preferencesChanged } from '../events';
-import { selectPurchase, selectUnrated } from '../selectors/purchases';
-import { selectNewVisit } from '../selectors/review';
+import { selectPurchase } from '../selectors/purchases';
+import { selectNextTip, selectPile, selectVisit } from '../selectors/review';
+import { findEntity } from '../tables';
 import type { Thunk } from '../types';
 import { visitChanged } from '../visitReducer';
+import { muteMerchant } from './merchants';
 import { ratePurchase } from './purchases';
-import { updateRecord } from './write';
+import { releaseDeletes, undoDelete, updateRecord } from './write';
 
+/** Starts a visit, unless one is under way. */
 export function openDeck(): Thunk {
-  return (dispatch, getState) => void dispatch(visitChanged(selectNewVisit(getState())));
+  return (dispatch, getState) => void dispatch(visitChanged(selectVisit(getState())));
 }
 
 export function closeDeck(): Thunk {
-  return (dispatch) => void dispatch(visitChanged(null));
-}
-
-export function refreshDeck({ holdTop }: { holdTop: boolean }): Thunk {
   return (dispatch, getState) => {
-    const { visit } = getState();
-    if (visit) dispatch(visitChanged(refreshVisit(visit, selectUnrated(getState()), holdTop)));
+    if (!getState().visit) return;
+    dispatch(visitChanged(null));
+    dispatch(releaseDeletes());
   };
 }
 
-/** Starts a visit, or goes on with one after an edit, which may have deleted its top card. */
-export function resumeDeck(): Thunk {
-  return (dispatch, getState) =>
-    dispatch(getState().visit ? refreshDeck({ holdTop: false }) : openDeck());
-}
-
-/** Deals again the cards that were put off. It is the same visit, for Undo and for the summary. */
-export function takeUpPostponed(): Thunk {
+export function changeVisit(change: (visit: Visit, pile: Pile) => Visit): Thunk {
   return (dispatch, getState) => {
-    const { visit } = getState();
-    if (!visit) return;
-    const rated = { ...visit, handled: ratedCards(visit.handled) };
-    dispatch(visitChanged(refreshVisit(rated, selectUnrated(getState()), false)));
+    const state = getState();
+    if (!state.visit) return;
+    const visit = change(state.visit, selectPile(state));
+    const slot = visits.emptySlot(visit);
+    if (!slot) return void dispatch(visitChanged(visit));
+    const tip = selectNextTip(state);
+    dispatch(visitChanged(visits.withTip(visit, slot, tip)));
+    dispatch(
+      preferencesChanged({ seenTips: withTipSeen(state.saved.preferences.seenTips, tip.id) }),
+    );
   };
 }
 
 /**
- * Rates the top card or puts it off. It names the purchase it means, so a gesture that is reported
- * twice cannot reach the next card. Says whether the purchase took the outcome.
+ * Answers the top card; any answer passes a tip. It names the place that it means, so a gesture
+ * that is reported twice or late cannot reach the next card.
  */
-export function handleCard(id: string, outcome: Outcome): Thunk<boolean> {
+export function answerCard(place: number, answer: Outcome | 'muted'): Thunk {
   return (dispatch, getState) => {
     const { visit } = getState();
-    if (!visit || visit.showsTip || visit.cards[0]?.id !== id) return false;
-    const before = selectPurchase(getState(), id);
-    if (before && outcome !== 'later') dispatch(ratePurchase(id, outcome));
-    dispatch(visitChanged(advance(visit, before && { before, outcome })));
-    return before !== undefined;
+    if (visit?.place !== place || visit.sheet) return;
+    const card = visits.onTop(visit)?.purchase;
+    const purchase = card && selectPurchase(getState(), card.id);
+    if (!purchase || answer === 'later') dispatch(changeVisit(visits.pass));
+    else if (answer === 'muted') dispatch(muteMerchant(purchase.merchantId, true));
+    else dispatch(ratePurchase(purchase.id, answer));
   };
 }
 
-export function dismissTip(): Thunk {
-  return (dispatch, getState) => {
-    const { visit } = getState();
-    if (visit?.showsTip) dispatch(visitChanged({ ...visit, showsTip: false }));
-  };
+export function takeUpCards(which: 'putOff' | 'setAside'): Thunk {
+  return changeVisit((visit, pile) => visits.takeUp(visit, which === 'setAside', pile));
 }
 
-export function markTipSeen(tipId: string): Thunk {
-  return (dispatch, getState) => {
-    const { seenTips } = getState().saved.preferences;
-    dispatch(preferencesChanged({ seenTips: withTipSeen(TIPS, seenTips, tipId) }));
-  };
+export function showSheet(sheet: Visit['sheet']): Thunk {
+  return changeVisit((visit) => visits.withSheet(visit, sheet));
 }
 
-/** Returns the last card to the top with the rating it had. Gives what was taken back. */
-export function undoCard(): Thunk<HandledCard | undefined> {
+/** Takes back all of a step's writes, or none if one of them has been overtaken. */
+function reverse({ edits, deletes }: Reversals): Thunk<boolean> {
   return (dispatch, getState) => {
-    const { visit } = getState();
-    const last = visit?.handled.at(-1);
-    if (!visit || !last) return undefined;
-    const { id, rating, mood, trigger, ratedAt } = last.before;
-    if (last.outcome !== 'later') {
-      dispatch(updateRecord('purchase', id, () => ({ rating, mood, trigger, ratedAt })));
+    const { tables } = getState().saved;
+    if (!edits.every((edit) => stillStands(edit, findEntity(tables, edit.kind, edit.id))))
+      return false;
+    if (!deletes.every((held) => dispatch(undoDelete(held)))) return false;
+    for (const { kind, id, found } of edits) {
+      dispatch(updateRecord(kind, id, () => found, { isUndo: true }));
     }
-    const returned = selectPurchase(getState(), id);
-    dispatch(visitChanged(stepBack(visit, returned)));
-    // The card that was on top may have been held there after it was rated or deleted elsewhere.
-    const covered = visit.cards[0] && selectPurchase(getState(), visit.cards[0].id);
-    if (covered?.rating !== 'unrated') dispatch(refreshDeck({ holdTop: returned !== undefined }));
-    return returned ? last : dispatch(undoCard());
+    return true;
+  };
+}
+
+export function undoStep(): Thunk {
+  return (dispatch, getState) => {
+    const step = getState().visit?.steps.at(-1);
+    if (!step) return;
+    const wasReversed = dispatch(reverse(step));
+    dispatch(changeVisit((visit, pile) => visits.stepBack(visit, wasReversed, pile)));
   };
 }

@@ -3,7 +3,8 @@ import { stampAfter } from '@/rules/merge';
 import type { DataByKind, WritableKind } from '@/rules/records';
 import { dataOf, differingFields } from '@/rules/records/entity';
 import { withAction } from '@/rules/streak';
-import type { Change, Edit } from '@/rules/wire';
+import { reversalOfDelete, type DeleteReversal } from '@/rules/undo';
+import type { Edit } from '@/rules/wire';
 import { toBundle } from '@/services/storage/bundles';
 import type { QueuedWrite, Tables } from '@/services/storage/state';
 import { deletesReleased, writeWithdrawn, written } from '../events';
@@ -42,10 +43,7 @@ function stamped(tables: Tables, draft: Draft, now: number): Edit<WritableKind> 
   return { ...draft, updatedAt: stampAfter(findEntity(tables, draft.kind, draft.id), now) };
 }
 
-function commit(
-  draft: Draft & Pick<QueuedWrite, 'isPinned'>,
-  { isDailyAction, isUndo }: WriteOptions = {},
-): Thunk<QueuedWrite[]> {
+function commit(draft: Draft, { isDailyAction, isUndo }: WriteOptions = {}): Thunk<QueuedWrite[]> {
   return (dispatch, getState, { device }) => {
     const { tables, queue } = getState().saved;
     const now = device.now();
@@ -63,7 +61,7 @@ function commit(
         order: nextOrder(queue, now) + index,
         ...(each.data === null && { heldUntil: now + HOLD_MS }),
       }));
-    if (writes.length > 0) dispatch(written({ writes, now, isUndo }));
+    if (writes.length > 0) dispatch(written({ writes, now }));
     return writes;
   };
 }
@@ -117,27 +115,8 @@ export function updateRecord<K extends WritableKind>(
   };
 }
 
-export interface HeldDelete {
-  writeId: string;
-  restore: Change;
-}
-
-/** Deletes a record and holds that back: until `releaseDeletes`, or unpinned for a few seconds. */
-export function holdDelete(
-  kind: WritableKind,
-  id: string,
-  isPinned: boolean = true,
-): Thunk<HeldDelete | undefined> {
-  return (dispatch, getState) => {
-    const entity = findEntity(getState().saved.tables, kind, id);
-    if (!entity) return undefined;
-    const [{ writeId }] = dispatch(commit({ kind, id, data: null, isPinned })) as [QueuedWrite];
-    return { writeId, restore: { kind, id, updatedAt: entity.updatedAt, data: dataOf(entity) } };
-  };
-}
-
 /** Says whether the delete was still held. */
-export function undoDelete(held: HeldDelete): Thunk<boolean> {
+export function undoDelete(held: DeleteReversal): Thunk<boolean> {
   return (dispatch, getState, { device }) => {
     const isStillHeld = getState().saved.queue.some(
       (write) => write.writeId === held.writeId && isHeld(write, device.now()),
@@ -157,9 +136,11 @@ export function releaseDeletes(): Thunk {
 
 /** Gives the way to undo it, which works until the delete is sent. */
 export function deleteRecord(kind: WritableKind, id: string): Thunk<() => void> {
-  return (dispatch) => {
-    const held = dispatch(holdDelete(kind, id, false));
-    return () => void (held && dispatch(undoDelete(held)));
+  return (dispatch, getState) => {
+    const entity = findEntity(getState().saved.tables, kind, id);
+    if (!entity) return () => undefined;
+    const [{ writeId }] = dispatch(commit({ kind, id, data: null })) as [QueuedWrite];
+    return () => void dispatch(undoDelete(reversalOfDelete(kind, entity, writeId)));
   };
 }
 

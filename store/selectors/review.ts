@@ -1,16 +1,26 @@
 import { TIPS } from '@/data/tips';
-import { chooseTip, recentTriggers } from '@/rules/tips';
-import { startVisit, type Visit } from '@/rules/visit';
+import { factsOf, type CardFacts } from '@/rules/cardFacts';
+import { addToList } from '@/rules/imports/pairUp';
+import type { ShownPurchase } from '@/rules/merchants/shown';
+import { newestFirst } from '@/rules/purchases';
+import { chooseTip, latestTagged, recentTriggers } from '@/rules/tips';
+import { onTop, slotKey, startVisit, type Pile, type TipSlot, type Visit } from '@/rules/visit';
 import {
+  firstAmong,
   firstRememberedDay,
+  isSetAside,
   laterDay,
   newestBankDay,
   waitingAmong,
   type Waiting,
 } from '@/rules/waiting';
+import { partOf } from '@/services/storage/parts';
 import type { Tip } from '@/types/content';
-import { selectPurchaseParts, selectPurchases, selectUnrated } from './purchases';
+import type { RootState } from '../types';
+import { selectPurchaseParts } from './purchases';
 import { byPart, memoised, type Selector } from './records';
+
+// A rating changes one part of the purchases, and nothing here reads the other parts again.
 
 const selectRememberedFrom = memoised([byPart(selectPurchaseParts, newestBankDay)], (days) =>
   firstRememberedDay(days.reduce(laterDay)),
@@ -27,12 +37,44 @@ function countOf(list: keyof Waiting): Selector<number> {
 export const selectToRateCount = countOf('toRate');
 export const selectSetAsideCount = countOf('setAside');
 
-export const selectNewVisit: Selector<Visit> = memoised([selectUnrated], startVisit);
+export const selectPile: Selector<Pile> = memoised(
+  [selectPurchaseParts, selectWaitingParts, selectRememberedFrom],
+  (parts, waiting, rememberedFrom): Pile => ({
+    find: (id) => parts[partOf('purchase', id)]?.find((purchase) => purchase.id === id),
+    isWaiting: (purchase, { takesSetAside }) =>
+      purchase.rating === 'unrated' && (takesSetAside || !isSetAside(purchase, rememberedFrom)),
+    newest(count, { takesSetAside }, isWanted) {
+      const lists = waiting.map(({ toRate }) => toRate);
+      if (takesSetAside) lists.push(...waiting.map(({ setAside }) => setAside));
+      return firstAmong(lists, count, newestFirst, isWanted);
+    },
+  }),
+);
+
+const selectNewVisit = memoised([selectPile], startVisit);
 
 /** The visit under way, or else the one that opening the deck would start. */
 export const selectVisit: Selector<Visit> = (state) => state.visit ?? selectNewVisit(state);
 
+export const selectHasCardOnTop: Selector<boolean> = ({ visit }) =>
+  visit !== null && onTop(visit)?.purchase !== undefined;
+
 export const selectNextTip: Selector<Tip> = memoised(
-  [(state) => state.saved.preferences.seenTips, selectPurchases],
-  (seen, purchases) => chooseTip(TIPS, seen, recentTriggers(purchases)),
+  [(state) => state.saved.preferences.seenTips, byPart(selectPurchaseParts, latestTagged)],
+  (seen, tagged) => chooseTip(TIPS, seen, recentTriggers(tagged)),
 );
+
+export function selectTipAt(state: RootState, slot: TipSlot): Tip {
+  return selectVisit(state).tips[slotKey(slot)] ?? selectNextTip(state);
+}
+
+const selectPartsByMerchant = byPart(selectPurchaseParts, (part) => {
+  const byMerchant = new Map<string, ShownPurchase[]>();
+  for (const purchase of part) addToList(byMerchant, purchase.merchantId, purchase);
+  return byMerchant;
+});
+
+export function selectCardFacts(state: RootState, purchase: ShownPurchase): CardFacts {
+  const lists = selectPartsByMerchant(state).map((part) => part.get(purchase.merchantId) ?? []);
+  return factsOf(purchase, ([] as ShownPurchase[]).concat(...lists));
+}

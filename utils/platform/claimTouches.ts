@@ -1,5 +1,13 @@
 import type { RefCallback } from 'react';
-import type { View } from 'react-native';
+import type { View, ViewStyle } from 'react-native';
 
-/** A ref for a view whose drags are the app's alone. Only a browser needs telling. */
-export const claimTouches: RefCallback<View> = () => undefined;
+/** Tells whether the latest touch stayed where it landed, and when it last dragged anything. */
+export type ReadTouch = () => { isTap: boolean; movedAt: number };
+
+// Only a browser has gestures of its own to keep away from a view.
+
+export const SCROLLS_UPRIGHT_ONLY: ViewStyle = {};
+
+export function claimTouches(_readTouch: ReadTouch): RefCallback<View> | undefined {
+  return undefined;
+}

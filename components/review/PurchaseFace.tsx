@@ -1,0 +1,150 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { Repeats } from '@/components/shared/Repeats';
+import { SamePurchase } from '@/components/shared/SamePurchase';
+import { CategoryTile } from '@/components/ui/CategoryTile';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Badge } from '@/components/ui/Marks';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text, type TextVariant } from '@/components/ui/Text';
+import { CATEGORY_NAMES, common } from '@/constants/copy/common';
+import { purchasesCopy } from '@/constants/copy/purchases';
+import { reviewCopy as copy } from '@/constants/copy/review';
+import { SPACE, TEXT_STEPS } from '@/constants/theme';
+import type { CardFacts } from '@/rules/cardFacts';
+import { monthStart } from '@/rules/days';
+import type { ShownPurchase } from '@/rules/merchants/shown';
+import { showSheet } from '@/store/actions/review';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
+import { selectPossibleTwin, selectUncountedRepeats } from '@/store/selectors/imports';
+import { selectAccountName } from '@/store/selectors/purchases';
+import { selectToday } from '@/store/selectors/records';
+import { selectCardFacts } from '@/store/selectors/review';
+import type { Day } from '@/types/values';
+import { monthName, whenText } from '@/utils/format/dates';
+import { dotted } from '@/utils/format/dotted';
+import { priceText } from '@/utils/format/prices';
+import { themed } from '@/utils/theme';
+import { CardFront, CardText, useTopCard } from './CardFront';
+import { useIsShort } from './useIsShort';
+
+const LONG_NAME = 36;
+
+function nameVariant({ length }: string, isShort: boolean): TextVariant {
+  if (length <= LONG_NAME) return 'subtitle';
+  return isShort ? 'control' : 'amount';
+}
+
+function factTexts({ placeInMonth: place, usual }: CardFacts, date: Day, today: Day): string[] {
+  const inMonth =
+    date >= monthStart(today) ? copy.placeThisMonth(place) : copy.placeIn(place, monthName(date));
+  return [...(place > 1 ? [inMonth] : []), ...(usual ? [copy.usually(priceText(usual))] : [])];
+}
+
+interface Props {
+  place: number;
+  purchase: ShownPurchase;
+}
+
+function Note({ place, purchase }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const styles = useStyles();
+  return (
+    <Tappable
+      testID={useTopCard().place === place ? 'card-note' : undefined}
+      accessibilityHint={copy.noteHint}
+      onPress={() => dispatch(showSheet({ kind: 'note', purchase }))}
+      style={styles.note}
+    >
+      <Icon name="StickyNote" size={16} />
+      <Text
+        variant="caption"
+        numberOfLines={2}
+        maxFontSizeMultiplier={TEXT_STEPS.label.cap}
+        style={styles.noteText}
+      >
+        {purchase.note}
+      </Text>
+    </Tappable>
+  );
+}
+
+export const PurchaseFace = memo(function PurchaseFace({ place, purchase }: Props): ReactElement {
+  const { id, merchant, category, date, note, demo, countedRepeats, bankText, refundedOn } =
+    purchase;
+  const styles = useStyles();
+  const store = useAppStore();
+  const isShort = useIsShort();
+  const today = useAppSelector(selectToday);
+  const account = useAppSelector((state) => selectAccountName(state, purchase.accountId));
+  const asks = useAppSelector((state) =>
+    Boolean(selectPossibleTwin(state, id) ?? selectUncountedRepeats(state, id)),
+  );
+  // Worked out as the card is dealt: no rating changes them.
+  const facts = useMemo(
+    () => factTexts(selectCardFacts(store.getState(), purchase), purchase.date, today),
+    [store, purchase, today],
+  );
+  const hasFooter = Boolean(note) || asks;
+  const isCrowded = asks || (isShort && (hasFooter || merchant.length > LONG_NAME));
+  const footer = hasFooter && (
+    <>
+      {Boolean(note) && <Note place={place} purchase={purchase} />}
+      <Repeats purchase={purchase} />
+      <SamePurchase purchase={purchase} onlyAsks />
+    </>
+  );
+  return (
+    <CardFront place={place} isRateable footer={footer}>
+      {!isCrowded && <CategoryTile category={category} size={isShort ? 40 : 56} />}
+      <CardText variant={nameVariant(merchant, isShort)} style={!isShort && styles.apart}>
+        {merchant}
+      </CardText>
+      <CardText variant={isShort ? 'figure' : 'hero'}>{priceText(purchase)}</CardText>
+      <CardText variant="label">
+        {dotted(whenText(date, purchase.time, today), purchase.dateKind && copy.posted)}
+      </CardText>
+      <CardText variant="label" color="textMuted">
+        {dotted(
+          CATEGORY_NAMES[category],
+          account,
+          demo && common.demo,
+          (countedRepeats ?? 1) > 1 && purchasesCopy.countedRepeats(countedRepeats ?? 1),
+        )}
+      </CardText>
+      {(facts.length > 0 || refundedOn) && (
+        <Row wrap gap={4} style={[styles.facts, !isShort && styles.apart]}>
+          {refundedOn && <Badge tone="accent" label={copy.refunded} />}
+          {facts.map((fact) => (
+            <Badge key={fact} label={fact} />
+          ))}
+        </Row>
+      )}
+      {Boolean(bankText) && bankText !== merchant && (
+        <CardText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={isCrowded ? 1 : 3}
+          style={!isShort && styles.apart}
+        >
+          {bankText}
+        </CardText>
+      )}
+    </CardFront>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  apart: { marginTop: SPACE.tight },
+  facts: { justifyContent: 'center', maxWidth: '100%' },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.gap,
+    paddingVertical: 6,
+    borderRadius: SPACE.gap,
+    backgroundColor: colors.page,
+  },
+  noteText: { flex: 1 },
+}));
