@@ -36,7 +36,10 @@ export type Dealt = { purchase: ShownPurchase; slot?: never } | { slot: TipSlot;
  * What happened last, and to which card. `gone` is a card that turned out to be deleted, and `kept`
  * an Undo that met a newer change.
  */
-export type Move = Dealt & { what: Act | 'tipPassed' | 'gone' | 'kept' | 'undone'; undid?: Act };
+export type Move = Dealt & {
+  what: Act | 'tipPassed' | 'gone' | 'kept' | 'undone' | 'editUndone';
+  undid?: Act;
+};
 
 /** One sitting with the deck. */
 export interface Visit {
@@ -140,12 +143,17 @@ function actBetween(card: ShownPurchase, now: ShownPurchase | undefined): Act {
   return now?.isMuted && !card.isMuted ? 'muted' : 'edited';
 }
 
-/** Whatever the user writes while a purchase is on top is a step, from whichever screen it came. */
+/**
+ * Whatever the user writes while a purchase is on top is a step, from whichever screen it came. Only
+ * the delete of another purchase is not: the list that it was in offers that Undo.
+ */
 export function afterWriting(visit: Visit, reversals: Reversals, pile: Pile): Visit {
   const card = onTop(visit)?.purchase;
   if (!card || visit.sheet) return refresh(visit, pile);
   const now = pile.find(card.id);
-  const act = !now && reversals.deletes.length > 0 ? 'deleted' : actBetween(card, now);
+  const hasDeleted = reversals.deletes.length > 0;
+  if (now && hasDeleted) return refresh(visit, pile);
+  const act = hasDeleted ? 'deleted' : actBetween(card, now);
   return afterStep(visit, { act, card, round: visit.round, ...reversals }, pile);
 }
 
@@ -184,6 +192,7 @@ export function stepBack(visit: Visit, wasReversed: boolean, pile: Pile): Visit 
   const now = pile.find(step.card.id);
   const returned = now?.rating === 'unrated' ? now : undefined;
   const comesIn = returned && returned.id !== onTop(visit)?.purchase?.id;
+  const undone = step.act === 'edited' ? 'editUndone' : 'undone';
   const next: Visit = {
     ...visit,
     round: step.round,
@@ -192,7 +201,7 @@ export function stepBack(visit: Visit, wasReversed: boolean, pile: Pile): Visit 
     sheet: undefined,
     place: visit.place - (comesIn ? 1 : 0),
     move: {
-      what: wasReversed && returned ? 'undone' : 'kept',
+      what: wasReversed && returned ? undone : 'kept',
       purchase: step.card,
       undid: step.act,
     },

@@ -69,10 +69,12 @@ interface Props {
   children?: ReactNode;
   /** What has controls of its own. A tap on it answers nothing. */
   footer?: ReactNode;
+  /** One round button, over the top of the card. */
+  corner?: ReactNode;
 }
 
 /** Only the top card is there for a finger or a screen reader. What does not fit on it scrolls. */
-export function CardFront({ place, isRateable, children, footer }: Props): ReactElement {
+export function CardFront({ place, isRateable, children, footer, corner }: Props): ReactElement {
   const face = useRef<View>(null);
   const top = useTopCard();
   const isTop = place === top.place;
@@ -90,6 +92,8 @@ export function CardFront({ place, isRateable, children, footer }: Props): React
       if (verdict && isTop) top.onAnswer(verdict, { byReader: true });
     },
   };
+  // In a browser, this keeps the Tab key off the controls of the cards beneath.
+  const controls = { inert: !isTop };
   const testID = isRateable ? 'top-card' : 'tip-card';
   return (
     <ScrollView
@@ -117,9 +121,13 @@ export function CardFront({ place, isRateable, children, footer }: Props): React
           </View>
         </View>
       </TouchableWithoutFeedback>
-      {/* In a browser, `inert` keeps the Tab key off the controls of the cards beneath. */}
+      {corner && (
+        <View {...controls} style={styles.corner}>
+          {corner}
+        </View>
+      )}
       {footer && (
-        <View {...{ inert: !isTop }} style={styles.footer}>
+        <View {...controls} style={styles.footer}>
           {footer}
         </View>
       )}
@@ -137,6 +145,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.tight,
   },
   face: { alignItems: 'center', gap: 4 },
+  corner: { position: 'absolute', top: SPACE.tight, end: SPACE.tight },
   footer: { paddingHorizontal: SPACE.gap, paddingBottom: SPACE.gap, gap: SPACE.tight },
   // A name without spaces has to break too.
   line: { flexShrink: 0, maxWidth: '100%' },

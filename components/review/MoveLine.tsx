@@ -10,7 +10,7 @@ import { announce } from '@/utils/platform/announce';
 
 const NAME_LENGTH = 30;
 /** The cards' own motion does not say what these did. */
-const WRITTEN_OUT: Move['what'][] = ['deleted', 'muted', 'gone', 'kept'];
+const WRITTEN_OUT: Move['what'][] = ['deleted', 'muted', 'gone', 'kept', 'editUndone'];
 
 function moveText({ what, purchase }: Move): string {
   return copy.moves[what](isolated(shorten(purchase?.merchant ?? '', NAME_LENGTH)));

@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { Repeats } from '@/components/shared/Repeats';
 import { SamePurchase } from '@/components/shared/SamePurchase';
+import { RoundButton } from '@/components/ui/Button';
 import { CategoryTile } from '@/components/ui/CategoryTile';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
@@ -10,7 +11,7 @@ import { Text, type TextVariant } from '@/components/ui/Text';
 import { CATEGORY_NAMES, common } from '@/constants/copy/common';
 import { purchasesCopy } from '@/constants/copy/purchases';
 import { reviewCopy as copy } from '@/constants/copy/review';
-import { SPACE, TEXT_STEPS } from '@/constants/theme';
+import { SPACE, TEXT_STEPS, TOUCH_TARGET } from '@/constants/theme';
 import type { CardFacts } from '@/rules/cardFacts';
 import { monthStart } from '@/rules/days';
 import type { ShownPurchase } from '@/rules/merchants/shown';
@@ -24,6 +25,7 @@ import type { Day } from '@/types/values';
 import { monthName, whenText } from '@/utils/format/dates';
 import { dotted } from '@/utils/format/dotted';
 import { priceText } from '@/utils/format/prices';
+import { openMerchant } from '@/utils/navigation';
 import { themed } from '@/utils/theme';
 import { CardFront, CardText, useTopCard } from './CardFront';
 import { useIsShort } from './useIsShort';
@@ -94,10 +96,16 @@ export const PurchaseFace = memo(function PurchaseFace({ place, purchase }: Prop
       <SamePurchase purchase={purchase} onlyAsks />
     </>
   );
+  const corner = (
+    <RoundButton icon="Store" label={copy.aboutMerchant} onPress={() => openMerchant(id)} />
+  );
   return (
-    <CardFront place={place} isRateable footer={footer}>
+    <CardFront place={place} isRateable {...{ corner, footer }}>
       {!isCrowded && <CategoryTile category={category} size={isShort ? 40 : 56} />}
-      <CardText variant={nameVariant(merchant, isShort)} style={!isShort && styles.apart}>
+      <CardText
+        variant={nameVariant(merchant, isShort)}
+        style={[!isShort && styles.apart, isCrowded && styles.besideCorner]}
+      >
         {merchant}
       </CardText>
       <CardText variant={isShort ? 'figure' : 'hero'}>{priceText(purchase)}</CardText>
@@ -136,6 +144,7 @@ export const PurchaseFace = memo(function PurchaseFace({ place, purchase }: Prop
 
 const useStyles = themed((colors) => ({
   apart: { marginTop: SPACE.tight },
+  besideCorner: { paddingHorizontal: TOUCH_TARGET + SPACE.gap - SPACE.inCard },
   facts: { justifyContent: 'center', maxWidth: '100%' },
   note: {
     flexDirection: 'row',

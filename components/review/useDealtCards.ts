@@ -4,7 +4,7 @@ import { slotKey, upcoming, type Dealt, type Move, type Visit } from '@/rules/vi
 
 const MOUNTED_CARDS = 3;
 /** After these, no card is to be seen on its way out. */
-const FLIGHTLESS: Move['what'][] = ['undone', 'kept', 'edited', 'deleted'];
+const FLIGHTLESS: Move['what'][] = ['undone', 'editUndone', 'kept', 'edited', 'deleted'];
 
 export type DeckCard = Dealt & { key: string; place: number };
 

@@ -14,11 +14,12 @@ const moves: Record<Move['what'], (merchant: string) => string> = {
   later: (merchant) => `${merchant} put off until later.`,
   deleted: (merchant) => `Deleted ${merchant}.`,
   muted: (merchant) => `No more cards from ${merchant}.`,
-  edited: (merchant) => `${merchant} changed.`,
+  edited: () => 'Saved.',
   tipPassed: () => '',
   gone: () => 'That purchase was deleted on another device.',
   kept: (merchant) => `${merchant} was changed elsewhere, so it stays as it is.`,
   undone: (merchant) => `Undone. ${merchant} is back.`,
+  editUndone: () => 'Your last change is undone.',
 };
 
 export const reviewCopy = {
@@ -46,6 +47,7 @@ export const reviewCopy = {
   placeThisMonth: (place: number): string => `${ordinal(place)} this month`,
   placeIn: (place: number, month: string): string => `${ordinal(place)} in ${month}`,
   usually: (amount: string): string => `Usually ${amount}`,
+  aboutMerchant: 'About this merchant',
   noteHint: 'Opens the whole note.',
 
   tip: 'A tip',

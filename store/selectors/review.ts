@@ -56,8 +56,8 @@ const selectNewVisit = memoised([selectPile], startVisit);
 /** The visit under way, or else the one that opening the deck would start. */
 export const selectVisit: Selector<Visit> = (state) => state.visit ?? selectNewVisit(state);
 
-export const selectHasCardOnTop: Selector<boolean> = ({ visit }) =>
-  visit !== null && onTop(visit)?.purchase !== undefined;
+export const selectTopCardId: Selector<string | undefined> = ({ visit }) =>
+  visit ? onTop(visit)?.purchase?.id : undefined;
 
 export const selectNextTip: Selector<Tip> = memoised(
   [(state) => state.saved.preferences.seenTips, byPart(selectPurchaseParts, latestTagged)],
