@@ -10,31 +10,25 @@ export interface Counts {
 export interface Verdicts extends Counts {
   worthIt: number;
   regretted: Totals;
-  wellSpent: Totals;
 }
 
 /** 1 counts a purchase in, and -1 takes it out again. */
 export type Sign = 1 | -1;
 
 export function noVerdicts(): Verdicts {
-  return { rated: 0, regrets: 0, worthIt: 0, regretted: {}, wellSpent: {} };
-}
-
-function move(totals: Totals, purchase: Purchase, sign: Sign): void {
-  const { amountMinor, currency } = spentOn(purchase);
-  const total = (totals[currency] ?? 0) + sign * amountMinor;
-  if (total === 0) delete totals[currency];
-  else totals[currency] = total;
+  return { rated: 0, regrets: 0, worthIt: 0, regretted: {} };
 }
 
 export function countRating(verdicts: Verdicts, purchase: Purchase, sign: Sign): void {
+  const { rating } = purchase;
   verdicts.rated += sign;
-  if (purchase.rating === 'regret') {
+  if (rating === 'worth_it') verdicts.worthIt += sign;
+  else if (rating === 'regret') {
+    const { amountMinor, currency } = spentOn(purchase);
+    const total = (verdicts.regretted[currency] ?? 0) + sign * amountMinor;
     verdicts.regrets += sign;
-    move(verdicts.regretted, purchase, sign);
-  } else if (purchase.rating === 'worth_it') {
-    verdicts.worthIt += sign;
-    move(verdicts.wellSpent, purchase, sign);
+    if (total === 0) delete verdicts.regretted[currency];
+    else verdicts.regretted[currency] = total;
   }
 }
 

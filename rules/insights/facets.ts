@@ -8,7 +8,6 @@ export type Period = (typeof PERIODS)[number];
 export const WINDOW_HOURS = 3;
 /** Each window by the hour it starts at. */
 export const WINDOWS = ['0', '3', '6', '9', '12', '15', '18', '21'] as const;
-export type HourWindow = (typeof WINDOWS)[number];
 
 export const FACET_KINDS = [
   'merchant',
@@ -45,15 +44,15 @@ export function spanOf(period: Period, today: Day): DaySpan {
   return { from, to: shiftDays(shiftMonths(from, 1), -1) };
 }
 
-export function windowOf(time: ClockTime): HourWindow {
-  return WINDOWS[Math.floor(+time.slice(0, 2) / WINDOW_HOURS)] as HourWindow;
+export function windowIndex(time: ClockTime): number {
+  return Math.floor(+time.slice(0, 2) / WINDOW_HOURS);
 }
 
 /** The group that a purchase is in, for each kind. Without one it stays out of that kind's rates. */
 export const GROUP_OF: Record<FacetKind, (purchase: ShownPurchase) => string | null | undefined> = {
   merchant: ({ merchantId }) => merchantId,
   category: ({ category }) => category,
-  window: ({ time }) => time && windowOf(time),
+  window: ({ time }) => time && WINDOWS[windowIndex(time)],
   weekday: ({ date, dateKind }) => (dateKind ? null : String(isoWeekday(date))),
   trigger: ({ rating, trigger }) => (rating === 'regret' ? trigger : null),
   mood: ({ rating, mood }) => (rating === 'regret' ? mood : null),

@@ -3,7 +3,14 @@ import type { ShownPurchase } from '../merchants/shown';
 import { sumOf, type Counts } from './counts';
 import { FACET_KINDS, GROUP_OF, isSameFacet } from './facets';
 import { logBinomialTail, logFisherTail } from './statistics';
-import { RATINGS_TO_UNLOCK, recount, talliesOf, type Tallies, type Tally } from './tally';
+import {
+  purchasesRated,
+  RATINGS_TO_UNLOCK,
+  recount,
+  talliesOf,
+  type Tallies,
+  type Tally,
+} from './tally';
 
 export const FEWEST_REGRETS = 3;
 const LEADING = 3;
@@ -94,10 +101,8 @@ export function unlockedFindings(allTime: Tallies): Finding[] {
 }
 
 /** The strongest three, leaving out one that shares most of its regrets, and theirs, with them. */
-export function leadingFindings(findings: readonly Finding[], { days }: Tallies): Finding[] {
-  const regrets = [...days.values()].flatMap((day) =>
-    day.filter(({ rating }) => rating === 'regret'),
-  );
+export function leadingFindings(findings: readonly Finding[], tallies: Tallies): Finding[] {
+  const regrets = purchasesRated(tallies, 'regret');
   const leading: { finding: Finding; own: ShownPurchase[] }[] = [];
   for (const finding of findings) {
     if (leading.length === LEADING) break;

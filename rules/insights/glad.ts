@@ -1,9 +1,15 @@
+import type { Totals } from '../money';
 import { isSameFacet } from './facets';
 import type { Finding } from './findings';
-import { talliesOf, type Tallies, type Tally } from './tally';
+import { sideOf } from './scope';
+import { purchasesRated, talliesOf, type Tallies, type Tally } from './tally';
 
 const FEWEST_WORTH_IT = 3;
 const MOST_SHOWN = { merchant: 3, category: 2 } as const;
+
+export interface Glad extends Tally {
+  wellSpent: Totals;
+}
 
 /** The share rated worth it, with one rating added each way so that 9 of 10 outranks 3 of 3. */
 function steadiedShare({ worthIt, rated }: Tally): number {
@@ -11,7 +17,7 @@ function steadiedShare({ worthIt, rated }: Tally): number {
 }
 
 /** The merchants, then the categories, where at least two purchases in three were worth it. */
-export function gladOf(tallies: Tallies, findings: readonly Finding[]): Tally[] {
+export function gladOf(tallies: Tallies, findings: readonly Finding[]): Glad[] {
   const best = (kind: keyof typeof MOST_SHOWN, isTelling: (tally: Tally) => boolean): Tally[] =>
     talliesOf(tallies, kind)
       .filter(({ worthIt, rated }) => worthIt >= FEWEST_WORTH_IT && 3 * worthIt >= 2 * rated)
@@ -28,5 +34,9 @@ export function gladOf(tallies: Tallies, findings: readonly Finding[]): Tally[] 
       value !== 'other' &&
       !merchants.some((shown) => shown.example?.category === value && shown.rated === rated),
   );
-  return [...merchants, ...categories];
+  const worthIt = purchasesRated(tallies, 'worth_it');
+  return [...merchants, ...categories].map((tally) => ({
+    ...tally,
+    wellSpent: sideOf(worthIt, { facet: tally }).wellSpent,
+  }));
 }

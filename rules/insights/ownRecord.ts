@@ -2,7 +2,7 @@ import type { ClockTime } from '@/types/values';
 import type { Category } from '@/types/vocabulary';
 import { nameKey } from '../merchants/identity';
 import { fold } from '../text';
-import { windowOf } from './facets';
+import { windowIndex, WINDOWS } from './facets';
 import type { Finding } from './findings';
 
 const MOST_WORDS_IN_A_NAME = 8;
@@ -50,6 +50,6 @@ export function findingsAbout(
 
   return [
     strongest('merchant', namesMerchant) ?? strongest('category', namesCategory),
-    strongest('window', (value) => value === windowOf(time)),
+    strongest('window', (value) => value === WINDOWS[windowIndex(time)]),
   ].filter((finding) => finding !== undefined);
 }

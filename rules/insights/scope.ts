@@ -17,6 +17,8 @@ export interface Summary extends Verdicts {
   unrated: number;
   /** On rated and unrated purchases alike. */
   spent: Totals;
+  /** On those that were worth it. */
+  wellSpent: Totals;
 }
 
 /** On the day itself, a purchase came before if its time or its rating did. */
@@ -48,11 +50,13 @@ export function purchasesIn(
 }
 
 export function summaryOf(purchases: readonly Purchase[]): Summary {
-  const summary: Summary = { ...noVerdicts(), unrated: 0, spent: {} };
+  const summary: Summary = { ...noVerdicts(), unrated: 0, spent: {}, wellSpent: {} };
   for (const purchase of purchases) {
-    if (!purchase.refundedOn) addTo(summary.spent, purchase);
     if (purchase.rating === 'unrated') summary.unrated += 1;
     else countRating(summary, purchase, 1);
+    if (purchase.refundedOn) continue;
+    addTo(summary.spent, purchase);
+    if (purchase.rating === 'worth_it') addTo(summary.wellSpent, purchase);
   }
   return summary;
 }

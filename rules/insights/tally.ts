@@ -1,8 +1,9 @@
 import type { Day } from '@/types/values';
+import type { Verdict } from '@/types/vocabulary';
 import { isoWeekday, type DaySpan } from '../days';
 import type { ShownPurchase } from '../merchants/shown';
 import { countRating, noVerdicts, sumOf, type Counts, type Sign, type Verdicts } from './counts';
-import { ALL_TIME, FACET_KINDS, windowOf, type Facet, type FacetKind } from './facets';
+import { ALL_TIME, FACET_KINDS, windowIndex, WINDOWS, type Facet, type FacetKind } from './facets';
 
 export { regretPercent } from './counts';
 
@@ -15,8 +16,6 @@ export interface Tally extends Facet, Verdicts {
   example?: ShownPurchase;
 }
 
-type Groups = Record<FacetKind, Map<string, Tally>>;
-
 /** Every rating, counted by each kind of group. A group without ratings is left out. */
 export interface Tallies {
   groups: Record<FacetKind, ReadonlyMap<string, Tally>>;
@@ -27,80 +26,106 @@ export interface Tallies {
   days: ReadonlyMap<Day, readonly ShownPurchase[]>;
 }
 
+/** A tally being counted, and how its latest sitting stands. */
+interface Counter {
+  tally: Tally;
+  sitting: object | null;
+  /** The sitting's regrets less its other ratings. */
+  lead: number;
+}
+
+interface Draft {
+  of(value: string): Counter;
+  finished(): ReadonlyMap<string, Tally>;
+}
+
 function emptyTally(kind: FacetKind, value: string): Tally {
   return { kind, value, ...noVerdicts(), votes: { rated: 0, regrets: 0 }, example: undefined };
 }
 
-function copyOf(earlier: Tallies['groups'] | undefined): Groups {
-  const groups = {} as Groups;
-  for (const kind of FACET_KINDS) {
-    groups[kind] = new Map();
-    earlier?.[kind].forEach(({ regretted, wellSpent, votes, ...rest }, value) =>
-      groups[kind].set(value, {
-        ...rest,
-        regretted: { ...regretted },
-        wellSpent: { ...wellSpent },
-        votes: { ...votes },
-      }),
-    );
-  }
-  return groups;
+function copyOf(tally: Tally): Tally {
+  const { regretted, votes } = tally;
+  return {
+    ...tally,
+    regretted: { ...regretted },
+    votes: { ...votes },
+  };
 }
 
-function groupIn(groups: Groups, kind: FacetKind, value: string): Tally {
-  let tally = groups[kind].get(value);
-  if (!tally) groups[kind].set(value, (tally = emptyTally(kind, value)));
-  return tally;
+function counterFor(tally: Tally): Counter {
+  return { tally, sitting: null, lead: 0 };
 }
 
-/** A sitting's lead is its regrets less its other ratings. */
-function vote({ votes }: Tally, lead: number, sign: Sign): void {
-  votes.rated += sign;
-  if (lead > 0) votes.regrets += sign;
+/** Changes one kind's tallies on copies, each made when it is first asked for. */
+function draftOf(kind: FacetKind, earlier: ReadonlyMap<string, Tally> | undefined): Draft {
+  const counters = new Map<string, Counter>();
+  const begin = (value: string): Counter => {
+    const original = earlier?.get(value);
+    const counter = counterFor(original ? copyOf(original) : emptyTally(kind, value));
+    counters.set(value, counter);
+    return counter;
+  };
+  return {
+    of: (value) => counters.get(value) ?? begin(value),
+    finished() {
+      const all = new Map(earlier);
+      counters.forEach(({ tally }, value) =>
+        tally.rated > 0 ? all.set(value, tally) : all.delete(value),
+      );
+      return all;
+    },
+  };
+}
+
+function byKind<Value>(make: (kind: FacetKind) => Value): Record<FacetKind, Value> {
+  const entries = FACET_KINDS.map((kind) => [kind, make(kind)]);
+  return Object.fromEntries(entries) as Record<FacetKind, Value>;
 }
 
 /** Counts one date's rated purchases in or out, and gives how many are regrets that lack a tag. */
 function countDay(
-  groups: Groups,
+  { month, weekday, window, merchant, category, mood, trigger }: Record<FacetKind, Draft>,
   date: Day,
   purchases: readonly ShownPurchase[],
   sign: Sign,
 ): number {
-  const month = groupIn(groups, 'month', date.slice(0, 7));
-  const weekday = groupIn(groups, 'weekday', String(isoWeekday(date)));
-  const leads = new Map<Tally, number>();
+  const countWithVote = (counter: Counter, purchase: ShownPurchase, isRegret: boolean): void => {
+    const { tally } = counter;
+    countRating(tally, purchase, sign);
+    if (counter.sitting !== purchases) {
+      counter.sitting = purchases;
+      counter.lead = 0;
+      tally.votes.rated += sign;
+    }
+    // The vote turns when regrets take the lead, and when they lose it.
+    if (counter.lead === (isRegret ? 0 : 1)) tally.votes.regrets += isRegret ? sign : -sign;
+    counter.lead += isRegret ? 1 : -1;
+  };
+  const thisMonth = month.of(date.slice(0, 7)).tally;
+  const thisWeekday = weekday.of(String(isoWeekday(date))).tally;
   /** A weekday has a sitting for each window, and one for purchases without a time. */
-  const weekdayLeads = new Map<Tally | undefined, number>();
+  const weekdaySittings: Counter[] = [];
   let untagged = 0;
 
-  const sit = (kind: FacetKind, value: string, purchase: ShownPurchase, lead: number): Tally => {
-    const tally = groupIn(groups, kind, value);
-    countRating(tally, purchase, sign);
-    leads.set(tally, (leads.get(tally) ?? 0) + lead);
-    return tally;
-  };
-
   for (const purchase of purchases) {
-    const { time, mood, trigger } = purchase;
-    const lead = purchase.rating === 'regret' ? 1 : -1;
-    countRating(month, purchase, sign);
-    sit('category', purchase.category, purchase, lead);
-    const merchant = sit('merchant', purchase.merchantId, purchase, lead);
-    if (sign > 0) merchant.example = purchase;
-    const window = time ? sit('window', windowOf(time), purchase, lead) : undefined;
+    const isRegret = purchase.rating === 'regret';
+    const slot = purchase.time ? windowIndex(purchase.time) : WINDOWS.length;
+    const hours = WINDOWS[slot];
+    const shop = merchant.of(purchase.merchantId);
+    if (sign > 0) shop.tally.example = purchase;
+    countRating(thisMonth, purchase, sign);
+    countWithVote(shop, purchase, isRegret);
+    countWithVote(category.of(purchase.category), purchase, isRegret);
+    if (hours) countWithVote(window.of(hours), purchase, isRegret);
     if (!purchase.dateKind) {
-      countRating(weekday, purchase, sign);
-      weekdayLeads.set(window, (weekdayLeads.get(window) ?? 0) + lead);
+      countWithVote((weekdaySittings[slot] ??= counterFor(thisWeekday)), purchase, isRegret);
     }
-    if (lead < 0) continue;
+    if (!isRegret) continue;
 
-    if (mood) countRating(groupIn(groups, 'mood', mood), purchase, sign);
-    if (trigger) countRating(groupIn(groups, 'trigger', trigger), purchase, sign);
-    if (!mood || !trigger) untagged += 1;
+    if (purchase.mood) countRating(mood.of(purchase.mood).tally, purchase, sign);
+    if (purchase.trigger) countRating(trigger.of(purchase.trigger).tally, purchase, sign);
+    if (!purchase.mood || !purchase.trigger) untagged += 1;
   }
-
-  leads.forEach((lead, tally) => vote(tally, lead, sign));
-  weekdayLeads.forEach((lead) => vote(weekday, lead, sign));
   return untagged;
 }
 
@@ -129,18 +154,16 @@ export function recount(
   }
   if (earlier && touched.size === 0) return earlier;
 
-  const groups = copyOf(earlier?.groups);
+  const drafts = byKind((kind) => draftOf(kind, earlier?.groups[kind]));
   const days = new Map(earlier?.days);
   let untagged = earlier?.untagged ?? 0;
   touched.forEach((purchases, date) => {
     const counted = days.get(date);
-    if (counted) untagged -= countDay(groups, date, counted, -1);
-    untagged += countDay(groups, date, purchases, 1);
+    if (counted) untagged -= countDay(drafts, date, counted, -1);
+    untagged += countDay(drafts, date, purchases, 1);
     days.set(date, purchases);
   });
-  for (const group of Object.values(groups)) {
-    group.forEach(({ rated }, value) => rated === 0 && group.delete(value));
-  }
+  const groups = byKind((kind) => drafts[kind].finished());
   return { groups, overall: sumOf(groups.category.values()), untagged, days };
 }
 
@@ -155,6 +178,12 @@ export function narrowedTo(tallies: Tallies, span: DaySpan): Tallies {
       date >= span.from && date <= span.to ? purchases : [],
     ),
   );
+}
+
+export function purchasesRated({ days }: Tallies, verdict: Verdict): ShownPurchase[] {
+  return ([] as ShownPurchase[])
+    .concat(...days.values())
+    .filter(({ rating }) => rating === verdict);
 }
 
 export function tallyOf({ groups }: Tallies, kind: FacetKind, value: string): Tally {
