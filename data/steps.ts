@@ -1,5 +1,5 @@
 import type { Fit } from '@/rules/insights/steps';
-import type { Tally } from '@/rules/insights/tally';
+import { categoryOf, type Tally } from '@/rules/insights/tally';
 import { LIMITS } from '@/rules/limits';
 import { shorten } from '@/rules/text';
 import type { ChallengeTemplate } from '@/types/content';
@@ -38,23 +38,24 @@ function template(id: string = FOR_ANYTHING): ChallengeTemplate {
   return challengeTemplate(id) as ChallengeTemplate;
 }
 
-export function fitFor({ kind, value, example }: Tally): Fit {
+function merchantChallenge(name: string, category: Category): ChallengeTemplate {
+  if (CHALLENGE_FOR[category] === FOR_REGULAR_CHARGES) return template(FOR_REGULAR_CHARGES);
+  if (category === 'health') return template();
+  const { title, ...rest } = template(MERCHANT_BREAK);
+  return { ...rest, title: shorten(`${title} ${name}`, LIMITS.name) };
+}
+
+export function fitFor(tally: Tally): Fit {
+  const { kind, value } = tally;
   if (kind === 'weekday') return { challenge: template(`weekday-${value}`) };
   if (kind === 'window') {
     return { challenge: template(value === '21' ? 'quiet-evenings' : `window-${value}`) };
   }
-  if (example) {
-    if (CHALLENGE_FOR[example.category] === FOR_REGULAR_CHARGES) {
-      return { challenge: template(FOR_REGULAR_CHARGES) };
-    }
-    if (example.category === 'health') return { challenge: template() };
-    const { title, ...rest } = template(MERCHANT_BREAK);
-    return { challenge: { ...rest, title: shorten(`${title} ${example.merchant}`, LIMITS.name) } };
-  }
+  const category = categoryOf(tally) ?? 'other';
+  if (kind === 'merchant') return { challenge: merchantChallenge(tally.name, category) };
 
   const challenge = template(CHALLENGE_FOR[value as Category]);
   if (kind === 'category') {
-    const category = value as Category;
     return NEVER_CAPPED.includes(category) ? { challenge } : { challenge, cap: category };
   }
   return { challenge, lesson: LESSONS.find(({ helpsWith }) => helpsWith.includes(value as Mood)) };

@@ -85,7 +85,9 @@ export function EvidenceScreen(): ReactElement {
     <Screen
       kind="page"
       isFixed
-      title={(facet && facetName({ ...facet, example: lists.own[0] })) || copy.title}
+      title={
+        (facet && facetName({ ...facet, name: lists.own[0]?.merchantName ?? '' })) || copy.title
+      }
       overline={scope && whenText(scope, today)}
     >
       {offered.length > 1 && (

@@ -11,10 +11,9 @@ import { SPACE } from '@/constants/theme';
 import type { DaySpan } from '@/rules/days';
 import type { FacetKind } from '@/rules/insights/facets';
 import type { Finding } from '@/rules/insights/findings';
-import type { Tally } from '@/rules/insights/tally';
+import { categoryOf, type Tally } from '@/rules/insights/tally';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrency } from '@/store/selectors/settings';
-import type { Category } from '@/types/vocabulary';
 import { openEvidence } from '@/utils/evidenceAddress';
 import { totalsText } from '@/utils/format/prices';
 import { findingContrast, findingLabel, findingSentence } from './findingText';
@@ -26,10 +25,10 @@ const ICONS: Partial<Record<FacetKind, IconName>> = {
   trigger: 'Bell',
 };
 
-export function FacetTile({ tally: { kind, value, example } }: { tally: Tally }): ReactElement {
-  const category = kind === 'category' ? (value as Category) : example?.category;
+export function FacetTile({ tally }: { tally: Tally }): ReactElement {
+  const category = categoryOf(tally);
   if (category) return <CategoryTile category={category} size={TILE_SIZE} />;
-  return <IconTile icon={ICONS[kind] ?? 'Calendar'} tone="regret" size={TILE_SIZE} />;
+  return <IconTile icon={ICONS[tally.kind] ?? 'Calendar'} tone="regret" size={TILE_SIZE} />;
 }
 
 interface Props {

@@ -13,8 +13,8 @@ function windowName(hour: number): string {
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
-export function facetName({ kind, value, example }: Facet & Pick<Tally, 'example'>): string {
-  if (kind === 'merchant') return isolated(example?.merchant ?? '');
+export function facetName({ kind, value, name }: Facet & Pick<Tally, 'name'>): string {
+  if (kind === 'merchant') return isolated(name);
   if (kind === 'weekday') return weekdayName(Number(value));
   if (kind === 'window') return windowName(Number(value));
   if (kind === 'month') return monthAndYear(value);

@@ -39,7 +39,7 @@ export const findingsCopy = {
     `${name}: ${regrets} of ${tagged} tagged regrets`,
   againstOthers: (own: string, others: string, kind: FacetKind): string =>
     `${own}, against ${others} ${ELSEWHERE[kind]}`,
-  shareOfTags: (share: string, kind: FacetKind): string => `The ${kind} behind ${share} of them`,
+  shareOfTags: (share: string, kind: FacetKind): string => `${share} of the regrets with a ${kind}`,
   regretted: 'regretted',
 
   top: 'Your top pattern',

@@ -10,6 +10,10 @@ function changeText(change: Trend['change']): string {
   return `Your regret rate is ${change < 0 ? 'down' : 'up'} ${counted(Math.abs(change), 'point')}.`;
 }
 
+function leftOut(count: number, why: string): string {
+  return count === 0 ? '' : ` Leaves out ${count} ${why}.`;
+}
+
 export const insightsCopy = {
   lockedBody: 'Your regret rate, patterns and charts appear after 10 ratings.',
   lockedProgress: (rated: number, needed: number): string => `${rated} of ${needed} rated`,
@@ -53,13 +57,11 @@ export const insightsCopy = {
   rateReading: ({ rated, regrets }: Counts, percent: string): string =>
     `${regrets} of ${rated} regretted, ${percent}`,
   tagCoverage: (tag: string, tagged: number, regrets: number): string =>
-    tagged === regrets
-      ? `Every regret has a ${tag}.`
-      : `Leaves out ${counted(regrets - tagged, 'regret')} without a ${tag}.`,
+    `From ${counted(tagged, 'regret')} with a ${tag}.${leftOut(regrets - tagged, 'without one')}`,
   timeCoverage: (timed: number, rated: number): string =>
-    `From ${counted(timed, 'purchase')} with a time.${timed < rated ? ` Leaves out ${rated - timed} without one.` : ''}`,
+    `From ${counted(timed, 'purchase')} with a time.${leftOut(rated - timed, 'without one')}`,
   weekdayCoverage: (dated: number, rated: number): string =>
-    `From ${counted(dated, 'rated purchase')}.${dated < rated ? ` Leaves out ${rated - dated} with only the bank’s posting date.` : ''}`,
+    `From ${counted(dated, 'rated purchase')}.${leftOut(rated - dated, 'with only the bank’s posting date')}`,
   noRegrets: 'No regrets in this period.',
   tagRegrets: (count: number): string => `Tag ${counted(count, 'regret')}`,
   tagPosition: (position: number, total: number): string => `${position} of ${total}`,

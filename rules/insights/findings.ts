@@ -38,14 +38,19 @@ function without(all: Counts, { rated, regrets }: Counts): Counts {
   return { rated: all.rated - rated, regrets: all.regrets - regrets };
 }
 
+function wholeVotes({ votes }: Tally): Counts {
+  return { rated: votes.rated, regrets: Math.ceil(votes.regrets) };
+}
+
 function rateFindings(tallies: Tally[], clearChance: number = CLEAR_CHANCE): Finding[] {
   const overall = sumOf(tallies);
-  const all = sumOf(tallies.map(({ votes }) => votes));
+  const all = sumOf(tallies.map(wholeVotes));
   return tallies.flatMap((tally) => {
     const others = without(overall, tally);
     // Whatever exceeds the overall rate exceeds the others' too.
     if (tally.regrets < FEWEST_REGRETS || !exceeds(tally, others)) return [];
-    const logChance = logFisherTail(tally.votes.regrets, tally.votes.rated, all.regrets, all.rated);
+    const votes = wholeVotes(tally);
+    const logChance = logFisherTail(votes.regrets, votes.rated, all.regrets, all.rated);
     const isClear = logChance <= Math.log(clearChance);
     // A habit that covers most purchases lifts the overall rate, so being clear is enough.
     return isClear || exceeds(tally, overall) ? { ...tally, others, logChance, isClear } : [];

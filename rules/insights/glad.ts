@@ -2,7 +2,7 @@ import type { Totals } from '../money';
 import { isSameFacet } from './facets';
 import type { Finding } from './findings';
 import { sideOf } from './scope';
-import { purchasesRated, talliesOf, type Tallies, type Tally } from './tally';
+import { categoryOf, purchasesRated, talliesOf, type Tallies, type Tally } from './tally';
 
 const FEWEST_WORTH_IT = 3;
 const MOST_SHOWN = { merchant: 3, category: 2 } as const;
@@ -26,13 +26,13 @@ export function gladOf(tallies: Tallies, findings: readonly Finding[]): Glad[] {
       .slice(0, MOST_SHOWN[kind]);
 
   // Nobody chooses to spend more on bills.
-  const merchants = best('merchant', ({ example }) => example?.category !== 'bills');
+  const merchants = best('merchant', (tally) => categoryOf(tally) !== 'bills');
   const categories = best(
     'category',
     ({ value, rated }) =>
       value !== 'bills' &&
       value !== 'other' &&
-      !merchants.some((shown) => shown.example?.category === value && shown.rated === rated),
+      !merchants.some((shown) => categoryOf(shown) === value && shown.rated === rated),
   );
   const worthIt = purchasesRated(tallies, 'worth_it');
   return [...merchants, ...categories].map((tally) => ({

@@ -1,19 +1,21 @@
 import type { Day } from '@/types/values';
-import type { Verdict } from '@/types/vocabulary';
+import type { Category, Verdict } from '@/types/vocabulary';
 import { isoWeekday, type DaySpan } from '../days';
 import type { ShownPurchase } from '../merchants/shown';
 import { countRating, noVerdicts, sumOf, type Counts, type Sign, type Verdicts } from './counts';
 import { ALL_TIME, FACET_KINDS, windowIndex, WINDOWS, type Facet, type FacetKind } from './facets';
 
-export { regretPercent } from './counts';
-
 export const RATINGS_TO_UNLOCK = 10;
 
 export interface Tally extends Facet, Verdicts {
-  /** The same counts with each sitting taken once, by its majority, so a spree is not a habit. */
+  /**
+   * The same counts with each sitting taken once, by its majority, so that a spree is not a habit.
+   * An evenly split one is half a regret: to count it as none would hide the busiest habits.
+   */
   votes: Counts;
-  /** For a merchant: one of its purchases, which gives its name and category. */
-  example?: ShownPurchase;
+  /** For a merchant: its name, and how many of its ratings each category has. */
+  name: string;
+  categories: Partial<Record<Category, number>>;
 }
 
 /** Every rating, counted by each kind of group. A group without ratings is left out. */
@@ -40,15 +42,23 @@ interface Draft {
 }
 
 function emptyTally(kind: FacetKind, value: string): Tally {
-  return { kind, value, ...noVerdicts(), votes: { rated: 0, regrets: 0 }, example: undefined };
+  return {
+    kind,
+    value,
+    ...noVerdicts(),
+    votes: { rated: 0, regrets: 0 },
+    name: '',
+    categories: {},
+  };
 }
 
 function copyOf(tally: Tally): Tally {
-  const { regretted, votes } = tally;
+  const { regretted, votes, categories } = tally;
   return {
     ...tally,
     regretted: { ...regretted },
     votes: { ...votes },
+    categories: { ...categories },
   };
 }
 
@@ -89,6 +99,7 @@ function countDay(
   purchases: readonly ShownPurchase[],
   sign: Sign,
 ): number {
+  const half = sign / 2;
   const countWithVote = (counter: Counter, purchase: ShownPurchase, isRegret: boolean): void => {
     const { tally } = counter;
     countRating(tally, purchase, sign);
@@ -96,10 +107,12 @@ function countDay(
       counter.sitting = purchases;
       counter.lead = 0;
       tally.votes.rated += sign;
+      tally.votes.regrets += half;
     }
-    // The vote turns when regrets take the lead, and when they lose it.
-    if (counter.lead === (isRegret ? 0 : 1)) tally.votes.regrets += isRegret ? sign : -sign;
+    // A sitting starts level, and its vote moves by a half whenever it leaves or regains that.
+    const wasLevel = counter.lead === 0;
     counter.lead += isRegret ? 1 : -1;
+    if (wasLevel || counter.lead === 0) tally.votes.regrets += isRegret ? half : -half;
   };
   const thisMonth = month.of(date.slice(0, 7)).tally;
   const thisWeekday = weekday.of(String(isoWeekday(date))).tally;
@@ -112,7 +125,9 @@ function countDay(
     const slot = purchase.time ? windowIndex(purchase.time) : WINDOWS.length;
     const hours = WINDOWS[slot];
     const shop = merchant.of(purchase.merchantId);
-    if (sign > 0) shop.tally.example = purchase;
+    const { categories } = shop.tally;
+    if (sign > 0) shop.tally.name = purchase.merchantName;
+    categories[purchase.category] = (categories[purchase.category] ?? 0) + sign;
     countRating(thisMonth, purchase, sign);
     countWithVote(shop, purchase, isRegret);
     countWithVote(category.of(purchase.category), purchase, isRegret);
@@ -192,6 +207,15 @@ export function tallyOf({ groups }: Tallies, kind: FacetKind, value: string): Ta
 
 export function talliesOf({ groups }: Tallies, kind: FacetKind): Tally[] {
   return [...groups[kind].values()];
+}
+
+/** A category itself, or the one that most of a merchant's ratings are in. */
+export function categoryOf({ kind, value, categories }: Tally): Category | undefined {
+  if (kind === 'category') return value as Category;
+  const [commonest] = Object.entries(categories).sort(
+    (a, b) => b[1] - a[1] || (a[0] < b[0] ? -1 : 1),
+  );
+  return commonest?.[0] as Category | undefined;
 }
 
 /** The groups with any regrets, most first; between equals, where they are the larger share. */

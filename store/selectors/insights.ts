@@ -9,10 +9,9 @@ import {
 import { stepsBeyond, type FollowedStep, type StepContext } from '@/rules/insights/steps';
 import { narrowedTo, recount, type Tallies } from '@/rules/insights/tally';
 import { trendOf, type Trend } from '@/rules/insights/trend';
-import { nameKey } from '@/rules/merchants/identity';
 import type { ShownPurchase } from '@/rules/merchants/shown';
-import { detectSeries, subscriptionRows, type SubscriptionRow } from '@/rules/subscriptions/rows';
 import type { RootState } from '../types';
+import { selectMerchantIdOf } from './merchants';
 import { selectPurchaseParts, selectPurchases } from './purchases';
 import { allOf, memoised, selectToday, type Selector } from './records';
 
@@ -63,10 +62,17 @@ export const selectLeadingFindings: ForPeriod<Finding[]> = memoised(
 export const selectTrend: Selector<Trend> = memoised([selectPurchases, selectToday], trendOf);
 
 export const selectStepContext: Selector<StepContext> = memoised(
-  [selectPurchases, allOf('goal'), allOf('challenge'), allOf('lessonProgress'), selectToday],
-  (purchases, goals, challenges, lessons, today) => ({
+  [
+    selectPurchases,
+    allOf('goal'),
+    allOf('challenge'),
+    allOf('lessonProgress'),
+    selectMerchantIdOf,
+    selectToday,
+  ],
+  (purchases, goals, challenges, lessons, merchantIdOf, today) => ({
     fitFor,
-    merchantIdOf: nameKey,
+    merchantIdOf,
     purchases,
     goals,
     challenges,
@@ -78,9 +84,4 @@ export const selectStepContext: Selector<StepContext> = memoised(
 export const selectStepsBeyond: ForPeriod<FollowedStep[]> = memoised(
   [selectFindings, selectAllTime, selectStepContext],
   stepsBeyond,
-);
-
-export const selectSubscriptions: Selector<SubscriptionRow[]> = memoised(
-  [memoised([selectPurchases], detectSeries), allOf('subscription'), selectToday],
-  subscriptionRows,
 );
