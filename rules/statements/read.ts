@@ -1,38 +1,101 @@
-import { decimalsOf } from '../currencies';
-import { isDay } from '../days';
-import { LIMITS } from '../limits';
-import { shorten } from '../text';
-import { REFUSALS } from './messages';
-import type { Answers, OpenedStatement, ReaderSettings, Reading, Refusal } from './types';
+import { bankTextOf } from './cells/payee';
+import { remembering } from './lists';
+import { NO_PAYEE, REFUSALS, UNREAD } from './messages';
+import type { Context } from './reading/context';
+import { kindOf } from './reading/kinds';
+import { momentReader } from './reading/moments';
+import { moneyOfRows } from './reading/money';
+import { settlePurchaseDays } from './reading/purchaseDays';
+import { textReader } from './reading/texts';
+import { cellOf, type TableRow } from './table/types';
+import type {
+  Answers,
+  OpenedStatement,
+  ReaderSettings,
+  Reading,
+  Refusal,
+  StatementRow,
+} from './types';
+import { wordsOf } from './words/list';
+import { CANCELLED, PENDING } from './words/rows';
 
+function statusReader({ table }: Context): (row: TableRow) => 'pending' | 'cancelled' | undefined {
+  const columns = table.columns.filter(({ role, holds }) => holds === 'text' && role === 'status');
+  const statusIn = remembering((cell) => {
+    const words = wordsOf(cell);
+    return CANCELLED.test(words) ? 'cancelled' : PENDING.test(words) ? 'pending' : undefined;
+  });
+  return (row) => columns.map((column) => statusIn(cellOf(row, column))).find(Boolean);
+}
+
+/** Adds each of a table's rows to the reading, as a transaction or as a line that was not read. */
+function readTable(context: Context, reading: Reading): void {
+  const { table, today } = context;
+  const dates = momentReader(context);
+  const moments = table.rows.map(dates.momentOf);
+  const texts = table.rows.map(textReader(context));
+  const amounts = moneyOfRows(
+    context,
+    texts.map(({ leaning }) => leaning),
+  );
+  const statusOf = statusReader(context);
+  const categories = table.columns.filter(({ role }) => role === 'category');
+  const latest = moments.reduce(
+    (last, one) => (one && one.date > last && one.date <= today ? one.date : last),
+    '',
+  );
+  const undated = { date: latest || today, time: null, isPostingDate: true };
+  const purchases: { row: StatementRow; text: string }[] = [];
+
+  const addRow = (source: TableRow, index: number): string | undefined => {
+    const [money, text, status] = [amounts?.[index], texts[index], statusOf(source)];
+    const isPending = source.isPending || status === 'pending' || dates.isUnposted(source);
+    const moment = moments[index] ?? (isPending ? undated : undefined);
+    if (source.fault) return source.fault;
+    if (status === 'cancelled') return UNREAD.cancelled;
+    if (!moment) return dates.problemOf(source);
+    if (moment.date > today) return UNREAD.future;
+    if (!money || !text) return UNREAD.noAmount;
+    if ('problem' in money) return money.problem;
+
+    const direction = money.amountMinor > 0 ? 'out' : 'in';
+    const category = categories.map((column) => cellOf(source, column)).find(Boolean);
+    const row: StatementRow = {
+      line: source.line,
+      date: moment.date,
+      isPostingDate: moment.isPostingDate,
+      time: moment.time,
+      amountMinor: money.amountMinor,
+      currency: money.currency,
+      bankText: bankTextOf((direction === 'in' && text.payer) || text.payee) || NO_PAYEE,
+      bankCategory: category ? bankTextOf(category) : null,
+      kind: isPending ? 'pending' : kindOf(text.sense, direction),
+    };
+    reading.rows.push(row);
+    if (row.kind === 'purchase') purchases.push({ row, text: text.whole });
+    if (money.isCurrencyAssumed) reading.assumedCurrency = money.currency;
+    return undefined;
+  };
+
+  table.rows.forEach((source, index) => {
+    const reason = addRow(source, index);
+    if (reason) reading.unread.push({ line: source.line, reason });
+  });
+  settlePurchaseDays(purchases, dates);
+}
+
+/** Reads an opened file under the user's answers, and under the proposed ones where none is given. */
 export function readStatement(
-  { table: [header, ...body] }: OpenedStatement,
+  { tables }: OpenedStatement,
   settings: ReaderSettings,
   answers: Answers = {},
 ): Reading | Refusal {
+  const reading: Reading = { rows: [], questions: [], unread: [], assumedCurrency: null };
   const currency = answers.currency ?? settings.currency;
-  const reading: Reading = { rows: [], questions: [], unread: [], assumedCurrency: currency };
-  const columns = [/date/i, /description/i, /amount/i].map(
-    (name) => header?.cells.findIndex((cell) => name.test(cell)) ?? -1,
-  );
-  for (const { line, cells } of body.filter((row) => row.cells.some(Boolean))) {
-    const [date = '', text = '', amount = ''] = columns.map((column) => cells[column]);
-    const amountMinor = -Math.round(Number(amount) * 10 ** decimalsOf(currency));
-    if (!isDay(date) || date > settings.today || !amountMinor || !text) {
-      reading.unread.push({ line, reason: 'It lacks a past date, a payee or an amount.' });
-      continue;
-    }
-    reading.rows.push({
-      line,
-      date,
-      isPostingDate: false,
-      time: null,
-      amountMinor,
-      currency,
-      bankText: shorten(text.replace(/\d{4,}(\d{4})/g, '…$1'), LIMITS.bankText),
-      bankCategory: null,
-      kind: amountMinor > 0 ? 'purchase' : 'income',
-    });
+  for (const table of tables) {
+    readTable({ ...settings, currency, table, answers, questions: reading.questions }, reading);
   }
-  return reading.rows.length > 0 ? reading : { refused: REFUSALS.noRows };
+  if (reading.rows.length > 0) return reading;
+  const [unread] = reading.unread;
+  return { refused: unread ? REFUSALS.allUnread(unread.line, unread.reason) : REFUSALS.noRows };
 }

@@ -1,4 +1,5 @@
 import type { ClockTime, Day } from '@/types/values';
+import type { Table } from './table/types';
 
 /** A card repayment is a `transfer`. Only a `purchase` becomes a card. */
 export type RowKind = 'purchase' | 'refund' | 'transfer' | 'cash' | 'fee' | 'income' | 'pending';
@@ -81,12 +82,7 @@ export interface Refusal {
   refused: string;
 }
 
-export interface TableRow {
-  line: number;
-  cells: string[];
-}
-
-/** A file taken apart once, to be read under any answers. It holds account numbers: never store it. */
+/** A file taken apart, to be read under any answers. It holds account numbers: never store it. */
 export interface OpenedStatement {
-  table: TableRow[];
+  tables: Table[];
 }

@@ -1,0 +1,25 @@
+import { LIMITS } from '../../limits';
+import { shorten } from '../../text';
+
+const LONG_NUMBER = /\d{4,}(\d{4})/g;
+/** A card or account number printed in groups of four. */
+const GROUPED_NUMBER = /\b(?:[A-Z]{2}\d\d )?(?:\d{4}[ -]){2,}\d{4}(?: \d{1,3}\b)?/g;
+
+/** Keeps only the last 4 digits of what may be an account number. */
+function masked(text: string): string {
+  if (!/\d{4}[ -]?\d{4}/.test(text)) return text;
+  return text
+    .replace(GROUPED_NUMBER, (number) => number.replace(/\D/g, ''))
+    .replace(LONG_NUMBER, '…$1');
+}
+
+/** Stored duplicate keys are made from this text, so its form must never change. */
+export function bankTextOf(cell: string): string {
+  // A line break ends a payee's name, as the padding in a fixed-width field does.
+  return shorten(masked(cell.replace(/[\0-\x1f]+/g, '   ').trim()), LIMITS.bankText);
+}
+
+/** A cell as a question or a message may quote it. */
+export function excerptOf(cell: string): string {
+  return shorten(bankTextOf(cell).replace(/\s+/g, ' '), 32);
+}

@@ -1,0 +1,168 @@
+import type { Direction } from '../cells/amounts';
+import { bestOf, countOf, remembering, shareOf } from '../lists';
+import { varietyOf } from '../table/columns';
+import { isAmong } from '../table/roles';
+import { cellOf, type Column } from '../table/types';
+import type { OutSign } from '../types';
+import { MARKERS } from '../words/kinds';
+import { wordsOf } from '../words/list';
+import { ask, askColumn, type Context } from './context';
+import { balanceSteps, type BalanceSteps, type Figures } from './figures';
+
+/** One for each of the table's rows. */
+export type Directions = (Direction | undefined)[];
+
+export const opposite = (direction: Direction): Direction => (direction === 'out' ? 'in' : 'out');
+
+function markerOf(cell: string): Direction | undefined {
+  if (cell === '-' || cell === '+') return cell === '-' ? 'out' : 'in';
+  if (cell.length > 20 || /\d/.test(cell)) return undefined;
+  const words = wordsOf(cell);
+  return MARKERS.out.test(words) ? 'out' : MARKERS.in.test(words) ? 'in' : undefined;
+}
+
+/** What a column of "Debit" and "Credit", or the like, says of each row. */
+function markersOf({ table: { columns, rows } }: Context): Directions | undefined {
+  const read = remembering(markerOf);
+  const shareMarked = ({ sample }: Column): number => shareOf(sample, read);
+  const column = bestOf(
+    columns
+      .filter(
+        ({ holds, role }) =>
+          holds === 'text' &&
+          !isAmong(['status', 'category', 'payee', 'description', 'memo'], role),
+      )
+      // A letter on its own is a marker only if every other letter in its column is one too.
+      .filter(
+        (one) => shareMarked(one) >= (one.sample.every((cell) => cell.length <= 2) ? 1 : 0.5),
+      ),
+    shareMarked,
+  );
+  if (!column) return undefined;
+  const meansDeposit = column.sample.includes('W');
+  return rows.map((row) =>
+    meansDeposit && cellOf(row, column) === 'D' ? 'in' : read(cellOf(row, column)),
+  );
+}
+
+function stepsOf(values: number[], others: Figures[]): BalanceSteps | undefined {
+  return others.map((other) => balanceSteps(values, other)).find(Boolean);
+}
+
+/** Unsigned amounts take the sign of their step in the balance. NaN where nothing tells. */
+function signedByBalance({ table }: Context, values: number[], steps: BalanceSteps): number[] {
+  const signs = steps.map((step) => step && Math.sign(step));
+  // The oldest row has no balance before it, but may share a marker, in any language, with others.
+  const signsByMarker = table.columns
+    .filter((column) => column.holds === 'text' && varietyOf(column) === 2)
+    .map((column) => {
+      const cells = table.rows.map((row) => cellOf(row, column));
+      const known = new Map(
+        cells.flatMap((cell, index) => (signs[index] ? [[cell, signs[index]]] : [])),
+      );
+      return cells.map((cell) => known.get(cell));
+    })
+    .find((guesses) => signs.every((sign, index) => !sign || sign === guesses[index]));
+  return values.map((value, index) => value * (signs[index] ?? signsByMarker?.[index] ?? NaN));
+}
+
+/** Accounts write money out as negative, and many cards as positive. */
+function outSignOf(context: Context, values: number[], leanings: Directions): OutSign {
+  const { columns, isOfx } = context.table;
+  const negatives = countOf(values, (value) => value < 0);
+  const positives = countOf(values, (value) => value > 0);
+  const votesFor = (sign: number): number =>
+    countOf(
+      values,
+      (value, index) => value && leanings[index] === (value * sign > 0 ? 'out' : 'in'),
+    );
+  const [forNegative, forPositive] = [votesFor(-1), votesFor(1)];
+
+  if (forNegative > 2 * forPositive) return 'negative';
+  if (forPositive > 2 * forNegative && (positives >= negatives || forPositive >= 3) && !isOfx)
+    return 'positive';
+  const isMostlyNegative = negatives > positives || isOfx;
+  if (isMostlyNegative && forNegative >= forPositive) return 'negative';
+
+  const isAccount = columns.some(({ role }) => role === 'balance' || role === 'valueDate');
+  const isMostlyPositive = positives > (isAccount ? 4 * negatives + 4 : 2 * negatives);
+  const isPositive =
+    forPositive === forNegative
+      ? isMostlyPositive
+      : forPositive > forNegative && positives * 3 >= negatives;
+  return ask(context, {
+    about: 'outSign',
+    options: [{ value: 'negative' }, { value: 'positive' }],
+    proposed: isPositive ? 'positive' : 'negative',
+  });
+}
+
+/** For amounts that share a column. Markers decide, then a running balance, then signs. */
+export function signedDirections(
+  context: Context,
+  { values, written }: Omit<Figures, 'column'>,
+  others: Figures[],
+  leanings: Directions,
+): Directions {
+  const inCells = written.map((one) => one?.direction);
+  const markers = inCells.some(Boolean) ? inCells : markersOf(context);
+  const negatives = countOf(values, (value) => value < 0);
+  const marksPositive = (direction: Direction): boolean =>
+    values.some((value, index) => value > 0 && markers?.[index] === direction);
+  const marksBothWays = marksPositive('out') && marksPositive('in');
+
+  if (markers && (negatives === 0 || (marksBothWays && negatives < values.length / 5))) {
+    const unmarked = marksPositive('in') || markers !== inCells ? 'out' : 'in';
+    return values.map((value, index) => {
+      const direction = markers[index] ?? leanings[index] ?? unmarked;
+      return value < 0 ? opposite(direction) : direction;
+    });
+  }
+
+  const plusCount = countOf(written, (one) => one?.hasPlus);
+  if (negatives === 0 && plusCount > 0) return written.map((one) => (one?.hasPlus ? 'in' : 'out'));
+
+  const steps = negatives === 0 ? stepsOf(values, others) : undefined;
+  const falls = steps?.some((step) => step && step < 0);
+  const signed = steps && falls ? signedByBalance(context, values, steps) : values;
+  const votes = leanings.map((leaning, index) => markers?.[index] ?? leaning);
+  const isOutNegative = outSignOf(context, signed, votes) === 'negative';
+  const onlyFalls = falls && !signed.some((value) => value > 0);
+  return signed.map((value, index) => {
+    if (Number.isNaN(value)) return leanings[index] ?? (onlyFalls ? 'out' : undefined);
+    // With no sign anywhere, a salary or a refund is told only by its words.
+    if (negatives === 0 && !falls && !isOutNegative) return leanings[index] ?? 'out';
+    return value < 0 === isOutNegative ? 'out' : 'in';
+  });
+}
+
+/** Of two columns without headings, the one for money out. */
+export function outColumnOf(
+  context: Context,
+  pair: Figures[],
+  others: Figures[],
+  leanings: Directions,
+): Figures | undefined {
+  const [first, second] = pair;
+  if (!first || !second) return first;
+  const steps = stepsOf(
+    first.values.map((value, index) => value || (second.values[index] ?? 0)),
+    others,
+  );
+  const signs: ((value: number, index: number) => number)[] = [
+    (value) => Number(value < 0),
+    (_, index) => -Math.sign(steps?.[index] ?? 0),
+    (_, index) => (leanings[index] ? (leanings[index] === 'out' ? 1 : -1) : 0),
+    () => 1,
+  ];
+  const votesForFirst = signs.reduce((votes, sign) => {
+    const [a = 0, b = 0] = pair.map(({ values }) =>
+      values.reduce((sum, value, index) => sum + (value && sign(value, index)), 0),
+    );
+    return votes + Math.sign(a - b);
+  }, 0);
+  const likelier = votesForFirst >= 0 ? first : second;
+  if (Math.abs(votesForFirst) >= 2) return likelier;
+  const answer = askColumn(context, 'outColumn', [first.column, second.column], likelier.column);
+  return answer === first.column ? first : second;
+}
