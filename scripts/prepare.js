@@ -1,4 +1,5 @@
-const { realpathSync } = require('node:fs');
+const { existsSync, realpathSync } = require('node:fs');
+const path = require('node:path');
 const { build } = require('./build');
 const { ROOT, exitOnFailure } = require('./project');
 
@@ -9,4 +10,8 @@ const prefix = process.env.npm_config_local_prefix;
 const isOwnInstall =
   !['pack', 'publish'].includes(command) && prefix && realpathSync(prefix) === realpathSync(ROOT);
 
+// With `--omit=dev` there is nothing to build, and so no need for the list.
+if (existsSync(path.join(ROOT, 'node_modules', 'name-suggestion-index'))) {
+  require('tsx/cjs/api').require('./reduceShops.ts', __filename);
+}
 if (!isOwnInstall) exitOnFailure(build());
