@@ -1,7 +1,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { gzipSync } = require('node:zlib');
-const { DIST, ROOT, SERVER_FILE, exitOnFailure, runExpo } = require('./project');
+const { DIST, ROOT, SERVER_FILE, exitOnFailure, exportApp } = require('./project');
+const { addServiceWorker } = require('./serviceWorker');
 const { filesUnder, hashSources, publicSettings } = require('./sources');
 
 const SHARED_SOURCES = [
@@ -15,7 +16,7 @@ const SHARED_SOURCES = [
 const WEB_SOURCES = [
   ...SHARED_SOURCES,
   ...['app', 'components', 'constants', 'data', 'services', 'store', 'utils', 'assets', 'public'],
-  ...['app.json', 'babel.config.js', 'metro.config.js'],
+  ...['app.json', 'babel.config.js', 'metro.config.js', 'scripts/serviceWorker.js'],
   ...['.env', '.env.local', '.env.production', '.env.production.local'],
 ];
 const WEB_DIR = path.join(DIST, 'web');
@@ -93,11 +94,12 @@ async function buildWeb() {
   console.error('Building the web app. The first build takes a minute or two.');
   await inWorkFolder(async (folder) => {
     const output = path.join(folder, 'web');
-    await runExpo(['export', '--platform', 'web', '--output-dir', output], {
+    await exportApp(['--platform', 'web', '--output-dir', output], {
       env: { NODE_ENV: 'production' },
       stdio: PROGRESS_TO_STDERR,
     });
     addCompileHints(output);
+    await addServiceWorker(output);
     precompress(output);
     fs.writeFileSync(path.join(output, WEB_STAMP), stamp);
     if (isCurrent()) return;

@@ -1,4 +1,4 @@
-// Redraws assets/ with `node scripts/drawIcons.js`. Needs Chromium on PATH or in CHROMIUM_PATH.
+// Redraws the icons with `node scripts/drawIcons.js`. Needs Chromium on PATH or in CHROMIUM_PATH.
 const { execSync } = require('node:child_process');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
@@ -23,12 +23,17 @@ const ground = (corner) =>
   `<rect x="-50" y="-50" width="100" height="100" rx="${corner}" fill="${ACCENT}"/>`;
 
 const PICTURES = [
-  ['icon', 1024, ground(0) + cards(ON_ACCENT, 1.05)],
+  ['assets/icon', 1024, ground(0) + cards(ON_ACCENT, 1.05)],
   // Android may crop an adaptive icon to the middle two thirds.
-  ['adaptive-icon', 1024, cards(ON_ACCENT, 0.7)],
-  ['favicon', 96, ground(22) + cards(ON_ACCENT, 1.2)],
-  ['splash', 512, cards({ back: '#8FD3BD', front: ACCENT, tick: '#FFFFFF' }, 1)],
-  ['splash-dark', 512, cards({ back: ACCENT, front: '#5CC9A7', tick: '#0B1F19' }, 1)],
+  ['assets/adaptive-icon', 1024, cards(ON_ACCENT, 0.7)],
+  ['assets/favicon', 96, ground(22) + cards(ON_ACCENT, 1.2)],
+  ['assets/splash', 512, cards({ back: '#8FD3BD', front: ACCENT, tick: '#FFFFFF' }, 1)],
+  ['assets/splash-dark', 512, cards({ back: ACCENT, front: '#5CC9A7', tick: '#0B1F19' }, 1)],
+  ['public/icons/192', 192, ground(22) + cards(ON_ACCENT, 1.05)],
+  ['public/icons/512', 512, ground(22) + cards(ON_ACCENT, 1.05)],
+  // A launcher may crop this one to a circle four fifths as wide.
+  ['public/icons/maskable', 512, ground(0) + cards(ON_ACCENT, 0.85)],
+  ['public/icons/apple', 180, ground(0) + cards(ON_ACCENT, 1.05)],
 ];
 
 async function draw() {
@@ -41,7 +46,7 @@ async function draw() {
     await page.setContent(
       `<svg viewBox="-50 -50 100 100" style="position:fixed;inset:0">${shapes}</svg>`,
     );
-    await page.screenshot({ path: path.join(ROOT, 'assets', `${name}.png`), omitBackground: true });
+    await page.screenshot({ path: path.join(ROOT, `${name}.png`), omitBackground: true });
   }
   await browser.close();
 }

@@ -6,18 +6,22 @@ const ROOT = path.join(__dirname, '..');
 const DIST = path.join(ROOT, 'dist');
 const SERVER_FILE = path.join(DIST, 'server.cjs');
 
-/** Runs Expo's command line without a network or an account. */
 async function runExpo(args, { env, stdio = 'inherit' } = {}) {
   const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: ROOT,
     stdio,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
   });
   const stop = () => child.kill();
   process.once('SIGTERM', stop);
   const [code, signal] = await once(child, 'exit');
   process.off('SIGTERM', stop);
   if (code !== 0) throw new Error(`expo ${args[0]} ended with ${signal ?? `code ${code}`}.`);
+}
+
+/** A build needs no network or account. The dev server does: Expo Go on an iPhone checks its account. */
+function exportApp(args, { env, stdio } = {}) {
+  return runExpo(['export', ...args], { env: { EXPO_OFFLINE: '1', ...env }, stdio });
 }
 
 function exitOnFailure(work) {
@@ -27,4 +31,4 @@ function exitOnFailure(work) {
   });
 }
 
-module.exports = { ROOT, DIST, SERVER_FILE, runExpo, exitOnFailure };
+module.exports = { ROOT, DIST, SERVER_FILE, runExpo, exportApp, exitOnFailure };

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { NOT_A_PAGE } from '@/rules/pages';
 import { ApiError } from './errors';
 
 const FINGERPRINTED = /[.-][\da-f]{32}\./;
@@ -24,8 +25,7 @@ export async function serveWebApp(app: FastifyInstance, webDir: string): Promise
     });
   }
   app.setNotFoundHandler((request, reply) => {
-    const isApiOrFile = /^\/(auth|sync|me|accounts)(\/|\?|$)|^[^?]*\.\w+(\?|$)/.test(request.url);
-    if (isBuilt && !isApiOrFile && ['GET', 'HEAD'].includes(request.method))
+    if (isBuilt && !NOT_A_PAGE.test(request.url) && ['GET', 'HEAD'].includes(request.method))
       return reply.sendFile('index.html');
     throw new ApiError(404, 'not_found', 'There is nothing at this address.');
   });

@@ -9,13 +9,26 @@ import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GuardedView } from '@/components/ui/GuardedView';
 import { ToastKeeper } from '@/components/ui/ToastKeeper';
+import { releaseCopy } from '@/constants/copy/release';
 import { COLORS, COLUMN_WIDTH } from '@/constants/theme';
+import { offlineStart } from '@/services/offlineStart';
 import { followMotionSetting } from '@/utils/platform/motion';
 import { useSystemScheme } from '@/utils/platform/systemScheme';
 import { SchemeContext } from '@/utils/theme';
+import { showToast } from '@/utils/toast';
+import { NeedsServer } from './NeedsServer';
 import { Overlays } from './Overlays';
 
 const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, InstrumentSerif_400Regular };
+const OFFER_MS = 10_000;
+
+/** The app never reloads by itself, which could lose what is being typed. */
+function offerReload(reload: () => void): void {
+  showToast(releaseCopy.newVersion, {
+    action: { label: releaseCopy.reload, onPress: reload },
+    lasts: OFFER_MS,
+  });
+}
 
 /** The theme, the fonts and the centred column that everything is shown in. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
@@ -30,6 +43,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   }, [scheme, page]);
 
   useEffect(() => followMotionSetting(), []);
+  useEffect(() => offlineStart.keepFiles(offerReload), []);
   useEffect(() => void setBackgroundColorAsync(page), [page]);
 
   return (
@@ -39,7 +53,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         <GuardedView style={[styles.window, { backgroundColor: page }]}>
           <View role="main" style={styles.column}>
             <ToastKeeper>
-              {canShow && children}
+              {canShow && <NeedsServer>{children}</NeedsServer>}
               <Overlays />
             </ToastKeeper>
           </View>
