@@ -2,10 +2,13 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { publicSettings } = require('./scripts/sources');
 
-const config = getDefaultConfig(__dirname);
+// Sentry's gives each bundle the id by which a crash report is matched with its source map.
+const config = process.env.EXPO_PUBLIC_SENTRY_DSN
+  ? require('@sentry/react-native/metro').getSentryExpoConfig(__dirname)
+  : getDefaultConfig(__dirname);
 
 // A module runs when it is first used, not at start-up. React is needed at once anyway, and the
-// deck's libraries should run when the deck is preloaded, not when it is opened.
+// deck's libraries should run when its code is loaded, not at the tap that opens it.
 const RUN_ON_IMPORT = [
   'react',
   'react/jsx-runtime',

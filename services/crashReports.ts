@@ -1,21 +1,23 @@
 type Reporter = typeof import('./sentry');
 
-let reporter: Promise<Reporter | undefined> | undefined;
-
 /** Without a DSN the reporting library is never loaded. */
-export function startCrashReports(dsn: string | undefined): void {
+function withReporter(dsn: string | undefined, report?: (reporter: Reporter) => void): void {
   if (!dsn) return;
-  reporter = import('./sentry').then(
-    (sentry) => {
-      sentry.start(dsn);
-      return sentry;
+  import('./sentry').then(
+    (reporter) => {
+      reporter.start(dsn);
+      report?.(reporter);
     },
-    // Being offline at launch must not become an error of its own.
+    // Being offline must not become an error of its own.
     () => undefined,
   );
 }
 
+export function startCrashReports(dsn: string | undefined): void {
+  withReporter(dsn);
+}
+
 /** `code` is a fixed word, such as `sync_server_error`. It is the only description that is sent. */
 export function reportFailure(code: string, error: unknown): void {
-  void reporter?.then((sentry) => sentry?.capture(code, error));
+  withReporter(process.env.EXPO_PUBLIC_SENTRY_DSN, (reporter) => reporter.capture(code, error));
 }

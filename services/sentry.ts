@@ -1,29 +1,49 @@
 import * as Sentry from '@sentry/react-native';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+type DebugImage = NonNullable<NonNullable<Sentry.ErrorEvent['debug_meta']>['images']>[number];
 
 const FIXED_WORD = /^[A-Za-z_]{1,60}$/;
 const SCRIPT_FILE = /[\w.-]+\.(?:js|bundle|jsbundle|hbc)(?=$|\?)/;
+
+/** A script's file name, without the address that it came from. */
+function scriptName(address: string): string | undefined {
+  const [script] = SCRIPT_FILE.exec(address) ?? [];
+  return script && `app:///${script}`;
+}
 
 function scrubFrame({
   filename = '',
   function: name = '',
   lineno,
   colno,
+  in_app,
 }: Sentry.StackFrame): Sentry.StackFrame[] {
   // A message of several lines can be mistaken for frames, so only real scripts are kept.
-  const [script] = SCRIPT_FILE.exec(filename) ?? [];
+  const script = scriptName(filename);
   if (!script || lineno === undefined) return [];
   return [
     {
-      filename: `app:///${script}`,
+      filename: script,
       function: /^[\w$.<>]+$/.test(name) ? name : '?',
       lineno,
       colno,
+      in_app,
     },
   ];
 }
 
+/** Sentry finds a script's source map by the id that the build gave to both. */
+function scrubImages(images: DebugImage[]): DebugImage[] {
+  return images.flatMap(({ type, code_file = '', debug_id }) => {
+    const script = scriptName(code_file);
+    return type === 'sourcemap' && script ? [{ type, code_file: script, debug_id }] : [];
+  });
+}
+
 /** Builds a new event from an allow-list. Messages can quote what a user typed, so none is kept. */
-export function scrub(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+function scrub(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const code = String(event.tags?.code);
   const value = FIXED_WORD.test(code) && event.tags?.code ? code : 'unhandled';
   return {
@@ -33,12 +53,15 @@ export function scrub(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
     platform: event.platform,
     level: event.level,
     release: event.release,
+    dist: event.dist,
+    debug_meta: { images: scrubImages(event.debug_meta?.images ?? []) },
     environment: event.environment,
     tags: { code: value },
     exception: {
-      values: event.exception?.values?.map(({ type = '', stacktrace }) => ({
+      values: event.exception?.values?.map(({ type = '', mechanism, stacktrace }) => ({
         type: FIXED_WORD.test(type) ? type : 'Error',
         value,
+        mechanism: { type: 'generic', handled: mechanism?.handled },
         stacktrace: { frames: stacktrace?.frames?.flatMap(scrubFrame) ?? [] },
       })),
     },
@@ -46,8 +69,13 @@ export function scrub(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
 }
 
 export function start(dsn: string): void {
+  if (Sentry.getClient()) return;
   Sentry.init({
     dsn,
+    // The library would ask its native side for these, which is off.
+    release: `${Constants.expoConfig?.slug}@${Constants.expoConfig?.version}`,
+    dist: Platform.OS,
+    enableNativeNagger: false,
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
     beforeBreadcrumb: () => null,
