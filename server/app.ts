@@ -101,8 +101,8 @@ export async function buildApp(
     });
     await api.register(async (open) => signInRoutes(open, services));
     await api.register(async (signedIn) => {
-      for (const add of [requireSession, syncRoutes, accountRoutes, meRoutes])
-        add(signedIn, services);
+      for (const add of [requireSession, syncRoutes, accountRoutes]) add(signedIn, services);
+      await signedIn.register((me) => meRoutes(me, services));
     });
   });
   await serveWebApp(app, webDir);

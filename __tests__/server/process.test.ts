@@ -72,6 +72,12 @@ it('finishes a request in progress when told to stop', async () => {
   expect(await userOf(await run().ready(), user).all()).toMatchObject([{ id: 'last' }]);
 });
 
+it('exports through a thread of the same program', async () => {
+  const user = await newUser(await run().ready());
+  await user.push(purchase('p'));
+  expect((await user.succeed('GET', '/me/export')).body.purchases).toMatchObject([{ id: 'p' }]);
+});
+
 it('explains a port in use in one line', async () => {
   const holder = await startServer();
   const { port } = new URL(holder.url);

@@ -1,99 +1,80 @@
-import { standingOf } from '@/rules/challenges';
-import { currentResult, endedResults, type GoalResult } from '@/rules/goals';
-import { toUnits } from '@/rules/money';
-import { outcomeAt } from '@/rules/pauses';
-import { newestFirst } from '@/rules/purchases';
-import type { Entity, Goal, Kind, Purchase } from '@/rules/records';
-import { NO_STREAK, streakOf } from '@/rules/streak';
-import { detectSeries, subscriptionRows } from '@/rules/subscriptions/rows';
-import type { Day, Money } from '@/types/values';
-import { accountDeleted } from '../auth/sessions';
-import type { Database } from '../db/tables';
-import { readAll } from '../sync/ledger';
+import { once } from 'node:events';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Worker } from 'node:worker_threads';
+import { READ_TOGETHER, type Reading } from '@/rules/export/reading';
+import { exportText } from '@/rules/export/text';
+import type { Day } from '@/types/values';
+import type { ThreadInput, ThreadOutput } from './readingThread';
+import type { StoredAccount } from './storedAccount';
 
-function withAmount({ amountMinor, ...rest }: Money): object {
-  return { ...rest, amount: toUnits(amountMinor, rest.currency) };
+const THREAD_MEMORY = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 };
+const LONGEST_READING_MS = 5 * 60_000;
+const SIGN_OF_LIFE_MS = 2000;
+
+function startThread(today: Day): Worker {
+  const options = { workerData: today, resourceLimits: THREAD_MEMORY };
+  const isBundled = path.extname(__filename) !== '.ts';
+  if (isBundled) return new Worker(__filename, options);
+  const source = path.join(__dirname, 'readingThread.ts');
+  return new Worker(source, { ...options, execArgv: ['--require', 'tsx/cjs'] });
 }
 
-function exportGoal(goal: Goal, purchases: Purchase[], today: Day): object {
-  const units = (value: number): number =>
-    goal.type === 'spend_cap_category' ? toUnits(value, goal.currency ?? '') : value;
-  const period = ({ from, to, status, target, value, rated }: GoalResult): object => ({
-    from,
-    to,
-    status,
-    target: units(target),
-    ...(goal.type === 'regret_rate_below' ? { regrets: value, rated } : { value: units(value) }),
-  });
-  return {
-    ...goal,
-    status: 'active',
-    target: units(goal.target),
-    earlierTargets: goal.earlierTargets?.map(({ before, target }) => ({
-      before,
-      target: units(target),
-    })),
-    periods: [currentResult(goal, purchases, today), ...endedResults(goal, purchases, today)].map(
-      period,
-    ),
-  };
+function* parsed(pages: string[]): Iterable<unknown> {
+  for (const page of pages) yield JSON.parse(page);
 }
 
-/** Everything held about a user, in ordinary units, with the automatic states worked out. */
-export async function exportUser(
-  db: Database,
-  userId: string,
-  today: Day,
-  now: number,
-): Promise<object> {
-  const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
-  if (!user) throw accountDeleted();
-  const all = <K extends Kind>(kind: K): Promise<Entity<K>[]> => readAll(db, userId, kind);
+async function feed(thread: Worker, account: StoredAccount, signal: AbortSignal): Promise<void> {
+  const send = (input: ThreadInput): void => thread.postMessage(input);
+  for (const kind of READ_TOGETHER) {
+    for await (const rows of account.rows(kind)) {
+      signal.throwIfAborted();
+      send({ kind, rows });
+    }
+  }
+  send(null);
+}
 
-  const purchases = (await all('purchase')).sort(newestFirst);
-  const [settings] = await all('settings');
-  const { id, updatedAt, hourlyPayMinor, ...preferences } = settings ?? {};
-  const [streak = NO_STREAK] = await all('streak');
-  const choices = await all('subscription');
-  const rows = subscriptionRows(detectSeries(purchases), choices, today);
+/**
+ * Streams exports. What takes all of an account's purchases at once runs in a thread, where it
+ * holds up no request, and for one account at a time, which bounds the memory.
+ */
+export class Exporter {
+  private turn: Promise<unknown> = Promise.resolve();
 
-  return {
-    exportedAt: new Date(now).toISOString(),
-    user: {
-      id: userId,
-      email: user.email,
-      createdAt: new Date(user.created_at).toISOString(),
-      ...preferences,
-      hourlyPay: hourlyPayMinor ? toUnits(hourlyPayMinor, settings?.hourlyPayCurrency ?? '') : null,
-    },
-    accounts: (await all('account')).map(({ balanceMinor, ...account }) => ({
-      ...account,
-      balance: toUnits(balanceMinor, account.currency),
-    })),
-    purchases: purchases.map(withAmount),
-    pauseSessions: (await all('pauseSession')).map((pause) => {
-      const { priceMinor, ...rest } = pause;
-      return {
-        ...rest,
-        price: toUnits(priceMinor, pause.currency),
-        outcome: outcomeAt(pause, now),
-      };
-    }),
-    lessonProgress: await all('lessonProgress'),
-    goals: (await all('goal')).map((goal) => exportGoal(goal, purchases, today)),
-    challenges: (await all('challenge')).map((challenge) => ({
-      ...challenge,
-      status: standingOf(challenge, today).status,
-    })),
-    streak: { ...streakOf(streak, today), activeDays: streak.activeDays },
-    subscriptions: [
-      ...rows.map(({ reviewedAmountMinor, ...row }) =>
-        Object.assign(withAmount(row), {
-          reviewedAmount: reviewedAmountMinor && toUnits(reviewedAmountMinor, row.currency),
-        }),
-      ),
-      // A choice outlives its row when the charges behind it are deleted.
-      ...choices.filter((choice) => !rows.some((row) => row.id === choice.id)).map(withAmount),
-    ],
-  };
+  async *stream(
+    account: StoredAccount,
+    today: Day,
+    now: number,
+    abandoned: AbortSignal,
+  ): AsyncIterable<string> {
+    const reading = this.turn.then(() => this.read(account, today, abandoned));
+    const isOver = Promise.allSettled([reading]).then(() => true);
+    this.turn = isOver;
+    // JSON may begin with spaces, and they keep the app and any proxy from timing out.
+    do yield ' ';
+    while (!(await Promise.race([isOver, sleep(SIGN_OF_LIFE_MS, false, { ref: false })])));
+    yield* exportText(account, await reading, today, now);
+  }
+
+  private async read(account: StoredAccount, today: Day, signal: AbortSignal): Promise<Reading> {
+    signal.throwIfAborted();
+    const thread = startThread(today);
+    const deadline = setTimeout(
+      () => thread.emit('error', new RangeError('The export took too long')),
+      LONGEST_READING_MS,
+    );
+    try {
+      const [[output]] = await Promise.all([
+        once(thread, 'message', { signal }) as Promise<[ThreadOutput]>,
+        feed(thread, account, signal),
+      ]);
+      const lists = output.map(([name, pages]) => [name, parsed(pages)]);
+      return Object.fromEntries(lists) as Reading;
+    } finally {
+      clearTimeout(deadline);
+      // Unheard, an error from a thread that is being stopped would end the process.
+      await thread.on('error', () => undefined).terminate();
+    }
+  }
 }
