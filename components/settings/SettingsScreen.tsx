@@ -1,77 +1,26 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StrandedCopy } from '@/components/shared/StrandedCopy';
 import { Card, SectionTitle } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { Spinner } from '@/components/ui/Message';
-import { RequestProblem } from '@/components/ui/Notice';
-import { Question } from '@/components/ui/Question';
 import { Screen } from '@/components/ui/Screen';
 import { common } from '@/constants/copy/common';
 import { settingsCopy as copy } from '@/constants/copy/settings';
-import { exportData } from '@/store/actions/export';
+import { strandedCopy } from '@/constants/copy/stranded';
 import { changeSettings } from '@/store/actions/settings';
-import { useAppDispatch, useAppSelector, useSessionKeeper } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useKeptCopies } from '@/store/keptCopies';
 import { selectCurrency } from '@/store/selectors/settings';
-import { selectRejected, selectUnsentCount } from '@/store/selectors/sync';
-import { useRequest } from '@/utils/useRequest';
 import { CurrencyRow } from './CurrencyRow';
+import { DataSettings } from './DataSettings';
 import { HourlyPayRow } from './HourlyPayRow';
 import { RejectedWrites } from './RejectedWrites';
 import { ReminderSettings } from './ReminderSettings';
 
-function DataSettings(): ReactElement {
-  const dispatch = useAppDispatch();
-  const keeper = useSessionKeeper();
-  const session = keeper.getState();
-  const request = useRequest();
-  const unsent = useAppSelector((state) => selectUnsentCount(state) + selectRejected(state).length);
-  const [question, setQuestion] = useState<'signOut' | 'delete'>();
-  const onClosed = (): void => setQuestion(undefined);
-  const signOut = (): void => {
-    // The next person to sign in starts at Home.
-    router.dismissTo('/');
-    void keeper.signOut();
-  };
-  return (
-    <Card>
-      <ListRow
-        label={copy.export}
-        value={copy.exportFormat}
-        onPress={() => request.run(() => dispatch(exportData()))}
-      />
-      <ListRow
-        label={copy.signOut}
-        note={session.phase === 'ready' ? copy.signedInAs(session.email) : undefined}
-        onPress={() => (unsent > 0 ? setQuestion('signOut') : signOut())}
-      />
-      <ListRow label={copy.deleteAccount} isDanger onPress={() => setQuestion('delete')} />
-      {request.isBusy && <Spinner />}
-      <RequestProblem request={request} />
-      {question === 'signOut' && (
-        <Question
-          title={copy.signOutTitle}
-          body={copy.signOutBody(unsent)}
-          confirm={copy.signOutAnyway}
-          onConfirm={signOut}
-          onClosed={onClosed}
-        />
-      )}
-      {question === 'delete' && (
-        <Question
-          title={copy.deleteTitle}
-          body={copy.deleteBody}
-          confirm={copy.deleteConfirm}
-          onConfirm={() => request.run(() => keeper.deleteAccount())}
-          onClosed={onClosed}
-        />
-      )}
-    </Card>
-  );
-}
-
 export function SettingsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const currency = useAppSelector(selectCurrency);
+  const { stranded } = useKeptCopies();
   return (
     <Screen kind="page" title={common.settings}>
       <RejectedWrites />
@@ -88,6 +37,11 @@ export function SettingsScreen(): ReactElement {
       <ReminderSettings />
       <SectionTitle>{copy.data}</SectionTitle>
       <DataSettings />
+      {stranded.map((kept) => (
+        <Card key={kept.userId} title={strandedCopy.title}>
+          <StrandedCopy kept={kept} />
+        </Card>
+      ))}
     </Screen>
   );
 }

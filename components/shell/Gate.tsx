@@ -14,14 +14,16 @@ import { Provider } from 'react-redux';
 import { StandingWarningContext } from '@/components/ui/Notice';
 import { common } from '@/constants/copy/common';
 import { shellCopy } from '@/constants/copy/shell';
-import { device } from '@/services/device';
+import { device as ownDevice, type Device } from '@/services/device';
 import { followClock } from '@/store/clock';
 import { SessionContext, useAppSelector, useAppStore } from '@/store/hooks';
+import { useKeptCopies } from '@/store/keptCopies';
 import { keepReminders } from '@/store/reminderKeeper';
 import { selectStage } from '@/store/selectors/settings';
 import { SessionKeeper, type SignedOutReason } from '@/store/sessionKeeper';
 import { hideToast, showToast } from '@/utils/toast';
 import { FirstSync } from './FirstSync';
+import { StrandedNews } from './StrandedNews';
 import { Trouble } from './Trouble';
 
 interface Props {
@@ -32,19 +34,22 @@ interface Props {
 
 function SignedIn({
   userId,
+  device,
   onboarding,
   children,
-}: Omit<Props, 'SignIn'> & { userId: string }): ReactElement {
+}: Omit<Props, 'SignIn'> & { userId: string; device: Device }): ReactElement {
   const store = useAppStore();
   const stage = useAppSelector(selectStage);
   const isSavingBroken = useAppSelector((state) => state.status.isSavingBroken);
+  const [hasReadNews, setHasReadNews] = useState(false);
+  const news = useKeptCopies().stranded.find(({ isAnnounced }) => !isAnnounced && !hasReadNews);
   // Onboarding leads to Home, whatever address it was shown at.
   const wasOnboarding = useRef(false);
   useEffect(() => {
     if (stage === 'app' && wasOnboarding.current) router.dismissTo('/');
     wasOnboarding.current = stage === 'onboarding';
   }, [stage]);
-  useEffect(() => followClock(store, device), [store]);
+  useEffect(() => followClock(store, device), [store, device]);
   useEffect(() => {
     const stop = keepReminders(store, device, userId, (texts) =>
       showToast(texts.join('\n'), { action: { label: common.ok }, lasts: 'untilDismissed' }),
@@ -54,17 +59,21 @@ function SignedIn({
       // A toast can name a purchase, which the next user must not see.
       hideToast();
     };
-  }, [store, userId]);
+  }, [store, device, userId]);
   return (
     <StandingWarningContext value={isSavingBroken ? shellCopy.savingBroken : undefined}>
-      {{ app: children, onboarding, firstSync: <FirstSync /> }[stage]}
+      {news ? (
+        <StrandedNews kept={news} onRead={() => setHasReadNews(true)} />
+      ) : (
+        { app: children, onboarding, firstSync: <FirstSync /> }[stage]
+      )}
     </StandingWarningContext>
   );
 }
 
 /** Shows what must come before the app in its place, so that any address opens once it is done. */
 export function Gate({ SignIn, ...screens }: Props): ReactElement {
-  const [keeper] = useState(() => new SessionKeeper(device));
+  const [keeper] = useState(() => new SessionKeeper(ownDevice));
   const session = useSyncExternalStore(keeper.subscribe, keeper.getState);
   useEffect(() => {
     void keeper.start();
@@ -82,7 +91,7 @@ export function Gate({ SignIn, ...screens }: Props): ReactElement {
       {session.phase === 'signedOut' && <SignIn reason={session.reason} />}
       {session.phase === 'ready' && (
         <Provider key={session.userId} store={session.store as Store}>
-          <SignedIn userId={session.userId} {...screens} />
+          <SignedIn userId={session.userId} device={session.device} {...screens} />
         </Provider>
       )}
     </SessionContext>

@@ -8,35 +8,37 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { signInCopy as copy } from '@/constants/copy/signIn';
 import { CORNERS, TEXT_STEPS } from '@/constants/theme';
-import { CODE_LENGTH, codeDigits } from '@/rules/signIn';
-import type { CodeAnswer } from '@/rules/wire';
+import { CODE_LENGTH, codeAfterEdit } from '@/rules/signIn';
+import type { AwaitedCode } from '@/services/session/awaitedCode';
 import { useSessionKeeper } from '@/store/hooks';
 import { textStyle, themed, useColors } from '@/utils/theme';
 import { useRequest } from '@/utils/useRequest';
 
-export interface SentCode extends CodeAnswer {
-  email: string;
+interface Props {
+  awaited: AwaitedCode;
+  sendCode: (email: string) => Promise<void>;
+  onBack: () => void;
 }
 
-export function CodeStep({
-  email,
-  delivery,
-  onBack,
-}: SentCode & { onBack: () => void }): ReactElement {
+export function CodeStep({ awaited: { email, delivery }, sendCode, onBack }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const keeper = useSessionKeeper();
-  const request = useRequest();
+  const checking = useRequest();
+  const resending = useRequest();
   const input = useRef<OtpInputRef>(null);
-  const [wasResent, setWasResent] = useState(false);
+  const digits = useRef('');
+  const [lastAsked, setLastAsked] = useState<'check' | 'resend'>();
+  const latest = lastAsked === 'resend' ? resending : checking;
 
-  const verify = (code: string): void =>
-    request.run(() => keeper.signIn(email, code).finally(() => input.current?.clear()));
-  const resend = (): void =>
-    request.run(async () => {
-      await keeper.api.requestCode(email);
-      setWasResent(true);
-    });
+  const verify = (code: string): void => {
+    setLastAsked('check');
+    checking.run(() => keeper.signIn(email, code).finally(() => input.current?.setValue('')));
+  };
+  const resend = (): void => {
+    setLastAsked('resend');
+    resending.run(() => sendCode(email).finally(() => input.current?.focus()));
+  };
 
   return (
     <Screen kind="bare" title={copy.codeTitle}>
@@ -47,6 +49,7 @@ export function CodeStep({
         numberOfDigits={CODE_LENGTH}
         hideStick
         focusColor={colors.accent}
+        onTextChange={(text) => (digits.current = text)}
         onFilled={verify}
         theme={{ pinCodeContainerStyle: styles.cell, pinCodeTextStyle: styles.digit }}
         textProps={{ maxFontSizeMultiplier: TEXT_STEPS.subtitle.cap }}
@@ -54,21 +57,21 @@ export function CodeStep({
         textInputProps={{
           'aria-label': copy.codeLabel,
           maxLength: undefined,
-          onChangeText: (typed) => input.current?.setValue(codeDigits(typed)),
+          onChangeText: (typed) => input.current?.setValue(codeAfterEdit(digits.current, typed)),
         }}
       />
-      {request.isBusy && <Spinner label={copy.checking} />}
-      {request.isOffline ? (
-        <RequestProblem request={request} />
+      {checking.isBusy && <Spinner label={copy.checking} />}
+      {latest === checking && !checking.isOffline ? (
+        <FieldError message={checking.problem} />
       ) : (
-        <FieldError message={request.problem} />
+        <RequestProblem request={latest} />
       )}
-      {wasResent && !request.problem && (
+      {latest === resending && !resending.isBusy && !resending.problem && (
         <Text variant="caption" color="textMuted" role="status">
           {copy.resent}
         </Text>
       )}
-      <Button kind="secondary" label={copy.resend} onPress={resend} />
+      <Button kind="secondary" label={copy.resend} isBusy={resending.isBusy} onPress={resend} />
       <Button kind="plain" label={copy.otherEmail} onPress={onBack} />
     </Screen>
   );

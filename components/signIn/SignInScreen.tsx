@@ -1,58 +1,41 @@
-import { useState, type ReactElement } from 'react';
-import { object } from 'yup';
-import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
-import { Notice, RequestProblem } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { common } from '@/constants/copy/common';
-import { signInCopy as copy } from '@/constants/copy/signIn';
-import * as field from '@/rules/fields';
+import { useEffect, useState, type ReactElement } from 'react';
+import { device } from '@/services/device';
+import {
+  forgetAwaitedCode,
+  keepAwaitedCode,
+  readAwaitedCode,
+  type AwaitedCode,
+} from '@/services/session/awaitedCode';
 import { useSessionKeeper } from '@/store/hooks';
 import type { SignedOutReason } from '@/store/sessionKeeper';
-import { bindField, useForm, whenValid } from '@/utils/formFields';
-import { useRequest } from '@/utils/useRequest';
-import { CodeStep, type SentCode } from './CodeStep';
+import { CodeStep } from './CodeStep';
+import { Welcome } from './Welcome';
 
-export function SignInScreen({ reason }: { reason?: SignedOutReason }): ReactElement {
+interface Step {
+  awaited?: AwaitedCode;
+  lastEmail?: string;
+}
+
+export function SignInScreen({ reason }: { reason?: SignedOutReason }): ReactElement | null {
   const { api } = useSessionKeeper();
-  const request = useRequest();
-  const [sent, setSent] = useState<SentCode>();
-  const form = useForm({ email: '' });
-  if (sent) return <CodeStep {...sent} onBack={() => setSent(undefined)} />;
+  const [step, setStep] = useState<Step>();
+  useEffect(() => {
+    void readAwaitedCode(device.storage, device.now()).then((awaited) => setStep({ awaited }));
+  }, []);
+  if (!step) return null;
 
-  const sendCode = async (): Promise<void> => {
-    const email = field.email.cast(form.values.email);
-    setSent({ email, ...(await api.requestCode(email)) });
+  async function sendCode(email: string): Promise<void> {
+    const { delivery } = await api.requestCode(email);
+    const awaited = { email, delivery, sentAt: device.now() };
+    await keepAwaitedCode(device.storage, awaited);
+    setStep({ awaited });
+  }
+  const { awaited, lastEmail } = step;
+  if (!awaited) return <Welcome {...{ reason, lastEmail, sendCode }} />;
+
+  const goBack = (): void => {
+    void forgetAwaitedCode(device.storage);
+    setStep({ lastEmail: awaited.email });
   };
-  const submit = (): void =>
-    whenValid(form, object({ email: field.email }), () => request.run(sendCode));
-  return (
-    <Screen kind="bare">
-      <Text variant="overline" color="accent">
-        {common.appName}
-      </Text>
-      <Text variant="figure" role="heading">
-        {copy.title}
-      </Text>
-      <Text color="textMuted">{copy.pitch}</Text>
-      {reason && <Notice text={copy.signedOut[reason]} />}
-      <Field
-        testID="email"
-        label={copy.email}
-        placeholder={copy.emailExample}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={submit}
-        {...bindField(form, 'email')}
-      />
-      <Button testID="send-code" label={copy.sendCode} isBusy={request.isBusy} onPress={submit} />
-      <RequestProblem request={request} />
-      <Text variant="caption" color="textMuted" centered>
-        {copy.noPassword}
-      </Text>
-    </Screen>
-  );
+  return <CodeStep awaited={awaited} sendCode={sendCode} onBack={goBack} />;
 }

@@ -17,8 +17,6 @@ export const settingsCopy = {
   dailyReminder: 'Daily reminder',
   pauseReminders: 'Wait 24h reminders',
   reminderTime: 'Reminder time',
-  remindersNote:
-    'Reminders appear while the app is open. One that falls due while it is closed appears when you next open it.',
   denied: 'Reminders are off because notifications are blocked.',
   allowOnPhone: 'To turn them on, open your phone’s settings for this app and allow notifications.',
   allowInBrowser:
@@ -29,6 +27,7 @@ export const settingsCopy = {
   signedInAs: (email: string): string => `Signed in as ${email}`,
   export: 'Export data',
   exportFormat: 'JSON',
+  exportAgain: 'Retry the export',
   signOut: 'Sign out',
   signOutTitle: 'Sign out before syncing?',
   signOutBody: (count: number): string =>
@@ -38,6 +37,8 @@ export const settingsCopy = {
   deleteTitle: 'Delete your account?',
   deleteBody:
     'Your purchases, ratings, goals and everything else are removed from the server and this device at once. This cannot be undone.',
+  deleteStopsExport: 'Your export has not finished, and will not be saved.',
+  deleteAgain: 'Retry deleting the account',
   deleteConfirm: 'Delete everything',
 
   rejected: 'Changes not accepted',

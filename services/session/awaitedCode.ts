@@ -24,12 +24,12 @@ export function forgetAwaitedCode(storage: KeyValueStore): Promise<void> {
 export async function readAwaitedCode(
   storage: KeyValueStore,
   now: number,
-): Promise<AwaitedCode | null> {
+): Promise<AwaitedCode | undefined> {
   const awaited = (parseStored(await storage.getItem(KEY).catch(ignore)) ?? {}) as AwaitedCode;
   const { email, delivery, sentAt } = awaited;
   const isWhole =
     typeof email === 'string' && ['email', 'console'].includes(delivery) && Number.isFinite(sentAt);
   if (isWhole && !hasCodeExpired(sentAt, now)) return awaited;
   await forgetAwaitedCode(storage);
-  return null;
+  return undefined;
 }
