@@ -1,9 +1,7 @@
 import type { Store } from '@reduxjs/toolkit';
-import { router } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import {
   useEffect,
-  useRef,
   useState,
   useSyncExternalStore,
   type ComponentType,
@@ -43,12 +41,6 @@ function SignedIn({
   const isSavingBroken = useAppSelector((state) => state.status.isSavingBroken);
   const [hasReadNews, setHasReadNews] = useState(false);
   const news = useKeptCopies().stranded.find(({ isAnnounced }) => !isAnnounced && !hasReadNews);
-  // Onboarding leads to Home, whatever address it was shown at.
-  const wasOnboarding = useRef(false);
-  useEffect(() => {
-    if (stage === 'app' && wasOnboarding.current) router.dismissTo('/');
-    wasOnboarding.current = stage === 'onboarding';
-  }, [stage]);
   useEffect(() => followClock(store, device), [store, device]);
   useEffect(() => {
     const stop = keepReminders(store, device, userId, (texts) =>

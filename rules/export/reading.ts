@@ -6,7 +6,7 @@ import type { ShownPurchase } from '../merchants/shown';
 import { newestFirst } from '../purchases';
 import type { Entity, Goal, Purchase, Subscription } from '../records';
 import { differingFields } from '../records/entity';
-import { detectSeries, subscriptionRows } from '../subscriptions/rows';
+import { subscriptionRows, type SubscriptionRow } from '../subscriptions/rows';
 import { goalFigure, goalInUnits, inUnits } from './units';
 
 // The part of an export that needs all purchases at once.
@@ -35,9 +35,12 @@ function* pagesOf<Item, Entry>(items: Item[], entryOf: (item: Item) => Entry): I
   }
 }
 
+/** What showing adds for the app's own use. */
+const WORKING_FIELDS = ['merchantId', 'merchantName', 'isMuted'];
+
 function entryOf(stored: Purchase, shown: ShownPurchase): PurchaseEntry {
   const differing = differingFields(stored, shown)
-    .filter((name) => name !== 'merchantId' && name !== 'isMuted')
+    .filter((name) => !WORKING_FIELDS.includes(name))
     .map((name) => [name, Reflect.get(shown, name) ?? null]);
   return differing.length > 0 ? [shown.id, Object.fromEntries(differing)] : [shown.id];
 }
@@ -56,15 +59,18 @@ function withResults(goal: Goal, purchases: ShownPurchase[], today: Day): object
   return { ...goalInUnits(goal), status: 'active', periods: results.map(periodOf) };
 }
 
-function subscriptionsOf(
-  purchases: ShownPurchase[],
-  choices: Subscription[],
-  today: Day,
-): object[] {
-  const rows = subscriptionRows(detectSeries(purchases), choices, today);
+function withReview({ series, choice, ...row }: SubscriptionRow): object {
+  return {
+    ...row,
+    reviewedAmountMinor: choice?.amountMinor ?? null,
+    reviewedOn: choice?.reviewedOn ?? null,
+  };
+}
+
+/** A choice outlives its row when the charges behind it are deleted. */
+function withChoices(rows: SubscriptionRow[], choices: Subscription[]): object[] {
   const shown = new Set(rows.map(({ id }) => id));
-  // A choice outlives its row when the charges behind it are deleted.
-  return [...rows, ...choices.filter(({ id }) => !shown.has(id))];
+  return [...rows.map(withReview), ...choices.filter(({ id }) => !shown.has(id))];
 }
 
 export function readAccount(
@@ -77,10 +83,11 @@ export function readAccount(
   const stored = new Map(records.purchase.map((purchase) => [purchase.id, purchase]));
   const matched = new Set(stored.keys());
   for (const { id } of purchases) matched.delete(id);
+  const rows = subscriptionRows(purchases, records.subscription, today, show.idOf);
   return {
     purchases: pagesOf(purchases, (shown) => entryOf(stored.get(shown.id) as Purchase, shown)),
     matchedBankRows: pagesOf([...matched], (id): PurchaseEntry => [id]),
     goals: records.goal.map((goal) => [withResults(goal, purchases, today)]),
-    subscriptions: pagesOf(subscriptionsOf(purchases, records.subscription, today), inUnits),
+    subscriptions: pagesOf(withChoices(rows, records.subscription), inUnits),
   };
 }

@@ -10,6 +10,8 @@ import type { StoredAccount } from './storedAccount';
 
 const THREAD_MEMORY = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 };
 const LONGEST_READING_MS = 5 * 60_000;
+/** JSON may begin with spaces. The compressor holds back a stream's first 10 bytes. */
+const SIGN_OF_LIFE = ' '.repeat(10);
 const SIGN_OF_LIFE_MS = 2000;
 
 function startThread(today: Day): Worker {
@@ -51,8 +53,8 @@ export class Exporter {
     const reading = this.turn.then(() => this.read(account, today, abandoned));
     const isOver = Promise.allSettled([reading]).then(() => true);
     this.turn = isOver;
-    // JSON may begin with spaces, and they keep the app and any proxy from timing out.
-    do yield ' ';
+    // This keeps the app and any proxy from timing out.
+    do yield SIGN_OF_LIFE;
     while (!(await Promise.race([isOver, sleep(SIGN_OF_LIFE_MS, false, { ref: false })])));
     yield* exportText(account, await reading, today, now);
   }

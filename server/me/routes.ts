@@ -18,9 +18,7 @@ export async function meRoutes(app: FastifyInstance, { db, now, log }: Services)
   await app.register(compress, {
     encodings: ['gzip', 'identity'],
     globalDecompression: false,
-    // Without these two, the first bytes of a stream are held back.
     flushOnIdle: true,
-    detectAlreadyCompressed: false,
   });
 
   app.get<{ Querystring: { today?: unknown } }>(
