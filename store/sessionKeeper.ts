@@ -61,7 +61,7 @@ export class SessionKeeper {
       events.onWake(() => void this.revokeEnded()),
       events.onStorageChange((key, text) => this.followOtherTab(key, text)),
     ];
-    return this.reopen().then(() => void this.revokeEnded());
+    return this.reopen();
   }
 
   /** Closes the store and keeps the session, as when the app is shut. */
@@ -134,8 +134,9 @@ export class SessionKeeper {
     if (key === ENDED_KEY) this.inTurn(() => this.readCopies()).catch(ignore);
   }
 
-  private reopen(ending?: Ending): Promise<void> {
-    return this.inTurn(() => this.changeOver(ending));
+  private async reopen(ending?: Ending): Promise<void> {
+    await this.inTurn(() => this.changeOver(ending));
+    void this.revokeEnded();
   }
 
   /** Closes the open store, and opens whichever session is stored after that. */

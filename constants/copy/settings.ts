@@ -5,8 +5,6 @@ export const settingsCopy = {
   money: 'Money',
   currency: 'Currency',
   currencyNote: 'Used for what you add from now on. Earlier amounts keep their currency.',
-  findCurrency: 'Find a currency code',
-  noCurrency: 'No currency has that code. Try one like EUR.',
   hourlyPay: 'Hourly pay',
   hourlyPayField: (currency: string): string => `Hourly pay (${currency})`,
   hourlyPayNote: 'Pause uses it to show a price in hours of work. Leave it empty to turn that off.',
