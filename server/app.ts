@@ -17,7 +17,7 @@ import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 import { serveWebApp } from './webApp';
 
-const SWEEP_EVERY_MS = 5 * 60_000;
+export const SWEEP_EVERY_MS = 5 * 60_000;
 
 export interface Surroundings extends Pick<Services, 'now' | 'log'> {
   webDir: string;

@@ -1,3 +1,5 @@
+import { SWEEP_EVERY_MS } from '@/server/app';
+import { digest } from '@/server/digest';
 import { startServer, type Settings, type TestServer } from '../harness/server';
 import { MINUTE, newUser, NOON, refusal, textAtRest } from './support';
 
@@ -122,6 +124,20 @@ describe('sign-in codes', () => {
   });
 });
 
+it('forgets an address that only asked for a code, with no further request', async () => {
+  const intervals = jest.spyOn(globalThis, 'setInterval');
+  await start();
+  const [sweep] = intervals.mock.calls.find(([, every]) => every === SWEEP_EVERY_MS)!;
+  intervals.mockRestore();
+  await ask();
+  const isHeldAfter = async (minutes: number) => {
+    clock += minutes * MINUTE;
+    await sweep();
+    return (await textAtRest(server.settings)).includes(digest(EMAIL));
+  };
+  expect([await isHeldAfter(59), await isHeldAfter(1)]).toEqual([true, false]);
+});
+
 describe('tokens', () => {
   beforeEach(() => start());
 
@@ -226,6 +242,13 @@ describe('mail', () => {
     expect(inbox).toEqual([{ to: [EMAIL], text: expect.stringContaining('coach@example.com') }]);
     expect((await enter(/code is (\d{6})/.exec(inbox[0]!.text)![1])).status).toBe(200);
     expect(server.logs).toEqual([]);
+  });
+
+  it('leaves the code already received working when the next mail fails', async () => {
+    await ask();
+    isRefusing = true;
+    expect(await ask()).toEqual(refusal(502, 'mail_failed'));
+    expect((await enter(/code is (\d{6})/.exec(inbox[0]!.text)![1])).status).toBe(200);
   });
 
   it('says when the mail failed, without using up the allowance', async () => {
