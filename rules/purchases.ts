@@ -1,7 +1,6 @@
 import type { Purchase, PurchaseData } from '@/rules/records';
 import type { Day } from '@/types/values';
 import type { Rating } from '@/types/vocabulary';
-import { fold } from './text';
 
 /** By day, then time. A purchase without a time follows the timed ones of its day. */
 export function newestFirst(a: Purchase, b: Purchase): number {
@@ -39,22 +38,6 @@ export function countingAllRepeats(purchase: PurchaseData): Partial<PurchaseData
     amountMinor: Math.round(each * (purchase.repeats ?? 1)),
     countedRepeats: purchase.repeats,
   };
-}
-
-const searchTexts = new WeakMap<Purchase, string>();
-
-/** A test for purchases that hold every word of the query, in any case and without accents. */
-export function matcherFor(
-  query: string,
-  describe: (purchase: Purchase) => string,
-): (purchase: Purchase) => boolean {
-  const words = fold(query).split(' ').filter(Boolean);
-  return (purchase) =>
-    words.every((word) => {
-      let text = searchTexts.get(purchase);
-      if (text === undefined) searchTexts.set(purchase, (text = fold(describe(purchase))));
-      return text.includes(word);
-    });
 }
 
 export interface DayOfPurchases {

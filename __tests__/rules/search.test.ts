@@ -22,8 +22,10 @@ const PURCHASES = [
 
 function searchIn(tag) {
   const app = inLocale(tag);
-  const { selectSearch } = require('@/store/selectors/search');
-  return { ...app, selectSearch, search: selectSearch({ status: { today: TODAY } }) };
+  const { selectSearchOf } = require('@/store/selectors/search');
+  const search = (purchases, query, today = TODAY) =>
+    selectSearchOf({ status: { today } })(purchases).find(query);
+  return { ...app, search };
 }
 
 describe('a search', () => {
@@ -74,22 +76,34 @@ describe('a search', () => {
 });
 
 it('moves "yesterday" with the day', () => {
-  const { search, selectSearch } = searchIn('en-US');
+  const { search } = searchIn('en-US');
   expect(search(PURCHASES, 'yesterday')).toEqual([PURCHASES[0]]);
-  const nextDay = selectSearch({ status: { today: '2026-01-02' } });
-  expect(nextDay(PURCHASES, 'yesterday')).toEqual([PURCHASES[3]]);
+  expect(search(PURCHASES, 'yesterday', '2026-01-02')).toEqual([PURCHASES[3]]);
 });
 
-it.each(['en-US', 'en-IN', 'de-DE', 'de-CH', 'fr-FR', 'fr-CA', 'pl-PL', 'he-IL', 'ar-EG', 'ja-JP', 'km-KH'])(
-  'finds any price as it is printed in %s, and not one a cent away',
-  (tag) => {
-    const { search, priceText } = searchIn(tag);
-    const currencies = fc.constantFrom('USD', 'EUR', 'JPY', 'KWD', 'PLN', 'XOF');
-    const property = fc.property(fc.integer({ min: 1, max: 1e8 }), currencies, (amountMinor, currency) => {
+it.each([
+  'en-US',
+  'en-IN',
+  'de-DE',
+  'de-CH',
+  'fr-FR',
+  'fr-CA',
+  'pl-PL',
+  'he-IL',
+  'ar-EG',
+  'ja-JP',
+  'km-KH',
+])('finds any price as it is printed in %s, and not one a cent away', (tag) => {
+  const { search, priceText } = searchIn(tag);
+  const currencies = fc.constantFrom('USD', 'EUR', 'JPY', 'KWD', 'PLN', 'XOF');
+  const property = fc.property(
+    fc.integer({ min: 1, max: 1e8 }),
+    currencies,
+    (amountMinor, currency) => {
       const sought = { ...usual, merchant: 'Shop', amountMinor, currency };
       const other = { ...sought, amountMinor: amountMinor + 1 };
       expect(search([sought, other], priceText(sought))).toEqual([sought]);
-    });
-    fc.assert(property, { seed: 1, numRuns: 200 });
-  },
-);
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 200 });
+});

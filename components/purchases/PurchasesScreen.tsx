@@ -1,5 +1,13 @@
 import { router } from 'expo-router';
-import { memo, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import { ImportButton } from '@/components/shared/ImportButton';
 import { PurchaseList } from '@/components/shared/PurchaseList';
@@ -16,11 +24,11 @@ import { purchasesCopy as copy } from '@/constants/copy/purchases';
 import { spendingOf } from '@/rules/money';
 import type { Purchase } from '@/rules/records';
 import { useAppSelector } from '@/store/hooks';
-import { selectPurchases } from '@/store/selectors/purchases';
-import { selectSearch } from '@/store/selectors/search';
+import { selectPurchaseCount } from '@/store/selectors/purchases';
 import { selectCurrency } from '@/store/selectors/settings';
 import { RATINGS } from '@/types/vocabulary';
 import { totalsText } from '@/utils/format/prices';
+import { usePreparedSearch } from './usePreparedSearch';
 
 const FILTERS = ['all', ...RATINGS] as const;
 const FILTER_NAMES = { all: copy.all, ...RATING_NAMES };
@@ -41,14 +49,14 @@ function Total({ purchases }: { purchases: readonly Purchase[] }): ReactElement 
 
 /** Memoised, so that a key shows in the field before its results are worked out. */
 const Results = memo(function Results({ query }: { query: string }): ReactElement {
-  const purchases = useAppSelector(selectPurchases);
-  const search = useAppSelector(selectSearch);
+  const hasPurchases = useAppSelector(selectPurchaseCount) > 0;
+  const search = usePreparedSearch();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const list = useRef<FlatList>(null);
   const shown = useMemo(() => {
-    const rated = filter === 'all' ? purchases : purchases.filter(({ rating }) => rating === filter);
-    return search(rated, query);
-  }, [purchases, filter, search, query]);
+    const found = search.find(query);
+    return filter === 'all' ? found : found.filter(({ rating }) => rating === filter);
+  }, [filter, search, query]);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
@@ -69,7 +77,7 @@ const Results = memo(function Results({ query }: { query: string }): ReactElemen
         </Column>
       }
       empty={
-        purchases.length > 0 ? (
+        hasPurchases ? (
           <Message icon="Search" title={copy.noMatchTitle} body={copy.noMatchBody} />
         ) : (
           <Message icon="Receipt" title={copy.emptyTitle} body={copy.emptyBody}>

@@ -8,16 +8,18 @@ import {
 } from '@/constants/copy/common';
 import { purchasesCopy } from '@/constants/copy/purchases';
 import { shiftDays } from '@/rules/days';
-import { purchaseSearch, type Search } from '@/rules/search';
+import type { ShownPurchase } from '@/rules/merchants/shown';
+import { searchesIn, type Search } from '@/rules/search/search';
 import type { Day } from '@/types/values';
 import { timeText, weekdayAndDate } from '@/utils/format/dates';
 import { priceText } from '@/utils/format/prices';
+import { selectPurchases } from './purchases';
 import { memoised, selectToday, type Selector } from './records';
 
 /** Keeps the words it has worked out until the day changes, and "Yesterday" with it. */
-export const selectSearch: Selector<Search> = memoised([selectToday], (today: Day) => {
+export const selectSearchOf = memoised([selectToday], (today: Day) => {
   const nearDays = { [today]: common.today, [shiftDays(today, -1)]: common.yesterday };
-  return purchaseSearch({
+  return searchesIn({
     // Whole, with the year: "december" should find yesterday's purchases too.
     day: (day) => `${nearDays[day] ?? ''} ${weekdayAndDate(day, '')}`,
     time: timeText,
@@ -33,3 +35,8 @@ export const selectSearch: Selector<Search> = memoised([selectToday], (today: Da
     },
   });
 });
+
+export const selectSearch: Selector<Search<ShownPurchase>> = memoised(
+  [selectSearchOf, selectPurchases],
+  (searchOf, purchases) => searchOf(purchases),
+);
