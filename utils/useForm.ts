@@ -8,8 +8,8 @@ import type { FormContext } from '@/rules/fields';
 export interface BoundField {
   value: string;
   error: string | undefined;
-  /** Each new value calls the field into view and gives it the focus. */
-  call: object | undefined;
+  /** Each new value gives the field the focus, and scrolls to one that has an error or asks to. */
+  call: { scrolls?: boolean } | undefined;
   onChangeText: (value: string) => void;
 }
 
@@ -24,7 +24,7 @@ export interface Form<Values> {
   focus(name: keyof Values & string): void;
   /** Goes on, or shows each message and focuses the first field that has one. */
   submit(goOn: (values: Values) => void): void;
-  /** Starts again from these values. */
+  /** Starts again from these values, at the first field. */
   reset(values: Values): void;
 }
 
@@ -44,7 +44,7 @@ export function useForm<Values extends Record<keyof Values, string>>(
     onSubmit: () => undefined,
   });
   const { values, errors, touched } = formik;
-  const [call, setCall] = useState<{ name: string | undefined }>();
+  const [call, setCall] = useState<{ name: string | undefined; scrolls?: boolean }>();
 
   function change(name: keyof Values & string, value: string): void {
     void formik.setFieldValue(name, value);
@@ -82,6 +82,9 @@ export function useForm<Values extends Record<keyof Values, string>>(
     }),
     suggest: (name, value) => (touched[name] ? undefined : change(name, value)),
     focus: (name) => setCall({ name }),
-    reset: (next) => formik.resetForm({ values: next }),
+    reset(next) {
+      formik.resetForm({ values: next });
+      setCall({ name: Object.keys(next)[0], scrolls: true });
+    },
   };
 }

@@ -46,11 +46,13 @@ function addAndConfirm(values: PurchaseValues): Thunk {
 interface FieldsProps {
   form: PurchaseFormState;
   isNew: boolean;
+  /** Each save brings the recent merchants up to date. */
+  savedCount?: number;
   onSuggestCategory: (category: Category | undefined, isPicked: boolean) => void;
   onSubmit: () => void;
 }
 
-function PurchaseFields({ form, isNew, ...merchant }: FieldsProps): ReactElement {
+function PurchaseFields({ form, isNew, savedCount, ...merchant }: FieldsProps): ReactElement {
   return (
     <>
       <MoneyField
@@ -60,7 +62,7 @@ function PurchaseFields({ form, isNew, ...merchant }: FieldsProps): ReactElement
         autoFocus={isNew}
         onSubmitEditing={() => form.focus('merchant')}
       />
-      <MerchantField field={form.bind('merchant')} {...merchant} />
+      <MerchantField key={savedCount} field={form.bind('merchant')} {...merchant} />
       <CategoryChoice form={form} />
       <WhenFields form={form} isNew={isNew} />
       <Field label={copy.note} multiline {...form.bind('note')} />
@@ -74,6 +76,7 @@ export function AddPurchaseScreen(): ReactElement {
   const params = useLocalSearchParams();
   const settings = useAppSelector(selectSettings);
   const [initial] = useState(() => filledFrom(params, blankValues(settings)));
+  const [savedCount, setSavedCount] = useState(0);
   const form = useForm(initial, NEW_PURCHASE);
   const guard = useDiscardGuard(form.isDirty);
 
@@ -83,7 +86,7 @@ export function AddPurchaseScreen(): ReactElement {
     form.submit((values) => {
       dispatch(addAndConfirm(values));
       form.reset({ ...blankValues(settings, values.date), currency: values.currency });
-      form.focus('amount');
+      setSavedCount(savedCount + 1);
     });
   return (
     <Screen
@@ -94,6 +97,7 @@ export function AddPurchaseScreen(): ReactElement {
       <PurchaseFields
         form={form}
         isNew
+        savedCount={savedCount}
         onSuggestCategory={(category) => form.suggest('category', category ?? initial.category)}
         onSubmit={save}
       />

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import {
   memo,
   useDeferredValue,
-  useEffect,
   useMemo,
   useRef,
   useState,
   type ReactElement,
+  type Ref,
 } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import { ImportButton } from '@/components/shared/ImportButton';
@@ -48,18 +48,20 @@ function Total({ purchases }: { purchases: readonly Purchase[] }): ReactElement 
 }
 
 /** Memoised, so that a key shows in the field before its results are worked out. */
-const Results = memo(function Results({ query }: { query: string }): ReactElement {
+const Results = memo(function Results({
+  query,
+  list,
+}: {
+  query: string;
+  list: Ref<FlatList>;
+}): ReactElement {
   const hasPurchases = useAppSelector(selectPurchaseCount) > 0;
   const search = usePreparedSearch();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const list = useRef<FlatList>(null);
   const shown = useMemo(() => {
     const found = search.find(query);
     return filter === 'all' ? found : found.filter(({ rating }) => rating === filter);
   }, [filter, search, query]);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
   return (
     <PurchaseList
       ref={list}
@@ -93,6 +95,11 @@ const Results = memo(function Results({ query }: { query: string }): ReactElemen
 export function PurchasesScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
+  const list = useRef<FlatList>(null);
+  const search = (text: string): void => {
+    setTyped(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  };
   return (
     <Screen
       kind="page"
@@ -117,9 +124,9 @@ export function PurchasesScreen(): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={search}
       />
-      <Results query={query} />
+      <Results query={query} list={list} />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectAccountName, selectPurchase } from '@/store/selectors/purchases';
 import { selectToday } from '@/store/selectors/records';
 import type { Rating } from '@/types/vocabulary';
-import { whenText } from '@/utils/format/dates';
+import { dateText, whenText } from '@/utils/format/dates';
 import { dotted } from '@/utils/format/dotted';
 import { priceText } from '@/utils/format/prices';
 import { openPurchaseEditor } from '@/utils/navigation';
@@ -61,6 +61,11 @@ function DetailsSheet({
           {purchase.bankText && (
             <Text variant="caption" color="textMuted">
               {copy.bankText(purchase.bankText)}
+            </Text>
+          )}
+          {purchase.refundedOn && (
+            <Text variant="caption" color="textMuted">
+              {copy.refundedOn(dateText(purchase.refundedOn, today))}
             </Text>
           )}
           <Repeats purchase={purchase} />

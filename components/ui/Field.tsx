@@ -30,7 +30,7 @@ export function FieldFrame({ label, error, call, input, children }: FrameProps):
   const reveal = useContext(RevealContext);
   const answer = useEffectEvent(() => {
     input.current?.focus();
-    if (error && frame.current) reveal(frame.current);
+    if ((error || call?.scrolls) && frame.current) reveal(frame.current);
   });
   useEffect(() => {
     if (call) answer();

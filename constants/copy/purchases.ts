@@ -11,6 +11,7 @@ export const purchasesCopy = {
   noMatchBody: 'Try fewer words, or another rating.',
   results: (count: number): string => counted(count, 'purchase'),
   refunded: 'Refunded',
+  refundedOn: (date: string): string => `Refunded on ${date}, so it is left out of your totals.`,
   rating: 'Rating',
   tags: 'Mood and trigger',
   noTags: 'Not set',
