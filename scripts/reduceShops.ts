@@ -20,7 +20,7 @@ interface Claim extends Brand {
   weight: number;
 }
 
-const OTHER_NAMES = ['brand', 'name:en', 'brand:en', 'official_name'];
+const OTHER_NAMES = ['name:en', 'brand:en', 'official_name'];
 const WORLD = '001';
 
 function claimsOf({ tags, locationSet }: Item, trade: string): Claim[] {
@@ -28,7 +28,9 @@ function claimsOf({ tags, locationSet }: Item, trade: string): Claim[] {
   const name = tags.name ?? tags.brand ?? tags.operator;
   if (!category || !name) return [];
   const reach = locationSet.include?.includes(WORLD) ? 1 : 0;
-  return [name, ...OTHER_NAMES.flatMap((tag) => tags[tag] ?? [])].flatMap((spelling) => {
+  const { brand = name } = tags;
+  const spellings = new Set([name, brand, ...OTHER_NAMES.flatMap((tag) => tags[tag] ?? [])]);
+  return [...spellings].flatMap((spelling) => {
     const key = listKey(spelling);
     // Shorter ones are somebody's initials more often than they are the shop.
     if (key.length < (isUnspaced(key) ? 3 : 4) || /^\d+$/.test(key)) return [];
@@ -38,7 +40,13 @@ function claimsOf({ tags, locationSet }: Item, trade: string): Claim[] {
         ? key.length >= 8
         : key.length >= 6 && EVERYDAY_TRADES.test(trade);
     const weight = reach + (spelling === name ? 2 : 0);
-    return { key, name, category, isAmbiguous: !isDistinct, weight };
+    return {
+      key,
+      name: spelling === brand ? brand : name,
+      category,
+      isAmbiguous: !isDistinct,
+      weight,
+    };
   });
 }
 

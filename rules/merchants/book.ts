@@ -1,6 +1,7 @@
 import hash from '@emotion/hash';
 import type { Category } from '@/types/vocabulary';
 import type { Entity } from '../records';
+import { remembered } from '../remembered';
 import { nameKey, type Reading } from './identity';
 import { payeeMark, storedName, type Payee, type Readings } from './readings';
 
@@ -27,15 +28,6 @@ export interface MerchantBook {
   rereadingOf(payee: Payee): (Reading & { mayBeEdited: boolean }) | undefined;
   named(name: string): Merchant;
   of(payee: Payee): Merchant;
-}
-
-function remembered<Result>(work: (name: string) => Result): (name: string) => Result {
-  const results = new Map<string, Result>();
-  return (name) => {
-    let result = results.get(name);
-    if (result === undefined) results.set(name, (result = work(name)));
-    return result;
-  };
 }
 
 function rereader(readings: Readings): MerchantBook['rereadingOf'] {

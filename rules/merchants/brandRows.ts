@@ -12,24 +12,38 @@ export type BrandRows = readonly string[];
 
 export function toRows(brands: Iterable<Brand>): BrandRows {
   return [...brands]
-    .map(({ key, name, category, isAmbiguous }) =>
-      [key, name, CATEGORIES.indexOf(category), ...(isAmbiguous ? ['?'] : [])].join('\t'),
+    .map(
+      ({ key, name, category, isAmbiguous }) =>
+        `${key}\t${name}\t${CATEGORIES.indexOf(category)}${isAmbiguous ? '?' : ''}`,
     )
     .sort();
 }
 
 export function brandIn(row: string): Brand {
-  const [key = '', name = '', category, mark] = row.split('\t');
-  return { key, name, category: CATEGORIES[Number(category)] as Category, isAmbiguous: !!mark };
+  const keyEnd = row.indexOf('\t');
+  const nameEnd = row.lastIndexOf('\t');
+  return {
+    key: row.slice(0, keyEnd),
+    name: row.slice(keyEnd + 1, nameEnd),
+    category: CATEGORIES[parseInt(row.slice(nameEnd + 1), 10)] as Category,
+    isAmbiguous: row.endsWith('?'),
+  };
 }
 
-/** Where the rows that start with `prefix` begin, or -1. A row with just that key is the first. */
-export function firstStarting(rows: readonly string[], prefix: string): number {
-  let [low, high] = [0, rows.length];
+/** The position of the first row that does not sort before `prefix`. */
+export function positionOf(rows: readonly string[], prefix: string): number {
+  let low = 0;
+  let high = rows.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
     if ((rows[middle] as string) < prefix) low = middle + 1;
     else high = middle;
   }
-  return rows[low]?.startsWith(prefix) ? low : -1;
+  return low;
+}
+
+/** If a row has just that key, this is the one. */
+export function firstStarting(rows: BrandRows, prefix: string): string | undefined {
+  const row = rows[positionOf(rows, prefix)];
+  return row?.startsWith(prefix) ? row : undefined;
 }

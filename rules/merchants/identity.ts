@@ -8,6 +8,13 @@ export interface Reading {
   category: Category;
 }
 
+/** A reading, with what is needed to join it to others. */
+export interface BankReading extends Reading {
+  isBrand: boolean;
+  /** How wide the bank's field was, if the name filled it and so may be cut short. Otherwise 0. */
+  width: number;
+}
+
 /** What an import stores of a row's merchant. */
 export type MerchantFields = Pick<
   PurchaseData,

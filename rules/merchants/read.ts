@@ -1,29 +1,34 @@
-import { CATEGORIES } from '@/types/vocabulary';
+import type { Category } from '@/types/vocabulary';
 import type { Purchase } from '../records';
+import { remembered } from '../remembered';
+import { categoryOfLabel } from './bankCategory';
 import { merchantBook, type Correction } from './book';
 import { merchantFields } from './guesses';
-import type { MerchantReader } from './identity';
+import type { MerchantReader, Reading } from './identity';
 import { bestForms } from './joins';
 import { showPurchase, type ShownPurchase } from './shown';
 import { MerchantStudy } from './study';
-import { readBankText } from './text';
+import { bankTextReader } from './text';
 
 // The entry to the text rule and its lists, which are large. The app reaches it only through
 // `loadMerchantRule`.
 
 export { MerchantStudy } from './study';
-export { readBankText as readMerchant, readTypedName } from './text';
+export { readTypedName } from './text';
 
 export const readMerchants: MerchantReader = (bankTexts) => {
-  const readings = new Map([...new Set(bankTexts)].map((text) => [text, readBankText(text)]));
-  const best = bestForms(readings.values());
-  return (bankText, bankCategory) => {
-    const own = readings.get(bankText) ?? readBankText(bankText);
+  const read = remembered(bankTextReader());
+  const best = bestForms(new Set(Array.from(bankTexts, (text) => read(text))));
+  const labelled = remembered(categoryOfLabel);
+  const guessed = remembered((own: Reading) => {
     const form = best.get(own.name)?.form ?? own;
     const category = own.category === 'other' ? form.category : own.category;
-    const banksOwn = CATEGORIES.find((each) => each === bankCategory && each !== 'other');
-    return merchantFields({ name: form.name, category }, banksOwn);
-  };
+    return remembered((banksOwn: Category | null) =>
+      merchantFields({ name: form.name, category }, banksOwn ?? undefined),
+    );
+  });
+  return (bankText, bankCategory) =>
+    guessed(read(bankText))(bankCategory ? labelled(bankCategory) : null);
 };
 
 export interface PurchaseShower {

@@ -3,7 +3,7 @@ import type { PurchaseData } from '../records';
 import { shorten } from '../text';
 import { readableMerchant } from './firstRule';
 import { hasGuessedCategory } from './guesses';
-import { nameKey, type Reading } from './identity';
+import { nameKey, type BankReading, type Reading } from './identity';
 import { bestForms } from './joins';
 import {
   payeeMark,
@@ -14,16 +14,20 @@ import {
   type ReadingRow,
   type Readings,
 } from './readings';
-import { readBankText, readTypedName } from './text';
+import { bankTextReader, readTypedName } from './text';
 
-interface Finding extends Reading {
+interface Finding extends BankReading {
   list: Exclude<ReadingList, 'joined'>;
   mark?: string;
   /** The key of the name that release 0.1.0 gave it, if that was another. */
   firstKey?: string;
 }
 
-function examine(name: string, bankText: string | null | undefined): Finding {
+function examine(
+  name: string,
+  bankText: string | null | undefined,
+  readBankText: (bankText: string) => BankReading,
+): Finding {
   if (!bankText) return { ...readTypedName(name), list: 'typed' };
   const reading = readBankText(bankText);
   if (name === reading.name || name === shorten(bankText, LIMITS.name)) {
@@ -48,6 +52,7 @@ function toRows(entries: Iterable<readonly [string, Reading]>): ReadingRow[] {
 /** Runs the text rule over one account, in as many steps as the caller likes. */
 export class MerchantStudy {
   private readonly findings = new Map<string, Finding>();
+  private readonly readBankText = bankTextReader();
   private earlier: ReadonlyMap<string, Finding> | undefined;
 
   /** An earlier study spares it reading the same texts again. */
@@ -63,7 +68,7 @@ export class MerchantStudy {
       const key = `${name}\n${payee.bankText ?? ''}`;
       let finding = this.findings.get(key) ?? this.earlier?.get(key);
       if (!finding) {
-        finding = examine(name, payee.bankText);
+        finding = examine(name, payee.bankText, this.readBankText);
         read += 1;
       }
       this.findings.set(key, finding);

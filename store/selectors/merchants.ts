@@ -1,11 +1,10 @@
 import { merchantBook, type MerchantBook } from '@/rules/merchants/book';
-import { NO_READINGS } from '@/rules/merchants/readings';
 import { allOf, memoised, type Selector } from './records';
 
 export const selectCorrections = allOf('merchant');
 
 export const selectMerchantBook: Selector<MerchantBook> = memoised(
-  [selectCorrections, (state) => state.readings ?? NO_READINGS],
+  [selectCorrections, (state) => state.readings],
   merchantBook,
 );
 
