@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -7,6 +8,7 @@ import { SheetWindow } from '@/components/ui/SheetWindow';
 import { Switcher } from '@/components/ui/Switcher';
 import { Text } from '@/components/ui/Text';
 import { common, RATING_NAMES } from '@/constants/copy/common';
+import { merchantCopy } from '@/constants/copy/merchants';
 import { purchasesCopy as copy } from '@/constants/copy/purchases';
 import type { Purchase } from '@/rules/records';
 import { ratePurchase } from '@/store/actions/purchases';
@@ -17,7 +19,7 @@ import type { Rating } from '@/types/vocabulary';
 import { dateText, whenText } from '@/utils/format/dates';
 import { dotted } from '@/utils/format/dotted';
 import { priceText } from '@/utils/format/prices';
-import { openPurchaseEditor } from '@/utils/navigation';
+import { openMerchant, openPurchaseEditor } from '@/utils/navigation';
 import { deletePurchase } from './deletePurchase';
 import { tagsText } from './PurchaseRow';
 import { RegretSheet } from './RegretSheet';
@@ -39,6 +41,7 @@ function DetailsSheet({
   const today = useAppSelector(selectToday);
   const purchase = useAppSelector((state) => selectPurchase(state, opened.id)) ?? opened;
   const account = useAppSelector((state) => selectAccountName(state, purchase.accountId));
+  const isOnMerchantPage = usePathname().startsWith('/merchant/');
   const leaveTo = (next: () => void) => (): void => {
     onClosed();
     next();
@@ -85,6 +88,13 @@ function DetailsSheet({
               label={copy.tags}
               note={tagsText(purchase) || copy.noTags}
               onPress={() => close(onTag)}
+            />
+          )}
+          {!isOnMerchantPage && (
+            <ListRow
+              label={merchantCopy.open}
+              note={merchantCopy.openNote}
+              onPress={() => close(leaveTo(() => openMerchant(purchase.id)))}
             />
           )}
           <Row wrap>

@@ -43,8 +43,30 @@ function rereader(readings: Readings): MerchantBook['rereadingOf'] {
     }
   }
   if (byMark.size === 0) return () => undefined;
-  const isListed = remembered((name) => nameHashes.has(hash(name)));
+  const isListed = remembered((name: string) => nameHashes.has(hash(name)));
   return (payee) => (isListed(storedName(payee)) ? byMark.get(payeeMark(payee)) : undefined);
+}
+
+/** Someone who calls a merchant "Tesco Express" and then types that means that one, and not Tesco. */
+function sparingChosenNames(
+  reread: MerchantBook['rereadingOf'],
+  corrections: readonly Correction[],
+): MerchantBook['rereadingOf'] {
+  const chosen = new Set(
+    corrections
+      .flatMap(({ name, spellings }) => [
+        name,
+        ...spellings.map((each) => !each.bankText && each.merchant),
+      ])
+      .flatMap((name) => (name ? nameKey(name) : [])),
+  );
+  const keyOf = remembered(nameKey);
+  return (payee) => {
+    const reading = reread(payee);
+    if (!reading || payee.bankText) return reading;
+    const key = keyOf(payee.merchant);
+    return chosen.has(key) && keyOf(reading.name) !== key ? undefined : reading;
+  };
 }
 
 function latestBy(
@@ -60,7 +82,7 @@ function latestBy(
 }
 
 export function merchantBook(corrections: readonly Correction[], readings: Readings): MerchantBook {
-  const rereadingOf = rereader(readings);
+  const rereadingOf = sparingChosenNames(rereader(readings), corrections);
   const joined = new Map(
     readings.joined.flatMap(([name, category, ...keys]) =>
       keys.map((key) => [key, { ownKey: nameKey(name), ownName: name, suggested: category }]),
@@ -86,7 +108,7 @@ export function merchantBook(corrections: readonly Correction[], readings: Readi
   const categories = latestBy(corrections, 'categorisedAt', idsOf);
   const mutes = latestBy(corrections, 'mutedAt', idsOf);
 
-  const named = remembered((name): Merchant => {
+  const named = remembered((name: string): Merchant => {
     const { ownKey, ownName, suggested } = asRead(name);
     const id = idOf(ownKey);
     return {

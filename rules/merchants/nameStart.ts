@@ -57,7 +57,7 @@ export function nameStart(words: readonly Word[]): NameStart {
   let isClosed = false;
   for (let at = 0; at < words.length;) {
     const word = words[at] as Word;
-    const isOpen = !isClosed && (at > 0 || word.gap.includes(STAMP));
+    const isOpen: boolean = !isClosed && (at > 0 || word.gap.includes(STAMP));
     const ofProcessor = processorLength(words, at);
     const ofPayment = paymentLength(words, at, isOpen);
     const isCloser: boolean = isOpen && ofPayment === 0 && CLOSERS.has(word.key);

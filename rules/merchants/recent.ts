@@ -1,4 +1,4 @@
-import type { Category } from '@/types/vocabulary';
+import { CATEGORIES, type Category } from '@/types/vocabulary';
 import { newestFirst } from '../purchases';
 import type { MerchantBook } from './book';
 import { nameKey, type Reading } from './identity';
@@ -43,4 +43,11 @@ export function suggestedCategory(
     if (last && (last.category !== 'other' || last.categorisedAt)) return last.category;
   }
   return reading?.category === 'other' ? undefined : reading?.category;
+}
+
+/** The category that most of these purchases have. */
+export function usualCategory(purchases: readonly ShownPurchase[]): Category {
+  const count = (wanted: Category): number =>
+    purchases.filter(({ category }) => category === wanted).length;
+  return CATEGORIES.reduce((best, each) => (count(each) > count(best) ? each : best));
 }

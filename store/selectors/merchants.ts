@@ -1,4 +1,5 @@
-import { merchantBook, type MerchantBook } from '@/rules/merchants/book';
+import { merchantBook, type Merchant, type MerchantBook } from '@/rules/merchants/book';
+import type { RootState } from '../types';
 import { allOf, memoised, type Selector } from './records';
 
 export const selectCorrections = allOf('merchant');
@@ -13,3 +14,14 @@ export const selectMerchantIdOf: Selector<(name: string) => string> = memoised(
   [selectMerchantBook],
   (book) => (name: string) => book.named(name).id,
 );
+
+/** The merchants, as the rule reads them, that the user has renamed to this one. */
+export function selectFormerNames(state: RootState, merchantId: string): Merchant[] {
+  const book = selectMerchantBook(state);
+  const former = state.saved.tables.purchase
+    .flatMap((part) => part.map(book.of))
+    .filter(
+      ({ id, name, ownName, renamed }) => id === merchantId && renamed?.name && name !== ownName,
+    );
+  return [...new Map(former.map((each) => [each.ownKey, each])).values()];
+}

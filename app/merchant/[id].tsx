@@ -1,0 +1,1 @@
+export { MerchantScreen as default } from '@/components/merchant/MerchantScreen';
