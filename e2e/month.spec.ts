@@ -23,8 +23,10 @@ test('a month of daily use builds a streak and finds the habit behind it', async
     await expect(app.text('One action keeps it')).toBeVisible();
   }
   await app.tab('Insights');
-  await expect(app.id('pattern-mood-tired')).toContainText(
-    'Clear patternTired: 7 of 7 tagged regrets.$182.00',
+  await app.press('Show all');
+  await expect(app.id('finding-merchant')).toHaveText(
+    /Dashbite: 7 of 7 were regrets.*Clear pattern\$182\.00/,
   );
+  await expect(app.id('pattern-mood-tired')).toContainText('Tired: 7 of 7 tagged regrets');
   await expect.poll(async () => (await app.records('streak'))[0]?.activeDays.length).toBe(28);
 });

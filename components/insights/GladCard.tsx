@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { FacetTile } from '@/components/shared/FindingSummary';
 import { facetName } from '@/components/shared/findingText';
 import { Card } from '@/components/ui/Card';
@@ -30,15 +31,17 @@ export function GladCard({
         >
           <Row gap={SPACE.gap}>
             <FacetTile tally={tally} />
-            <Column gap={0} grow>
-              <Text variant="strong" numberOfLines={2}>
-                {facetName(tally)}
+            <Row grow spread wrap gap={0}>
+              <Column gap={0} style={styles.words}>
+                <Text variant="strong" numberOfLines={2}>
+                  {facetName(tally)}
+                </Text>
+                <Note>{copy.gladCounts(tally.worthIt, tally.rated)}</Note>
+              </Column>
+              <Text variant="amount" color="accent">
+                {totalsText(tally.wellSpent, currency)}
               </Text>
-              <Note>{copy.gladCounts(tally.worthIt, tally.rated)}</Note>
-            </Column>
-            <Text variant="amount" color="accent">
-              {totalsText(tally.wellSpent, currency)}
-            </Text>
+            </Row>
           </Row>
         </Tappable>
       ))}
@@ -46,3 +49,5 @@ export function GladCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ words: { maxWidth: '100%', paddingEnd: SPACE.tight } });

@@ -18,6 +18,7 @@ import { selectAllTime } from '@/store/selectors/insights';
 import { selectDemoCount } from '@/store/selectors/purchases';
 import { selectToRateCount } from '@/store/selectors/review';
 import { selectCurrency } from '@/store/selectors/settings';
+import { dotted } from '@/utils/format/dotted';
 import { totalsText } from '@/utils/format/prices';
 import { useAfterPaint } from '@/utils/useAfterPaint';
 import { Breakdown } from './Breakdown';
@@ -60,7 +61,6 @@ function SavedAndSubscriptions(): ReactElement {
       </Card>
       <Card>
         <ListRow
-          icon="Repeat"
           label={copy.subscriptions}
           note={copy.subscriptionsNote}
           onPress={() => router.navigate('/subscriptions')}
@@ -76,7 +76,7 @@ function BelowFindings({ period }: { period: Period }): ReactElement {
     <>
       <StepsBeyond period={period} />
       <GladCard {...figures} />
-      <SectionTitle>{copy.charts}</SectionTitle>
+      <SectionTitle>{dotted(copy.charts, copy.periods[period])}</SectionTitle>
       <TagRegrets count={figures.tallies.untagged} period={period} />
       <Breakdown {...figures} />
       <MoreBreakdown {...figures} />

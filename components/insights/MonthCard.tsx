@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { percentText } from '@/components/shared/findingText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -26,7 +27,9 @@ function Trend(): ReactElement {
       <SideFigures sides={{ [copy.earlierWeeks]: earlier, [copy.recentWeeks]: recent }} />
       {hasMoved ? (
         <Row gap={6}>
-          <Icon name={change < 0 ? 'TrendingDown' : 'TrendingUp'} color={tone} size={16} />
+          <View>
+            <Icon name={change < 0 ? 'TrendingDown' : 'TrendingUp'} color={tone} size={16} />
+          </View>
           <Text variant="label" color={tone}>
             {copy.change(change)}
           </Text>
@@ -45,11 +48,11 @@ export function MonthCard({ showsTrend }: { showsTrend: boolean }): ReactElement
   return (
     <Card title={copy.monthTitle}>
       <Tappable onPress={() => openEvidence({ facet: month })}>
-        <Row gap={SPACE.gap}>
+        <Row wrap gap={SPACE.gap}>
           <Text testID="regret-rate" variant="hero">
             {percentText(month)}
           </Text>
-          <Column gap={0} grow>
+          <Column gap={0} style={styles.counts}>
             <Text>{month.rated > 0 ? copy.monthCounts(month) : copy.monthEmpty}</Text>
             {month.rated > 0 && (
               <Note>{copy.amountRegretted(totalsText(month.regretted, currency))}</Note>
@@ -61,3 +64,5 @@ export function MonthCard({ showsTrend }: { showsTrend: boolean }): ReactElement
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ counts: { maxWidth: '100%' } });

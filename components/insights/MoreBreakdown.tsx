@@ -10,6 +10,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectAllTime } from '@/store/selectors/insights';
 import { selectToday } from '@/store/selectors/records';
 import { openEvidence } from '@/utils/evidenceAddress';
+import { dotted } from '@/utils/format/dotted';
 import { totalsText } from '@/utils/format/prices';
 import { barsFor } from './chartBars';
 import { ColumnChart } from './Charts';
@@ -33,8 +34,7 @@ function Ranking({
         <ListRow
           key={tally.value}
           label={facetName(tally)}
-          value={copy.ofRated(tally.regrets, tally.rated)}
-          note={copy.amountRegretted(totalsText(tally.regretted, currency))}
+          note={dotted(copy.regrettedOf(tally), totalsText(tally.regretted, currency, ' + '))}
           onPress={() => openEvidence({ facet: tally, span })}
         />
       ))}

@@ -5,7 +5,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { stepsCopy } from '@/constants/copy/findings';
 import { insightsCopy as copy } from '@/constants/copy/insights';
-import { CORNERS, SPACE } from '@/constants/theme';
+import { CORNERS, SPACE, TEXT_STEPS } from '@/constants/theme';
 import { isTag } from '@/rules/insights/facets';
 import type { Side } from '@/rules/insights/scope';
 import { useAppSelector } from '@/store/hooks';
@@ -13,7 +13,6 @@ import { selectCurrency } from '@/store/selectors/settings';
 import { openEvidence } from '@/utils/evidenceAddress';
 import { totalsText } from '@/utils/format/prices';
 import { themed } from '@/utils/theme';
-import { Note } from './Note';
 
 function SideFigure({ label, side }: { label: string; side: Side }): ReactElement {
   const styles = useStyles();
@@ -22,7 +21,7 @@ function SideFigure({ label, side }: { label: string; side: Side }): ReactElemen
   const isShare = isTag(scope.facet?.kind);
   const outOf = isShare ? tagged : rated;
   const lines = [
-    outOf > 0 && (isShare ? stepsCopy.tagged(regrets, tagged) : copy.sideCounts(side)),
+    outOf > 0 && (isShare ? stepsCopy.tagged(regrets, tagged) : copy.regrettedOf(side)),
     outOf > 0 && copy.amountRegretted(totalsText(side.regretted, currency)),
     unrated > 0 && copy.unrated(unrated),
   ].filter(Boolean);
@@ -32,7 +31,9 @@ function SideFigure({ label, side }: { label: string; side: Side }): ReactElemen
         {label}
       </Text>
       <Text variant="subtitle">{percentText({ regrets, rated: outOf })}</Text>
-      <Note>{lines.join('\n') || (isShare ? stepsCopy.noTagged : copy.noPurchases)}</Note>
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={TEXT_STEPS.control.cap}>
+        {lines.join('\n') || (isShare ? stepsCopy.noTagged : copy.noPurchases)}
+      </Text>
     </Tappable>
   );
 }
@@ -49,12 +50,9 @@ export function SideFigures({ sides }: { sides: Record<string, Side> }): ReactEl
 }
 
 const useStyles = themed((colors) => ({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+  pair: { flexDirection: 'row', gap: SPACE.tight },
   side: {
-    flexGrow: 1,
-    // Equal halves, until large text needs the whole width.
-    minWidth: '47%',
-    maxWidth: '100%',
+    flex: 1,
     justifyContent: 'flex-start',
     padding: 10,
     borderRadius: CORNERS.row,

@@ -16,7 +16,7 @@ function measure(tally: Tally): Pick<ChartBar, 'size' | 'figure' | 'reading'> {
   return {
     size: regretPercent(tally) ?? 0,
     figure: dotted(kind === 'window' && copy.ofRated(regrets, rated), percent),
-    reading: rated === 0 ? copy.noRatings : copy.rateReading(tally, percent),
+    reading: rated === 0 ? copy.noRatings : `${copy.regrettedOf(tally)}, ${percent}`,
   };
 }
 

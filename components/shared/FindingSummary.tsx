@@ -7,7 +7,7 @@ import { Badge, IconTile } from '@/components/ui/Marks';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { findingsCopy as copy } from '@/constants/copy/findings';
-import { SPACE } from '@/constants/theme';
+import { SPACE, TEXT_STEPS } from '@/constants/theme';
 import type { DaySpan } from '@/rules/days';
 import type { FacetKind } from '@/rules/insights/facets';
 import type { Finding } from '@/rules/insights/findings';
@@ -50,12 +50,13 @@ export function FindingSummary({ finding, span, testID }: Props): ReactElement {
       <Row gap={SPACE.gap}>
         <FacetTile tally={finding} />
         <Column gap={2} grow>
-          <Text variant="heading">{findingSentence(finding)}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={TEXT_STEPS.control.cap}>
+            {findingSentence(finding)}
+          </Text>
           <Text variant="caption" color="textMuted">
             {findingContrast(finding)}
           </Text>
         </Column>
-        <Icon name="ChevronRight" size={18} />
       </Row>
       <Row spread wrap>
         <Badge label={findingLabel(finding)} tone={finding.isClear ? 'regret' : 'textMuted'} />
@@ -64,6 +65,7 @@ export function FindingSummary({ finding, span, testID }: Props): ReactElement {
           <Text variant="caption" color="textMuted">
             {copy.regretted}
           </Text>
+          <Icon name="ChevronRight" size={18} />
         </Row>
       </Row>
     </Tappable>

@@ -30,7 +30,7 @@ export const insightsCopy = {
   earlierWeeks: '4 weeks before',
   recentWeeks: 'Last 4 weeks',
   change: changeText,
-  sideCounts: ({ rated, regrets }: Counts): string => `${regrets} of ${rated} rated`,
+  regrettedOf: ({ rated, regrets }: Counts): string => `${regrets} of ${rated} regretted`,
   noPurchases: 'No purchases',
   unrated: (count: number): string => `${count} unrated`,
   amountRegretted: (amount: string): string => `${amount} regretted`,
@@ -42,7 +42,7 @@ export const insightsCopy = {
   >,
 
   pattern: 'Pattern',
-  charts: 'All your ratings',
+  charts: 'Your ratings',
   triggers: 'Triggers behind regrets',
   moods: 'Moods behind regrets',
   weekdays: 'Regret rate by weekday',
@@ -54,10 +54,10 @@ export const insightsCopy = {
   monthsNote: 'The last six months. A dash is a month without ratings.',
   ofRated: (count: number, rated: number): string => `${count} of ${rated}`,
   regrets: (count: number): string => counted(count, 'regret'),
-  rateReading: ({ rated, regrets }: Counts, percent: string): string =>
-    `${regrets} of ${rated} regretted, ${percent}`,
   tagCoverage: (tag: string, tagged: number, regrets: number): string =>
-    `From ${counted(tagged, 'regret')} with a ${tag}.${leftOut(regrets - tagged, 'without one')}`,
+    tagged === 0
+      ? `No regret has a ${tag} yet.`
+      : `From ${counted(tagged, 'regret')} with a ${tag}.${leftOut(regrets - tagged, 'without one')}`,
   timeCoverage: (timed: number, rated: number): string =>
     `From ${counted(timed, 'purchase')} with a time.${leftOut(rated - timed, 'without one')}`,
   weekdayCoverage: (dated: number, rated: number): string =>

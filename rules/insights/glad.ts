@@ -27,12 +27,13 @@ export function gladOf(tallies: Tallies, findings: readonly Finding[]): Glad[] {
 
   // Nobody chooses to spend more on bills.
   const merchants = best('merchant', (tally) => categoryOf(tally) !== 'bills');
+  // A category that is mostly one of those merchants would only repeat it.
   const categories = best(
     'category',
     ({ value, rated }) =>
       value !== 'bills' &&
       value !== 'other' &&
-      !merchants.some((shown) => categoryOf(shown) === value && shown.rated === rated),
+      !merchants.some((shown) => categoryOf(shown) === value && 2 * shown.rated > rated),
   );
   const worthIt = purchasesRated(tallies, 'worth_it');
   return [...merchants, ...categories].map((tally) => ({
