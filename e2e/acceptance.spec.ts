@@ -1,19 +1,8 @@
 import { COLORS } from '../constants/theme';
-import { daysAgo, expect, shops, test, type App } from './harness';
+import { daysAgo, expect, shops, test } from './harness';
+import { pauseFor } from './pausing';
 
 const HOUR = 3_600_000;
-
-async function pauseFor(app: App, choice: string) {
-  await app.press('Pause');
-  await app.page.getByLabel('Item').fill('Jacket');
-  await app.page.getByLabel('Price').fill('120');
-  await app.press('Start');
-  await expect(app.text(/seconds left/)).toBeVisible();
-  await app.page.clock.fastForward(61_000);
-  await app.press('A want');
-  await app.press('Sorry I bought it');
-  await app.press(choice);
-}
 
 test('1. New sign-in', async ({ app, page }) => {
   await app.open('/settings');
@@ -200,7 +189,9 @@ test('12. Dark mode', async ({ app, page }) => {
     '/review',
     '/purchases',
     '/purchases/new',
+    '/import',
     '/pause',
+    '/pauses',
     '/subscriptions',
     '/settings',
     '/settings/accounts',
