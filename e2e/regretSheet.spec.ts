@@ -12,8 +12,9 @@ test('every way out of the regret sheet keeps the regret, and Undo takes it back
     ...['Bored', 'Stressed', 'Sad', 'Tired', 'Excited', 'Happy'],
     ...['Sale', 'Boredom', 'Social media', 'Stress', 'Ad', 'Friends', 'Convenience', 'Reward'],
   ]);
-  for (const control of [...(await chips.all()), app.button('Skip'), app.button('Done')])
+  for (const control of [...(await chips.all()), app.button('Skip'), app.button('Add a note')])
     await expect(control).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Done')).toHaveCount(0);
   await app.id('regret-sheet').getByRole('button', { name: 'Undo' }).click();
   await expect(app.id('regret-sheet')).toBeHidden();
   await app.expectTop(1);
@@ -23,7 +24,7 @@ test('every way out of the regret sheet keeps the regret, and Undo takes it back
       await app.drag([0, 20], [0, 80], [0, 160]);
       await app.touch('touchEnd');
     },
-    () => app.press('Done'),
+    () => app.press('Skip'),
     () => page.reload(),
   ];
   for (const leave of exits) {
@@ -53,6 +54,34 @@ test('the last card gets its sheet, which closes itself after a swipe and two ta
     .toMatchObject([{ rating: 'regret', mood: 'stressed', trigger: 'ad' }]);
 });
 
+test('"Add a note" keeps the sheet open, and the note is kept whichever way it is left', async ({
+  app,
+  page,
+}) => {
+  await app.start('/', shops(3));
+  await app.id('home-unrated').click();
+  for (const name of ['Regret', 'Add a note', 'Bored', 'Sale']) await app.press(name);
+  await expect(app.button('Skip')).toHaveCount(0);
+  await app.id('regret-note').fill('x'.repeat(501));
+  await app.press('Done');
+  await expect(app.id('regret-sheet').getByRole('alert')).toContainText('500');
+  await app.id('regret-note').fill('');
+  // Both letters are also keys of the deck.
+  await app.id('regret-note').pressSequentially('lazy day');
+  await app.press('Done');
+
+  for (const name of ['Regret', 'Add a note']) await app.press(name);
+  await app.id('regret-note').fill('Never worn');
+  await page.goBack();
+  await expect
+    .poll(async () => (await app.records('purchase')).sort((a, b) => (a.date < b.date ? 1 : -1)))
+    .toMatchObject([
+      { rating: 'regret', mood: 'bored', trigger: 'sale', note: 'lazy day' },
+      { rating: 'regret', note: 'Never worn' },
+      { rating: 'unrated' },
+    ]);
+});
+
 test('the sheet holds focus, and neither keys nor touches reach the deck', async ({
   app,
   page,
@@ -68,7 +97,7 @@ test('the sheet holds focus, and neither keys nor touches reach the deck', async
   await app.touch('touchStart', 100, 220);
   for (const x of [140, 220, 300]) await app.touch('touchMove', x, 220);
   await app.touch('touchEnd');
-  await app.press('Done');
+  await app.press('Skip');
   await app.expectTop(2);
   await expect
     .poll(app.ratings)
@@ -96,7 +125,7 @@ test("the browser's Back keeps the regret and its chip, and leaves no sheet behi
   page,
 }) => {
   await app.start('/', shops(2));
-  await app.openPreparedDeck();
+  await app.id('home-unrated').click();
   await app.press('Regret');
   await app.press('Tired');
   await page.goBack();

@@ -145,6 +145,31 @@ describe('Undo', () => {
     expect(await world.stored(phone)).toMatchObject([{ id: 'p2' }]);
   });
 
+  it('says so when a second tab has sent the delete in the meantime', async () => {
+    const phone = await withDeck(2);
+    phone.dispatch(deleteWithTwin('p1'));
+    await settle();
+    world.now += 60_000;
+    const secondTab = await world.launch(phone.disk);
+    await secondTab.sync();
+    await settle();
+    phone.dispatch(undoStep());
+    expect([phone.state.visit!.move?.what, topOf(phone)]).toEqual(['kept', 'p2']);
+    await phone.sync();
+    expect([phone.purchases, await world.stored(phone)]).toMatchObject([
+      [{ id: 'p2' }],
+      [{ id: 'p2' }],
+    ]);
+  });
+
+  it('leaves the delete of another purchase to the list that it was made in', async () => {
+    const phone = await withDeck(3);
+    const undo = phone.dispatch(deleteWithTwin('p3'));
+    expect([phone.state.visit!.steps, progressOf(phone.state.visit!).size]).toEqual([[], 2]);
+    undo();
+    expect(progressOf(phone.state.visit!).size).toBe(3);
+  });
+
   it('takes back "Same", and the delete of a purchase with its bank row, in one step each', async () => {
     const phone = await withDeck([{ ...FROM_BANK, merchant: 'Ccs Ltd' }, { amountMinor: 100 }]);
     phone.dispatch(joinTwins('p2', 'p1'));

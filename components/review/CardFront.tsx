@@ -20,7 +20,7 @@ import { useMeantPress } from '@/components/ui/GuardedView';
 import { Text } from '@/components/ui/Text';
 import { RATING_NAMES } from '@/constants/copy/common';
 import { reviewCopy as copy } from '@/constants/copy/review';
-import { CORNERS, SPACE, TEXT_STEPS } from '@/constants/theme';
+import { SPACE, TEXT_STEPS } from '@/constants/theme';
 import type { Verdict } from '@/types/vocabulary';
 import { SCROLLS_UPRIGHT_ONLY } from '@/utils/platform/claimTouches';
 
@@ -136,7 +136,7 @@ export function CardFront({ place, isRateable, children, footer, corner }: Props
 }
 
 const styles = StyleSheet.create({
-  front: { flex: 1, borderRadius: CORNERS.card, ...SCROLLS_UPRIGHT_ONLY },
+  front: { flex: 1, marginBottom: SPACE.gap, ...SCROLLS_UPRIGHT_ONLY },
   content: { flexGrow: 1 },
   tapArea: {
     flexGrow: 1,
@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
   },
   face: { alignItems: 'center', gap: 4 },
   corner: { position: 'absolute', top: SPACE.tight, end: SPACE.tight },
-  footer: { paddingHorizontal: SPACE.gap, paddingBottom: SPACE.gap, gap: SPACE.tight },
+  footer: { paddingHorizontal: SPACE.inCard, gap: SPACE.tight },
   // A name without spaces has to break too.
   line: { flexShrink: 0, maxWidth: '100%' },
   blank: { opacity: 0 },

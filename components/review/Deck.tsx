@@ -110,6 +110,14 @@ export function Deck({ visit, cards }: { visit: Visit; cards: DeckCard[] }): Rea
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, justifyContent: 'center', paddingBottom: SPACE.gap, zIndex: 1 },
-  stack: { flex: 1, maxHeight: 520 },
+  // It reaches the edges of the screen. In a browser the library drops the move that leaves its view,
+  // which can be most of a quick swipe.
+  root: {
+    flex: 1,
+    justifyContent: 'center',
+    marginHorizontal: -SPACE.gutter,
+    paddingBottom: 4,
+    zIndex: 1,
+  },
+  stack: { flex: 1, maxHeight: 560 },
 });

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { LessonOrPause } from '@/components/shared/LessonOrPause';
 import { VERDICT_LOOKS, VERDICTS, type VerdictLook } from '@/components/shared/verdicts';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +15,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectTipAt } from '@/store/selectors/review';
 import { goBack } from '@/utils/navigation';
 import { themed, useColors } from '@/utils/theme';
+import { useIsShort } from './useIsShort';
 
 interface Choice extends VerdictLook {
   label: string;
@@ -47,14 +48,19 @@ function ButtonRows({ choices, gestures, children }: RowsProps): ReactElement {
             style={[styles.choice, { backgroundColor: colors[tint] }]}
           >
             <Icon name={icon} color={tone} size={22} />
-            <Text variant="control" color={tone} centered>
+            <Text
+              variant="control"
+              color={tone}
+              centered
+              maxFontSizeMultiplier={TEXT_STEPS.title.cap}
+            >
               {label}
             </Text>
           </Tappable>
         ))}
       </Row>
       {gestures && (
-        <Row>
+        <Row gap={0}>
           {gestures.map((gesture) => (
             <Text
               key={gesture}
@@ -97,22 +103,23 @@ export const PurchaseControls = memo(function PurchaseControls({
     label: RATING_NAMES[verdict],
     onPress: () => onAnswer(verdict),
   }));
+  // Without their icons the three keep to one line with large text too, and leave the card its room.
+  const isShort = useIsShort();
+  const lesser = (icon: IconName) => ({ kind: 'plain', icon: isShort ? undefined : icon }) as const;
   return (
     <ButtonRows choices={choices} gestures={explains && VERDICTS.map((it) => copy.gestures[it])}>
-      <Button kind="plain" icon="Pencil" label={common.edit} onPress={onEdit} />
-      <Button kind="plain" icon="Clock" label={copy.later} onPress={() => onAnswer('later')} />
+      <Button {...lesser('Pencil')} label={common.edit} onPress={onEdit} />
+      <Button {...lesser('Clock')} label={copy.later} onPress={() => onAnswer('later')} />
       {isMuted ? (
         <Button
-          kind="plain"
-          icon="Bell"
+          {...lesser('Bell')}
           label={copy.unmuteShort}
           aria-label={copy.unmute}
           onPress={onUnmute}
         />
       ) : (
         <Button
-          kind="plain"
-          icon="BellOff"
+          {...lesser('BellOff')}
           label={copy.muteShort}
           aria-label={copy.mute}
           onPress={() => onAnswer('muted')}
@@ -148,8 +155,7 @@ export function TipControls({ slot, explains, onAnswer }: Props & { slot: TipSlo
 
 const useStyles = themed((colors) => ({
   controls: { gap: 6, paddingBottom: SPACE.gap },
-  // It reaches into the gutters, so that three buttons fit a narrow phone.
-  lesser: { justifyContent: 'center', marginHorizontal: -SPACE.gutter },
+  lesser: { justifyContent: 'space-around' },
   even: { alignItems: 'stretch' },
   gesture: { flex: 1 },
   choice: {

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Text } from '@/components/ui/Text';
 import { reviewCopy as copy } from '@/constants/copy/review';
 import { shorten } from '@/rules/text';
@@ -28,10 +29,11 @@ function nextText(visit: Visit): string {
 export function useAnnouncedMoves(visit: Visit): void {
   const { move } = visit;
   const isAsking = visit.sheet?.kind === 'regret';
-  const whatIsNext = useEffectEvent(() => nextText(visit));
+  // React 19.2 never updates a `useEffectEvent` inside `memo`.
+  const whatIsNext = useLatestCallback(() => nextText(visit));
   useEffect(() => {
     if (move) announce(`${moveText(move)} ${isAsking ? '' : whatIsNext()}`.trim());
-  }, [move, isAsking]);
+  }, [move, isAsking, whatIsNext]);
 }
 
 /** In the flow of the screen, where a toast would cover a card or a control. */

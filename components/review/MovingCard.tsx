@@ -90,10 +90,12 @@ const CARD_IN_BROWSER = { pointerEvents: 'none', willChange: 'transform, opacity
 
 const useStyles = themed((colors) => ({
   card: {
+    marginHorizontal: SPACE.gutter,
     borderRadius: CORNERS.card,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,
+    transformOrigin: 'bottom',
     boxShadow: '0 6px 18px rgba(16, 20, 24, 0.08)',
     ...(Platform.OS === 'web' ? CARD_IN_BROWSER : CARD_ON_PHONE),
   },

@@ -33,14 +33,24 @@ import { useIsShort } from './useIsShort';
 const LONG_NAME = 36;
 
 function nameVariant({ length }: string, isShort: boolean): TextVariant {
-  if (length <= LONG_NAME) return 'subtitle';
-  return isShort ? 'control' : 'amount';
+  if (length <= LONG_NAME) return isShort ? 'subtitle' : 'title';
+  return isShort ? 'control' : 'subtitle';
 }
 
 function factTexts({ placeInMonth: place, usual }: CardFacts, date: Day, today: Day): string[] {
   const inMonth =
     date >= monthStart(today) ? copy.placeThisMonth(place) : copy.placeIn(place, monthName(date));
   return [...(place > 1 ? [inMonth] : []), ...(usual ? [copy.usually(priceText(usual))] : [])];
+}
+
+function originText(purchase: ShownPurchase, account: string | undefined): string {
+  const rows = purchase.countedRepeats ?? 1;
+  return dotted(
+    CATEGORY_NAMES[purchase.category],
+    account,
+    purchase.demo && common.demo,
+    rows > 1 && purchasesCopy.countedRepeats(rows),
+  );
 }
 
 interface Props {
@@ -71,25 +81,37 @@ function Note({ place, purchase }: Props): ReactElement {
   );
 }
 
-export const PurchaseFace = memo(function PurchaseFace({ place, purchase }: Props): ReactElement {
-  const { id, merchant, category, date, note, demo, countedRepeats, bankText, refundedOn } =
-    purchase;
+/** What may bring the purchase back to mind. */
+function Facts({ purchase }: Pick<Props, 'purchase'>): ReactElement | null {
   const styles = useStyles();
   const store = useAppStore();
+  const today = useAppSelector(selectToday);
+  // Worked out as the card is dealt: no rating changes them.
+  const facts = useMemo(
+    () => factTexts(selectCardFacts(store.getState(), purchase), purchase.date, today),
+    [store, purchase, today],
+  );
+  if (facts.length === 0 && !purchase.refundedOn) return null;
+  return (
+    <Row wrap gap={4} style={styles.facts}>
+      {purchase.refundedOn && <Badge tone="accent" label={copy.refunded} />}
+      {facts.map((fact) => (
+        <Badge key={fact} label={fact} />
+      ))}
+    </Row>
+  );
+}
+
+export const PurchaseFace = memo(function PurchaseFace({ place, purchase }: Props): ReactElement {
+  const { id, merchant, category, date, time, note, bankText } = purchase;
+  const styles = useStyles();
   const isShort = useIsShort();
   const today = useAppSelector(selectToday);
   const account = useAppSelector((state) => selectAccountName(state, purchase.accountId));
   const asks = useAppSelector((state) =>
     Boolean(selectPossibleTwin(state, id) ?? selectUncountedRepeats(state, id)),
   );
-  // Worked out as the card is dealt: no rating changes them.
-  const facts = useMemo(
-    () => factTexts(selectCardFacts(store.getState(), purchase), purchase.date, today),
-    [store, purchase, today],
-  );
-  const hasFooter = Boolean(note) || asks;
-  const isCrowded = asks || (isShort && (hasFooter || merchant.length > LONG_NAME));
-  const footer = hasFooter && (
+  const footer = (Boolean(note) || asks) && (
     <>
       {Boolean(note) && <Note place={place} purchase={purchase} />}
       <Repeats purchase={purchase} />
@@ -99,42 +121,33 @@ export const PurchaseFace = memo(function PurchaseFace({ place, purchase }: Prop
   const corner = (
     <RoundButton icon="Store" label={copy.aboutMerchant} onPress={() => openMerchant(id)} />
   );
+  const small = isShort ? 'label' : 'control';
+  const origin = (
+    <CardText variant={small} color="textMuted" style={styles.shrinks}>
+      {originText(purchase, account)}
+    </CardText>
+  );
   return (
     <CardFront place={place} isRateable {...{ corner, footer }}>
-      {!isCrowded && <CategoryTile category={category} size={isShort ? 40 : 56} />}
-      <CardText
-        variant={nameVariant(merchant, isShort)}
-        style={[!isShort && styles.apart, isCrowded && styles.besideCorner]}
-      >
+      {isShort ? (
+        <Row gap={6} style={styles.besideCorner}>
+          <CategoryTile category={category} size={28} />
+          {origin}
+        </Row>
+      ) : (
+        <CategoryTile category={category} size={64} />
+      )}
+      <CardText variant={nameVariant(merchant, isShort)} style={!isShort && styles.apart}>
         {merchant}
       </CardText>
       <CardText variant={isShort ? 'figure' : 'hero'}>{priceText(purchase)}</CardText>
-      <CardText variant="label">
-        {dotted(whenText(date, purchase.time, today), purchase.dateKind && copy.posted)}
+      <CardText variant={small}>
+        {dotted(purchase.dateKind && copy.posted, whenText(date, time, today))}
       </CardText>
-      <CardText variant="label" color="textMuted">
-        {dotted(
-          CATEGORY_NAMES[category],
-          account,
-          demo && common.demo,
-          (countedRepeats ?? 1) > 1 && purchasesCopy.countedRepeats(countedRepeats ?? 1),
-        )}
-      </CardText>
-      {(facts.length > 0 || refundedOn) && (
-        <Row wrap gap={4} style={[styles.facts, !isShort && styles.apart]}>
-          {refundedOn && <Badge tone="accent" label={copy.refunded} />}
-          {facts.map((fact) => (
-            <Badge key={fact} label={fact} />
-          ))}
-        </Row>
-      )}
+      {!isShort && origin}
+      <Facts purchase={purchase} />
       {Boolean(bankText) && bankText !== merchant && (
-        <CardText
-          variant="caption"
-          color="textMuted"
-          numberOfLines={isCrowded ? 1 : 3}
-          style={!isShort && styles.apart}
-        >
+        <CardText variant="caption" color="textMuted" style={!isShort && styles.apart}>
           {bankText}
         </CardText>
       )}
@@ -144,8 +157,13 @@ export const PurchaseFace = memo(function PurchaseFace({ place, purchase }: Prop
 
 const useStyles = themed((colors) => ({
   apart: { marginTop: SPACE.tight },
-  besideCorner: { paddingHorizontal: TOUCH_TARGET + SPACE.gap - SPACE.inCard },
-  facts: { justifyContent: 'center', maxWidth: '100%' },
+  besideCorner: {
+    minHeight: TOUCH_TARGET - 4,
+    maxWidth: '100%',
+    paddingHorizontal: TOUCH_TARGET - 4,
+  },
+  shrinks: { flexShrink: 1 },
+  facts: { justifyContent: 'center', maxWidth: '100%', marginTop: 4 },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -48,17 +48,15 @@ function RoundSummary({
   const footer = (
     <>
       <NewFindings purchaseIds={summary.ratedIds} />
-      <Column style={styles.advice}>
-        <Column gap={2} accessible>
-          <Row gap={6}>
-            <Icon name="Lightbulb" color="accent" size={18} />
-            <Text variant="strong">{tip.title}</Text>
-          </Row>
-          <Text variant="caption" color="textMuted">
-            {tip.body}
-          </Text>
-        </Column>
-        <ReminderOffer />
+      <ReminderOffer />
+      <Column gap={2} accessible style={styles.advice}>
+        <Row gap={6}>
+          <Icon name="Lightbulb" color="accent" size={18} />
+          <Text variant="strong">{tip.title}</Text>
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {tip.body}
+        </Text>
       </Column>
     </>
   );
@@ -86,7 +84,6 @@ const useStyles = themed((colors) => ({
   apart: { marginTop: SPACE.tight },
   aboveTally: { marginBottom: 6 },
   advice: {
-    marginHorizontal: 4,
     paddingTop: SPACE.gap,
     borderTopWidth: 1,
     borderColor: colors.line,

@@ -26,8 +26,11 @@ const REST_MS = 100;
 const TAP_SLOP = 8;
 const RETURN_SLOP = 12;
 const FLIGHT_DISTANCE = 620;
-const SUNK_BY = 24;
+/** Less than a card's bottom margin, so that only the edge of the next one shows. */
+const SUNK_BY = 10;
 const SHRUNK_BY = 0.06;
+/** Degrees for each point dragged. */
+const TILT = 1 / 30;
 const SPRING = { damping: 26, stiffness: 320, mass: 0.8 };
 /** Reduced motion is handled here, by fading, so the library must not skip the timing. */
 const FLIGHT = { duration: DURATIONS.sheet, reduceMotion: ReduceMotion.Never };
@@ -231,7 +234,7 @@ export function useCardStyle(motion: DeckMotion, place: number, isStill: boolean
       transform: [
         { translateX: x },
         { translateY: y },
-        { rotate: `${isStill ? 0 : x / 22}deg` },
+        { rotate: `${isStill ? 0 : x * TILT}deg` },
         { scale },
       ],
     };

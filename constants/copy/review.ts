@@ -42,7 +42,7 @@ export const reviewCopy = {
   lastCard: 'That was the last card.',
   loadFailed: 'The cards could not be loaded.',
 
-  posted: 'Posted date',
+  posted: 'Posted',
   refunded: 'Refunded',
   placeThisMonth: (place: number): string => `${ordinal(place)} this month`,
   placeIn: (place: number, month: string): string => `${ordinal(place)} in ${month}`,
@@ -77,5 +77,5 @@ export const regretCopy = {
   trigger: 'Trigger',
   addNote: 'Add a note',
   note: 'Note',
-  noteExample: 'What would you like to remember?',
+  noteExample: 'What to remember',
 };
