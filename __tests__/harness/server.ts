@@ -100,7 +100,10 @@ export async function startServer({
   });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const close = async (): Promise<void> => {
-    await app.close();
+    const closing = app.close();
+    // A connection that is busy just now would be kept alive for over a minute.
+    app.server.closeAllConnections();
+    await closing;
     await storage.remove();
   };
   return { ...clientOf(url, logs), settings, close };

@@ -13,6 +13,7 @@ import { StandingWarningContext } from '@/components/ui/Notice';
 import { common } from '@/constants/copy/common';
 import { shellCopy } from '@/constants/copy/shell';
 import { device as ownDevice, type Device } from '@/services/device';
+import { offlineStart } from '@/services/offlineStart';
 import { followClock } from '@/store/clock';
 import { SessionContext, useAppSelector, useAppStore } from '@/store/hooks';
 import { useKeptCopies } from '@/store/keptCopies';
@@ -41,6 +42,7 @@ function SignedIn({
   const isSavingBroken = useAppSelector((state) => state.status.isSavingBroken);
   const [hasReadNews, setHasReadNews] = useState(false);
   const news = useKeptCopies().stranded.find(({ isAnnounced }) => !isAnnounced && !hasReadNews);
+  useEffect(() => offlineStart.keepStorage(), []);
   useEffect(() => followClock(store, device), [store, device]);
   useEffect(() => {
     const stop = keepReminders(store, device, userId, (texts) =>
