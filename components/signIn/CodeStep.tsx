@@ -7,7 +7,7 @@ import { RequestProblem } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { signInCopy as copy } from '@/constants/copy/signIn';
-import { CORNERS, TEXT_STEPS } from '@/constants/theme';
+import { CORNERS, SPACE, TEXT_STEPS } from '@/constants/theme';
 import { CODE_LENGTH, codeAfterEdit } from '@/rules/signIn';
 import type { AwaitedCode } from '@/services/session/awaitedCode';
 import { useSessionKeeper } from '@/store/hooks';
@@ -51,7 +51,11 @@ export function CodeStep({ awaited: { email, delivery }, sendCode, onBack }: Pro
         focusColor={colors.accent}
         onTextChange={(text) => (digits.current = text)}
         onFilled={verify}
-        theme={{ pinCodeContainerStyle: styles.cell, pinCodeTextStyle: styles.digit }}
+        theme={{
+          containerStyle: styles.cells,
+          pinCodeContainerStyle: styles.cell,
+          pinCodeTextStyle: styles.digit,
+        }}
         textProps={{ maxFontSizeMultiplier: TEXT_STEPS.subtitle.cap }}
         // Left alone, the field would cut a pasted "654 321" short and then refuse its space.
         textInputProps={{
@@ -78,8 +82,9 @@ export function CodeStep({ awaited: { email, delivery }, sendCode, onBack }: Pro
 }
 
 const useStyles = themed((colors) => ({
+  cells: { gap: SPACE.tight },
   cell: {
-    width: 46,
+    flex: 1,
     height: 58,
     borderRadius: CORNERS.row,
     borderColor: colors.bar,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { VERDICT_LOOKS } from '@/components/shared/verdicts';
 import { Card } from '@/components/ui/Card';
 import { CategoryTile } from '@/components/ui/CategoryTile';
@@ -16,6 +16,8 @@ import { themed } from '@/utils/theme';
 
 const copy = signInCopy.example;
 const PRICE_MINOR = 4800;
+/** Below this height, a larger card would push the form off the screen. */
+const ROOMY_FROM = 700;
 /** It is a picture, whose words are in its label. */
 const FIXED_SIZE = { maxFontSizeMultiplier: 1, centered: true };
 
@@ -38,13 +40,14 @@ function Way({ verdict }: { verdict: 'regret' | 'worth_it' }): ReactElement {
 /** A card on its way to "worth it", between the two ways it can go. */
 export function ExampleCard(): ReactElement {
   const styles = useStyles();
+  const isRoomy = useWindowDimensions().height >= ROOMY_FROM;
   return (
     <Row accessible role="img" aria-label={copy.description} spread style={styles.table}>
       <Way verdict="regret" />
       <View style={styles.pile}>
         <View style={styles.behind} />
-        <Card style={styles.top}>
-          <CategoryTile category="clothing" size={40} />
+        <Card style={[styles.top, isRoomy && styles.roomy]}>
+          <CategoryTile category="clothing" size={isRoomy ? 56 : 40} />
           <Text variant="amount" {...FIXED_SIZE}>
             {copy.merchant}
           </Text>
@@ -65,7 +68,7 @@ const useStyles = themed((colors) => ({
   table: { flexGrow: 1, paddingVertical: SPACE.tight },
   way: { width: 56, alignItems: 'center' },
   mirrored: { transform: [{ scaleX: -1 }] },
-  pile: { width: '50%' },
+  pile: { width: '52%' },
   behind: {
     position: 'absolute',
     inset: 0,
@@ -79,4 +82,5 @@ const useStyles = themed((colors) => ({
     borderColor: colors.accent,
     transform: [{ rotate: '4deg' }, { translateX: 2 }],
   },
+  roomy: { gap: SPACE.gap, paddingVertical: 36 },
 }));

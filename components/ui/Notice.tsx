@@ -18,9 +18,11 @@ export function Notice({ text, action }: Props): ReactElement {
     <Column gap={SPACE.tight} role="alert" style={useStyles().notice}>
       <Row>
         <Icon name="CircleAlert" color="warning" />
-        <Text variant="caption" color="warning">
-          {text}
-        </Text>
+        <Column grow>
+          <Text variant="caption" color="warning">
+            {text}
+          </Text>
+        </Column>
       </Row>
       {action && <Button kind="secondary" {...action} />}
     </Column>
