@@ -48,8 +48,11 @@ export async function buildApp(
     forgetOldAttempts(db, now()).catch((error: unknown) =>
       log(`Forgetting old sign-ins failed: ${describeFailure(error)}`),
     );
-  const sweeper = setInterval(sweep, SWEEP_EVERY_MS).unref();
-  app.addHook('onReady', sweep);
+  let sweeper: ReturnType<typeof setInterval> | undefined;
+  app.addHook('onReady', () => {
+    sweeper = setInterval(sweep, SWEEP_EVERY_MS);
+    return sweep();
+  });
   app.addHook('onClose', () => {
     clearInterval(sweeper);
     return db.destroy();
