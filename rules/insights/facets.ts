@@ -58,3 +58,11 @@ export const GROUP_OF: Record<FacetKind, (purchase: ShownPurchase) => string | n
   mood: ({ rating, mood }) => (rating === 'regret' ? mood : null),
   month: ({ date }) => date.slice(0, 7),
 };
+
+export function inGroup(
+  purchases: readonly ShownPurchase[],
+  { kind, value }: Facet,
+): ShownPurchase[] {
+  const groupOf = GROUP_OF[kind];
+  return purchases.filter((purchase) => groupOf(purchase) === value);
+}

@@ -1,7 +1,7 @@
 import { MOODS, TRIGGERS } from '@/types/vocabulary';
 import type { ShownPurchase } from '../merchants/shown';
 import { sumOf, type Counts } from './counts';
-import { FACET_KINDS, GROUP_OF, isSameFacet } from './facets';
+import { FACET_KINDS, inGroup, isSameFacet } from './facets';
 import { logBinomialTail, logFisherTail } from './statistics';
 import {
   purchasesRated,
@@ -38,8 +38,8 @@ function without(all: Counts, { rated, regrets }: Counts): Counts {
   return { rated: all.rated - rated, regrets: all.regrets - regrets };
 }
 
-function wholeVotes({ votes }: Tally): Counts {
-  return { rated: votes.rated, regrets: Math.ceil(votes.regrets) };
+function wholeVotes({ sittings, halfVotes }: Tally): Counts {
+  return { rated: sittings, regrets: Math.ceil(halfVotes / 2) };
 }
 
 function rateFindings(tallies: Tally[], clearChance: number = CLEAR_CHANCE): Finding[] {
@@ -111,13 +111,10 @@ export function leadingFindings(findings: readonly Finding[], tallies: Tallies):
   const leading: { finding: Finding; own: ShownPurchase[] }[] = [];
   for (const finding of findings) {
     if (leading.length === LEADING) break;
-    const groupOf = GROUP_OF[finding.kind];
-    const among = (purchases: ShownPurchase[]): ShownPurchase[] =>
-      purchases.filter((purchase) => groupOf(purchase) === finding.value);
     const repeatsOne = leading.some(
-      ({ own }) => 2 * among(own).length > Math.max(own.length, finding.regrets),
+      ({ own }) => 2 * inGroup(own, finding).length > Math.max(own.length, finding.regrets),
     );
-    if (!repeatsOne) leading.push({ finding, own: among(regrets) });
+    if (!repeatsOne) leading.push({ finding, own: inGroup(regrets, finding) });
   }
   return leading.map(({ finding }) => finding);
 }

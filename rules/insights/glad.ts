@@ -1,7 +1,6 @@
-import type { Totals } from '../money';
-import { isSameFacet } from './facets';
+import { spendingOf, type Totals } from '../money';
+import { inGroup, isSameFacet } from './facets';
 import type { Finding } from './findings';
-import { sideOf } from './scope';
 import { categoryOf, purchasesRated, talliesOf, type Tallies, type Tally } from './tally';
 
 const FEWEST_WORTH_IT = 3;
@@ -38,6 +37,6 @@ export function gladOf(tallies: Tallies, findings: readonly Finding[]): Glad[] {
   const worthIt = purchasesRated(tallies, 'worth_it');
   return [...merchants, ...categories].map((tally) => ({
     ...tally,
-    wellSpent: sideOf(worthIt, { facet: tally }).wellSpent,
+    wellSpent: spendingOf(inGroup(worthIt, tally)),
   }));
 }

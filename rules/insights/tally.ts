@@ -8,11 +8,10 @@ import { ALL_TIME, FACET_KINDS, windowIndex, WINDOWS, type Facet, type FacetKind
 export const RATINGS_TO_UNLOCK = 10;
 
 export interface Tally extends Facet, Verdicts {
-  /**
-   * The same counts with each sitting taken once, by its majority, so that a spree is not a habit.
-   * An evenly split one is half a regret: to count it as none would hide the busiest habits.
-   */
-  votes: Counts;
+  /** Each sitting has one vote, by its majority, so that a spree is not a habit. */
+  sittings: number;
+  /** The votes for regret, doubled: to count an evenly split one as none would hide busy habits. */
+  halfVotes: number;
   /** For a merchant: its name, and how many of its ratings each category has. */
   name: string;
   categories: Partial<Record<Category, number>>;
@@ -46,18 +45,18 @@ function emptyTally(kind: FacetKind, value: string): Tally {
     kind,
     value,
     ...noVerdicts(),
-    votes: { rated: 0, regrets: 0 },
+    sittings: 0,
+    halfVotes: 0,
     name: '',
     categories: {},
   };
 }
 
 function copyOf(tally: Tally): Tally {
-  const { regretted, votes, categories } = tally;
+  const { regretted, categories } = tally;
   return {
     ...tally,
     regretted: { ...regretted },
-    votes: { ...votes },
     categories: { ...categories },
   };
 }
@@ -99,20 +98,19 @@ function countDay(
   purchases: readonly ShownPurchase[],
   sign: Sign,
 ): number {
-  const half = sign / 2;
-  const countWithVote = (counter: Counter, purchase: ShownPurchase, isRegret: boolean): void => {
-    const { tally } = counter;
+  const countWithVote = (counter: Counter, purchase: ShownPurchase, way: Sign): void => {
+    const { tally, lead } = counter;
     countRating(tally, purchase, sign);
-    if (counter.sitting !== purchases) {
+    if (counter.sitting === purchases) {
+      counter.lead = lead + way;
+      // The vote moves by a half whenever the sitting leaves level or regains it.
+      if (lead === 0 || lead === -way) tally.halfVotes += way * sign;
+    } else {
       counter.sitting = purchases;
-      counter.lead = 0;
-      tally.votes.rated += sign;
-      tally.votes.regrets += half;
+      counter.lead = way;
+      tally.sittings += sign;
+      if (way > 0) tally.halfVotes += 2 * sign;
     }
-    // A sitting starts level, and its vote moves by a half whenever it leaves or regains that.
-    const wasLevel = counter.lead === 0;
-    counter.lead += isRegret ? 1 : -1;
-    if (wasLevel || counter.lead === 0) tally.votes.regrets += isRegret ? half : -half;
   };
   const thisMonth = month.of(date.slice(0, 7)).tally;
   const thisWeekday = weekday.of(String(isoWeekday(date))).tally;
@@ -121,7 +119,7 @@ function countDay(
   let untagged = 0;
 
   for (const purchase of purchases) {
-    const isRegret = purchase.rating === 'regret';
+    const way = purchase.rating === 'regret' ? 1 : -1;
     const slot = purchase.time ? windowIndex(purchase.time) : WINDOWS.length;
     const hours = WINDOWS[slot];
     const shop = merchant.of(purchase.merchantId);
@@ -129,13 +127,13 @@ function countDay(
     if (sign > 0) shop.tally.name = purchase.merchantName;
     categories[purchase.category] = (categories[purchase.category] ?? 0) + sign;
     countRating(thisMonth, purchase, sign);
-    countWithVote(shop, purchase, isRegret);
-    countWithVote(category.of(purchase.category), purchase, isRegret);
-    if (hours) countWithVote(window.of(hours), purchase, isRegret);
+    countWithVote(shop, purchase, way);
+    countWithVote(category.of(purchase.category), purchase, way);
+    if (hours) countWithVote(window.of(hours), purchase, way);
     if (!purchase.dateKind) {
-      countWithVote((weekdaySittings[slot] ??= counterFor(thisWeekday)), purchase, isRegret);
+      countWithVote((weekdaySittings[slot] ??= counterFor(thisWeekday)), purchase, way);
     }
-    if (!isRegret) continue;
+    if (way < 0) continue;
 
     if (purchase.mood) countRating(mood.of(purchase.mood).tally, purchase, sign);
     if (purchase.trigger) countRating(trigger.of(purchase.trigger).tally, purchase, sign);

@@ -48,7 +48,7 @@ function votesOf(purchases: Purchase[], kind: string) {
   const leads = [...new Set(purchases.map(sittingOf))]
     .map((key) => purchases.filter((it) => sittingOf(it) === key))
     .map((all) => Math.sign(2 * regretsOf(all).length - all.length));
-  return { rated: leads.length, regrets: leads.reduce((sum, lead) => sum + (lead + 1) / 2, 0) };
+  return [leads.length, leads.reduce((sum, lead) => sum + lead + 1, 0)];
 }
 
 const history = fc.array(
@@ -111,7 +111,7 @@ it.each(['America/Chicago', 'Pacific/Kiritimati'])(
             ? (regrets * chips) / entering.length
             : (regrets * entering.length) / (own.length * regretsOf(entering).length);
           if (regrets >= 3 && times === 1.5) onBoundary += 1;
-          found.push(Boolean(finding), chips || tally.votes);
+          found.push(Boolean(finding), chips || [tally.sittings, tally.halfVotes]);
           expected.push(
             (regrets >= 3 && times >= 1.5) || Boolean(finding?.isClear),
             chips || votesOf(own, kind),
