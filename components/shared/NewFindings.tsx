@@ -12,6 +12,7 @@ import { selectAllTime } from '@/store/selectors/insights';
 import { selectPurchase } from '@/store/selectors/purchases';
 import { openEvidence } from '@/utils/evidenceAddress';
 import { themed } from '@/utils/theme';
+import { useAfterPaint } from '@/utils/useAfterPaint';
 import { findingLabel, findingSentence } from './findingText';
 
 /** Says so when rating these purchases has brought a finding, or made one clear. */
@@ -21,12 +22,17 @@ export function NewFindings({
   purchaseIds: readonly string[];
 }): ReactElement | null {
   const styles = useStyles();
-  const allTime = useAppSelector(selectAllTime);
+  // The swipe that ends a round does not wait for this.
+  const hasPainted = useAfterPaint(true, false);
+  const allTime = useAppSelector((state) => hasPainted && selectAllTime(state));
   const justRated = useAppSelector(
     (state) => purchaseIds.flatMap((id) => selectPurchase(state, id) ?? []),
     shallowEqual,
   );
-  const [strongest, ...more] = useMemo(() => newsFrom(allTime, justRated), [allTime, justRated]);
+  const [strongest, ...more] = useMemo(
+    () => (allTime ? newsFrom(allTime, justRated) : []),
+    [allTime, justRated],
+  );
   if (!strongest) return null;
   const { finding, wasEarlySign } = strongest;
   return (
