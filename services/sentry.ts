@@ -13,25 +13,18 @@ function scriptName(address: string): string | undefined {
   return script && `app:///${script}`;
 }
 
+/**
+ * A line of a message can be mistaken for a frame, with its words as the function's name. So only
+ * the place is kept, from which a source map gives the name.
+ */
 function scrubFrame({
   filename = '',
-  function: name = '',
   lineno,
   colno,
   in_app,
 }: Sentry.StackFrame): Sentry.StackFrame[] {
-  // A message of several lines can be mistaken for frames, so only real scripts are kept.
   const script = scriptName(filename);
-  if (!script || lineno === undefined) return [];
-  return [
-    {
-      filename: script,
-      function: /^[\w$.<>]+$/.test(name) ? name : '?',
-      lineno,
-      colno,
-      in_app,
-    },
-  ];
+  return script && lineno !== undefined ? [{ filename: script, lineno, colno, in_app }] : [];
 }
 
 /** Sentry finds a script's source map by the id that the build gave to both. */
