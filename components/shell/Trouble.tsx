@@ -39,9 +39,16 @@ export function Recovery({ error, retry }: ErrorBoundaryProps): ReactElement {
     hideSplash();
     reportFailure('render_error', error);
   }, [error]);
+  const goHome = (): void => {
+    router.replace('/');
+    void retry();
+  };
   return (
     <AppFrame>
-      <Trouble {...shellCopy.crash} onPress={() => void retry()} />
+      <Trouble {...shellCopy.crash} onPress={() => void retry()}>
+        {/* The same screen may fail again, and an installed app has no address bar to leave by. */}
+        <Button kind="plain" label={shellCopy.notFound.action} onPress={goHome} />
+      </Trouble>
     </AppFrame>
   );
 }

@@ -1,0 +1,21 @@
+/** An address of every screen and words that it shows, given 9 rated purchases and `p0` to rate. */
+export const ROUTES: Record<string, string | RegExp> = {
+  '/insights': '1 more rating to unlock',
+  '/learn': 'Only two left',
+  '/goals': 'Longest streak',
+  '/': 'Start swiping',
+  '/review': /^1 of \d$/,
+  '/purchases': 'Unrated',
+  '/purchases/new': 'Add purchase',
+  '/purchases/p0': 'Edit purchase',
+  '/merchant/p0': 'Rename',
+  '/pause': /One minute between/,
+  '/pauses': 'Past pauses',
+  '/subscriptions': 'No subscriptions found',
+  '/settings': 'Hourly pay',
+  '/settings/accounts': 'No linked accounts',
+  '/lessons/countdown': 'Page 1 of 6',
+  '/goal/new': 'New goal',
+  '/evidence?kind=category&value=dining': /^0 regrets in/,
+  '/nowhere': 'There is nothing here',
+};
