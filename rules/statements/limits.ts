@@ -1,5 +1,8 @@
 const MEGABYTE = 1024 * 1024;
 
+/** The rest of a longer cell is dropped. */
+export const LONGEST_CELL = 500;
+
 export const STATEMENT_LIMITS = {
   bytes: 10 * MEGABYTE,
   unpackedBytes: 50 * MEGABYTE,

@@ -5,7 +5,7 @@ export const REFUSALS = {
   tooLarge: `This file is over 10 MB. ${SHORTER_PERIOD}`,
   tooLargeUnpacked: `This spreadsheet is over 50 MB once unpacked. ${SHORTER_PERIOD}`,
   tooManyRows: `This file has over 50,000 rows. ${SHORTER_PERIOD}`,
-  tooManyCells: `This spreadsheet has cells far outside any table. Save the transactions as CSV.`,
+  tooManyCells: 'This spreadsheet has cells far outside any table. Save the transactions as CSV.',
   tooWide: `This file has a line too long to be a transaction. ${INSTEAD}`,
   empty: 'This file is empty. Download it again.',
   pdf: `This is a PDF, which can’t be read reliably. ${INSTEAD}`,
@@ -33,7 +33,7 @@ export const UNREAD = {
   bothWays: 'It has an amount both out and in.',
   noDirection: 'It does not say whether the money went out or came in.',
   cancelled: 'The bank marked it as declined or cancelled.',
-  total: 'It looks like a total.',
+  total: 'It looks like a total or a balance.',
   misaligned: 'Its columns do not line up with the other rows.',
   cutOff: 'The file ends in the middle of it.',
 };

@@ -1,5 +1,4 @@
 import { bankTextOf } from './cells/payee';
-import { remembering } from './lists';
 import { NO_PAYEE, REFUSALS, UNREAD } from './messages';
 import type { Context } from './reading/context';
 import { kindOf } from './reading/kinds';
@@ -7,7 +6,7 @@ import { momentReader } from './reading/moments';
 import { moneyOfRows } from './reading/money';
 import { settlePurchaseDays } from './reading/purchaseDays';
 import { textReader } from './reading/texts';
-import { cellOf, type TableRow } from './table/types';
+import type { TableRow } from './table/types';
 import type {
   Answers,
   OpenedStatement,
@@ -16,17 +15,9 @@ import type {
   Refusal,
   StatementRow,
 } from './types';
-import { wordsOf } from './words/list';
-import { CANCELLED, PENDING } from './words/rows';
 
-function statusReader({ table }: Context): (row: TableRow) => 'pending' | 'cancelled' | undefined {
-  const columns = table.columns.filter(({ role, holds }) => holds === 'text' && role === 'status');
-  const statusIn = remembering((cell) => {
-    const words = wordsOf(cell);
-    return CANCELLED.test(words) ? 'cancelled' : PENDING.test(words) ? 'pending' : undefined;
-  });
-  return (row) => columns.map((column) => statusIn(cellOf(row, column))).find(Boolean);
-}
+/** A refund seldom repeats a purchase's text, but it starts with the same name. */
+const firstWordOf = (name: string): string => /\S{3,}/.exec(name)?.[0] ?? name;
 
 /** Adds each of a table's rows to the reading, as a transaction or as a line that was not read. */
 function readTable(context: Context, reading: Reading): void {
@@ -38,8 +29,14 @@ function readTable(context: Context, reading: Reading): void {
     context,
     texts.map(({ leaning }) => leaning),
   );
-  const statusOf = statusReader(context);
-  const categories = table.columns.filter(({ role }) => role === 'category');
+  const paid = new Set(
+    texts.flatMap(({ name }, index) => {
+      const money = amounts[index];
+      return name && money && 'amountMinor' in money && money.amountMinor > 0
+        ? firstWordOf(name)
+        : [];
+    }),
+  );
   const latest = moments.reduce(
     (last, one) => (one && one.date > last && one.date <= today ? one.date : last),
     '',
@@ -48,18 +45,18 @@ function readTable(context: Context, reading: Reading): void {
   const purchases: { row: StatementRow; text: string }[] = [];
 
   const addRow = (source: TableRow, index: number): string | undefined => {
-    const [money, text, status] = [amounts?.[index], texts[index], statusOf(source)];
-    const isPending = source.isPending || status === 'pending' || dates.isUnposted(source);
+    const [money, text] = [amounts[index], texts[index]];
+    const isPending = source.isPending || text?.status === 'pending' || dates.isUnposted(source);
     const moment = moments[index] ?? (isPending ? undated : undefined);
     if (source.fault) return source.fault;
-    if (status === 'cancelled') return UNREAD.cancelled;
+    if (text?.status === 'cancelled') return UNREAD.cancelled;
     if (!moment) return dates.problemOf(source);
     if (moment.date > today) return UNREAD.future;
     if (!money || !text) return UNREAD.noAmount;
     if ('problem' in money) return money.problem;
 
     const direction = money.amountMinor > 0 ? 'out' : 'in';
-    const category = categories.map((column) => cellOf(source, column)).find(Boolean);
+    const wasPaid = direction === 'in' && paid.has(firstWordOf(text.name));
     const row: StatementRow = {
       line: source.line,
       date: moment.date,
@@ -68,8 +65,8 @@ function readTable(context: Context, reading: Reading): void {
       amountMinor: money.amountMinor,
       currency: money.currency,
       bankText: bankTextOf((direction === 'in' && text.payer) || text.payee) || NO_PAYEE,
-      bankCategory: category ? bankTextOf(category) : null,
-      kind: isPending ? 'pending' : kindOf(text.sense, direction),
+      bankCategory: bankTextOf(text.category) || null,
+      kind: isPending ? 'pending' : kindOf(text.sense, direction, wasPaid),
     };
     reading.rows.push(row);
     if (row.kind === 'purchase') purchases.push({ row, text: text.whole });

@@ -19,7 +19,8 @@ export interface WrittenAmount {
 
 const LONGEST_AMOUNT = 32;
 const MOST_WHOLE_DIGITS = 12;
-const PLAIN = /^-?\d{1,9}\.\d\d?$/;
+/** Also as programs print a large number: 1.25E7. */
+const PLAIN = /^-?(?:\d{1,9}\.\d\d?|\d\.\d+e[+-]?0?\d)$/i;
 const PARTS = /^((?:[^\d.,]*[A-Za-z/]\.)?[^\d.,]*)([.,]?\d(?:[\d.,' ]*\d)?)[.,]?(\D*)$/;
 const GROUPED = /^[1-9]\d{0,2}(?:[.,' ]\d{2,3})*[.,' ]\d{3}$/;
 const DIRECTION_MARK = /(?:^|\s)(?:(dr?|db|s|af|debit)|cr?|h|bij|credit)\.?(?=\s|$)/i;
@@ -53,7 +54,8 @@ export function readAmountCell(cell: string): WrittenAmount | undefined {
     .replace(/[−–—‐△▲]/g, '-')
     .replace(/[٬’]/g, "'")
     .replace('٫', '.')
-    .replace(/(\d)[.,]-+/, '$1');
+    .replace(/(\d)[.,]-+/, '$1')
+    .replace(/^--/, '');
   const [, before, digits, after] = PARTS.exec(text) ?? [];
   if (digits === undefined) return undefined;
 

@@ -16,7 +16,7 @@ export interface WrittenDate {
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 
 const MONTHS = [
-  'jan*, jän*, ene(ro)?, gen(naio)?, sty*, tammi*, oca(k)?, led(na|en), янв*, січ*, ιαν*',
+  'jan*, jän*, ian*, ene(ro)?, gen(naio)?, sty*, tammi*, oca(k)?, led(na|en), янв*, січ*, ιαν*',
   'feb*, fév*, lut*, helmi*, şub(at)?, únor*, фев*, лют*, φεβ*',
   'mar(ch|s|z|zo|ço|ts|ca|zec|t|et|tie|cius)?, märz?, mrz, mrt, maart, maalis*, břez*, мар*, бер*, μαρ*',
   'apr*, avr*, abr*, kwi*, huhti*, nis(an)?, dub(na|en), апр*, кві*, απρ*',
@@ -30,12 +30,12 @@ const MONTHS = [
   'déc*, dez*, dic*, des(ember)?, gru*, joulu*, ara(lık)?, prosin*, дек*, гру*, δεκ*',
 ].map(wordList);
 
-const LONGEST_DATE = 60;
+const LONGEST_DATE = 70;
 const TIME =
   /(?:^|[\sT,:@/-])\s*(\d{1,2})[:h](\d\d)(?:[:.]\d\d(?:[.,:]\d+)?)?\s*(?:([ap])\.? ?m\b\.?)?\s*((?:[A-Z]{1,4})? ?(?:[+-]\d\d?:?(?:\d\d)?)?)$/i;
 const UTC = /^(?:Z|UTC|GMT|(?:UTC|GMT)? ?[+-]00:?(?:00)?)$/;
 const NUMERIC =
-  /^(?:[^\d\s]{2,10} )?(\d{1,4})([./\- 年년]) ?(\d{1,2})[./\- 月월] ?'?(\d{1,4})[.日일]?(?: ?\(.{1,3}\)| ?[гr]\.?)?$/;
+  /^(?:[^\d\s]{2,10} )?(\d{1,4})([./\- 年년]) ?(\d{1,2})[./\- 月월] ?'?(\d{1,4})[.日일]?(?: ?\(.{1,3}\)| ?[гr]\.?| +[A-Z][a-z]{2})?$/;
 const WITH_MONTH_NAME = /^(\D*)(\d{1,4})(\D+)(\d{1,4})\D{0,5}$/;
 const BUDDHIST_ERA = 543;
 const TAIWANESE_ERA = 1911;
@@ -79,11 +79,27 @@ function namedDate(text: string): Spelling | undefined {
   return { numbers: [Number(first), month, Number(last)], orders: [order] };
 }
 
+/** `20260301`, `01032026`, and OFX's `20260301214000.000[-5:EST]`. */
 function withSeparators(text: string): string {
   return text
-    .replace(/^(20\d\d[01]\d[0-3]\d)[T ]?([0-2]\d)([0-5]\d)[0-5]\d$/, '$1 $2:$3')
+    .replace(/\[[+-]?0+(?:\.0+)?(?::\w*)?\]$/, 'Z')
+    .replace(/\[.*\]$/, '')
+    .replace(
+      /^((?:19|20)\d\d[01]\d[0-3]\d)[T ]?([0-2]\d)([0-5]\d)(?:\d\d(?:[.:]\d+)?)?(Z?)$/,
+      '$1 $2:$3$4',
+    )
+    .replace(/^(\d{8})Z$/, '$1')
     .replace(/^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)(?!\d)/, '$1-$2-$3')
     .replace(/^(\d\d)(\d\d)(20\d\d)(?!\d)/, '$1-$2-$3');
+}
+
+/** `12:31 25/03/2026`, `25-03-2026 12.31`, and the ways in which Java and JavaScript print one. */
+function withTimeLast(text: string): string {
+  return text
+    .replace(/^(\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?)[ ,-]+(.{6,})$/i, '$2 $1')
+    .replace(/ (\d\d:\d\d:\d\d(?: [A-Z]+)?) (\d{4})$/, ' $2 $1')
+    .replace(/(\d{4}) \([A-Z][^)]{2,}\)$/, '$1')
+    .replace(/(\d{2})[ -](\d\d)\.(\d\d)(?:\.\d+){0,2}$/, '$1 $2:$3');
 }
 
 function fullYear(year: number): number {
@@ -106,10 +122,8 @@ export function dayOf({ numbers, orders }: Spelling, fileOrder: DateOrder): Day 
 export function readDate(cell: string): WrittenDate | undefined {
   if (cell.length < 6 || cell.length > LONGEST_DATE) return undefined;
   const ascii = /[^ -~]/.test(cell) ? withAsciiDigits(cell) : cell;
-  const text = (/^\d{8}/.test(ascii) ? withSeparators(ascii) : ascii).replace(
-    /(\d{2})[ -](\d\d)\.(\d\d)(?:\.\d+){0,2}$/,
-    '$1 $2:$3',
-  );
+  const separated = /^\d{8}/.test(ascii) ? withSeparators(ascii) : ascii;
+  const text = separated.length > 10 ? withTimeLast(separated) : separated;
   const time = TIME.exec(text);
   const datePart = time
     ? text.slice(0, time.index).replace(/[\s,-]+(?:at|à|um|kl\.?)?$/, '')
@@ -133,6 +147,9 @@ export function spellBareDate(cell: string): string {
 /** "15 Mar" or "03/15", with a year put after it. */
 export function withYear(cell: string, year: number): string | undefined {
   if (cell.length > 16 || readDate(cell)) return undefined;
-  const dated = `${cell.replace(/\.$/, '')}${/^\d+([./-])\d/.exec(cell)?.[1] ?? ' '}${year}`;
+  const separator = /^\d+([./-])\d/.exec(cell)?.[1] ?? ' ';
+  const dated = cell.endsWith('日')
+    ? `${year}年${cell}`
+    : `${cell.replace(/\.$/, '')}${separator}${year}`;
   return readDate(dated) && dated;
 }

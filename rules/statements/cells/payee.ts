@@ -19,6 +19,18 @@ export function bankTextOf(cell: string): string {
   return shorten(masked(cell.replace(/[\0-\x1f]+/g, '   ').trim()), LIMITS.bankText);
 }
 
+const NAME_LABELS =
+  'Name|Naam|Merchant|Payee|Auftraggeber|Empfänger|Bénéficiaire|Beneficiar|Terminal|Adres|Nazwa odbiorcy';
+const LABELLED_NAME = new RegExp(
+  String.raw`\b(?:${NAME_LABELS}) ?: *(.+?)(?= \S+ ?: |\s{3}|\n|$)|/NAME/([^/]+)|\bpresso (.+)`,
+);
+
+/** The payee in a cell of labelled parts, such as "IBAN: … Name: Corner Shop Reference: …". */
+export function labelledName(cell: string): string {
+  const [, ...names] = LABELLED_NAME.exec(cell) ?? [];
+  return names.join('');
+}
+
 /** A cell as a question or a message may quote it. */
 export function excerptOf(cell: string): string {
   return shorten(bankTextOf(cell).replace(/\s+/g, ' '), 32);

@@ -10,19 +10,10 @@ const LIST_END = /^(?:BANKTRANLISTP?|INVBANKTRAN|OFX)$/;
 /** The format cuts a name off here, and many banks then repeat it whole in the memo. */
 const SHORTEST_CUT_NAME = 22;
 
-/** `20260301214000.000[-5:EST]` becomes `2026-03-01 21:40`. */
-function moment(value = ''): string {
-  return value.replace(
-    /^(\d{4})(\d\d)(\d\d)(?:(\d\d)(\d\d))?(.*)/,
-    (_, year, month, day, hour, minute, rest) =>
-      `${year}-${month}-${day}${hour ? ` ${hour}:${minute}${/\[[+-]?0+[:\]]/.test(rest) ? 'Z' : ''}` : ''}`,
-  );
-}
-
 /** An OFX file becomes a table with these headings, so that one set of rules reads every format. */
 const COLUMNS: Record<string, (fields: Fields) => string | undefined> = {
-  'Transaction date': ({ DTUSER, DTTRAN }) => moment(DTUSER ?? DTTRAN),
-  'Posted date': ({ DTPOSTED }) => moment(DTPOSTED).slice(0, 10),
+  'Transaction date': ({ DTUSER, DTTRAN }) => DTUSER ?? DTTRAN,
+  'Posted date': ({ DTPOSTED }) => DTPOSTED?.replace(/^(\d{8}).+/, '$1'),
   Amount: ({ TRNAMT }) => TRNAMT?.replace(/^[+-]?\d+[.,]\d{3}$/, '$&0'),
   // Under ORIGCURRENCY, the amount has already been converted to the account's currency.
   Currency: ({ CURSYM, CURDEF, ORIGCURRENCY }) => (ORIGCURRENCY === undefined && CURSYM) || CURDEF,

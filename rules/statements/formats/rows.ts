@@ -1,8 +1,7 @@
-import { STATEMENT_LIMITS } from '../limits';
+import { LONGEST_CELL, STATEMENT_LIMITS } from '../limits';
 import { REFUSALS, Refused } from '../messages';
 import type { TableRow } from '../table/types';
 
-const LONGEST_CELL = 500;
 /** Banks write `="0042"` or `'0042` to stop a spreadsheet from reading a cell as a number. */
 const KEPT_AS_TEXT = /^(?:="(.*)"|'(.*)'|'([\d+-].*))$/;
 

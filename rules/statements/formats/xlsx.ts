@@ -11,6 +11,8 @@ const STEP_BYTES = 8192;
 const MOST_CELLS = 5_000_000;
 /** A sheet formatted down to its last row lists that row, and is still a fair statement. */
 const MOST_LISTED_ROWS = 1_100_000;
+const MOST_SHEETS = 100;
+const ROW_TAG = /<(?:\w+:)?row\b/;
 const ADDRESSED =
   /<(?:\w+:)?(?:c|row)\s(?:[^<>]*?\s)?r\s*=\s*["']([^"'\d<>]*)([^"'<>]*)["'][^<>]*?(\/?)>/g;
 
@@ -54,21 +56,20 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
 
 /** The library fills in every gap, so one far cell in a small file would use up all memory. */
 function refuseSprawl(parts: Uint8Array[]): void {
-  let [cells, listedRows] = [0, 0];
+  let [cells, listedRows, filledRows] = [0, 0, 0];
   for (const xml of parts.map((part) => strFromU8(part))) {
     if (!xml.includes('sheetData')) continue;
-    let [width, height, lastListed, filledRows] = [0, 0, 0, 0];
+    let [width, height, lastListed] = [0, 0, 0];
     for (const [, letters = '', digits, emptyMark] of xml.matchAll(ADDRESSED)) {
-      const row = Number(digits);
-      lastListed = Math.max(lastListed, row);
+      lastListed = Math.max(lastListed, Number(digits));
       if (letters === '' || emptyMark) continue;
-      if (row > height) filledRows += 1;
+      if (lastListed > height) filledRows += 1;
       if (filledRows > STATEMENT_LIMITS.filledLines) throw new Refused(REFUSALS.tooManyRows);
       const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
-      [width, height] = [Math.max(width, column), Math.max(height, row)];
+      [width, height] = [Math.max(width, column), lastListed];
     }
     cells += width * height;
-    listedRows += lastListed;
+    listedRows += Math.max(lastListed, xml.split(ROW_TAG, MOST_LISTED_ROWS + 2).length - 1);
   }
   const fits = cells <= MOST_CELLS && listedRows <= MOST_LISTED_ROWS;
   if (!fits) throw new Refused(REFUSALS.tooManyCells);
@@ -92,6 +93,7 @@ export async function sheetsOf(bytes: Uint8Array): Promise<TableRow[][]> {
   refuseSprawl(Object.values(parts));
   // Handed packed parts, the library would start a worker, which phones and our web policy lack.
   const sheets = await readWorkbook(zipSync(parts, { level: 0 }).buffer);
+  if (sheets.length > MOST_SHEETS) throw new Refused(REFUSALS.tooManyCells);
   return sheets.map(({ data }) => {
     const rows: TableRow[] = [];
     data.forEach((cells, index) => addRow(rows, index + 1, cells.map(cellText)));

@@ -28,18 +28,20 @@ const differ = (a: Figures, b: Figures): boolean =>
     (value, index) => value && b.values[index] && Math.abs(value) !== Math.abs(b.values[index]),
   );
 
+const isSigned = ({ values }: Figures): boolean => values.some((value) => value < 0);
+
 const looksLikeMoney = ({ column }: Figures): boolean =>
-  column.sample.some((cell) => /\D/.test(cell));
+  column.sample.some((cell) => /[^\d０-９]/.test(cell));
 
 /** Account, cheque and row numbers: padded, long and of one length, fixed, or counting up. */
 function looksLikeNumbering(column: Column): boolean {
   const { sample } = column;
-  if (!sample.every((cell) => /^\d+$/.test(cell))) return false;
+  if (!sample.every((cell) => /^[\d０-９]+$/.test(cell))) return false;
   const [first = ''] = sample;
   return (
     sample.some((cell) => /^0\d/.test(cell)) ||
     sample.every((cell) => cell.length >= 7 && cell.length === first.length) ||
-    (sample.length > 2 && varietyOf(column) === 1) ||
+    (sample.length > (first.length > 1 ? 2 : 1) && varietyOf(column) === 1) ||
     (sample.length > 2 &&
       sample.every((cell, index) => Math.abs(Number(cell) - Number(first)) === index))
   );
@@ -128,7 +130,10 @@ function byContent(context: Context, all: Figures[]): Layout | undefined {
         .map((second) => [first, second]),
     )
     .filter((pair) => covers(pair) && pair.every(({ values }) => values.some(Boolean)));
-  const singles = open.filter((one) => covers([one]) && one.values.some(Boolean));
+  const likelihood = (one: Figures): number => Number(isSigned(one)) + Number(looksLikeMoney(one));
+  const singles = open
+    .filter((one) => covers([one]) && one.values.some(Boolean))
+    .sort((a, b) => likelihood(b) - likelihood(a));
 
   const proven = [...pairs, ...singles.map((one) => [one])].find((group) =>
     movesABalance(group, all),
@@ -136,11 +141,22 @@ function byContent(context: Context, all: Figures[]): Layout | undefined {
   const amounts = proven ?? pairs[0];
   if (amounts) return { shape: amounts.length > 1 ? 'splitUnheaded' : 'signed', amounts };
 
-  const isSigned = ({ values }: Figures): boolean => values.some((value) => value < 0);
-  const likeliest = bestOf(singles, (one) => Number(isSigned(one)) + Number(looksLikeMoney(one)));
+  const [likeliest] = singles;
   if (!likeliest) return undefined;
   const rivals = isSigned(likeliest) ? singles.filter(looksLikeMoney) : singles;
   return { shape: 'signed', amounts: [askAmong(context, rivals, likeliest)] };
+}
+
+/** The last resort is a column of money whose heading was taken for something else. */
+function despiteHeadings(context: Context): Layout | undefined {
+  const columns = context.table.columns.filter(
+    ({ holds, role, sample }) =>
+      holds === 'figures' && role !== 'balance' && sample.some((cell) => /\d[.,]\d/.test(cell)),
+  );
+  const fullest = bestOf(columns, ({ filled }) => filled);
+  if (!fullest) return undefined;
+  const column = askColumn(context, 'amountColumn', columns, fullest);
+  return { shape: 'signed', amounts: [figuresOf(context, column)] };
 }
 
 /** No statement has more columns of money, and comparing them all with each other is costly. */
@@ -148,9 +164,9 @@ const MOST_COMPARED = 12;
 
 export function amountColumnsOf(context: Context): AmountColumns | undefined {
   const { columns } = context.table;
-  const headed = columns.filter(({ role, holds }) =>
+  const headed = columns.filter(({ index, role, holds }) =>
     holds === 'nothing'
-      ? role === 'out' || role === 'in'
+      ? role === 'out' || role === 'in' || (!role && columns[index + 1]?.role === 'in')
       : holds === 'figures' && isAmong([...AMOUNT_ROLES, 'balance'], role),
   );
   const unheaded = columns.filter(
@@ -160,6 +176,6 @@ export function amountColumnsOf(context: Context): AmountColumns | undefined {
     .slice(0, MOST_COMPARED)
     .sort((a, b) => a.index - b.index)
     .map((column) => figuresOf(context, column));
-  const layout = byHeadings(context, all) ?? byContent(context, all);
+  const layout = byHeadings(context, all) ?? byContent(context, all) ?? despiteHeadings(context);
   return layout && { layout, others: all.filter((figures) => !layout.amounts.includes(figures)) };
 }

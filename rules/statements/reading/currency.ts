@@ -10,6 +10,9 @@ import type { Context } from './context';
 /** Codes that are also everyday words, in a title written in capitals. */
 const ALSO_WORDS = /^(?:ALL|TOP|TRY|CUP|PEN|BOB|GEL|MAD|SOS|MOP|RON|BAM|AMD|RUB|COP)$/;
 
+/** "Kč" or "zł" after a wrong encoding. */
+const isGarbledName = (mark: string): boolean => mark.length <= 4 && /[^ -~]/.test(mark);
+
 function codesIn(text: string, ownCurrency: string): string[] {
   const isAboutCurrency = CURRENCY.test(wordsOf(text));
   return (text.replaceAll('_', ' ').match(/\b[A-Z]{3}\b/g) ?? [])
@@ -83,7 +86,7 @@ export function currencyReader(
     if (mark === '' || 'unknown' in known) return known;
     if (isCurrency(mark)) return { code: mark, isAssumed: false };
     const [code] = currenciesOf(mark, known.code);
-    if (!code) return isGarbledSign(mark) || !/^[ -~]{1,6}$/.test(mark) ? known : { unknown: mark };
+    if (!code) return isGarbledSign(mark) || isGarbledName(mark) ? known : { unknown: mark };
     const isShared = currenciesOf(mark, '').length > 1;
     // A bare "$" does not overrule a currency that the file spells out.
     if (isShared && !known.isAssumed) return known;

@@ -1,13 +1,13 @@
 import type { Direction } from '../cells/amounts';
 import { bestOf, countOf, remembering, shareOf } from '../lists';
 import { varietyOf } from '../table/columns';
-import { isAmong } from '../table/roles';
+import { isAmong, TEXT_ROLES } from '../table/roles';
 import { cellOf, type Column } from '../table/types';
-import type { OutSign } from '../types';
 import { MARKERS } from '../words/kinds';
 import { wordsOf } from '../words/list';
-import { ask, askColumn, type Context } from './context';
+import { askColumn, type Context } from './context';
 import { balanceSteps, type BalanceSteps, type Figures } from './figures';
+import { outSignOf } from './outSign';
 
 /** One for each of the table's rows. */
 export type Directions = (Direction | undefined)[];
@@ -29,8 +29,7 @@ function markersOf({ table: { columns, rows } }: Context): Directions | undefine
     columns
       .filter(
         ({ holds, role }) =>
-          holds === 'text' &&
-          !isAmong(['status', 'category', 'payee', 'description', 'memo'], role),
+          holds === 'text' && !isAmong(['status', 'category', ...TEXT_ROLES], role),
       )
       // A letter on its own is a marker only if every other letter in its column is one too.
       .filter(
@@ -49,51 +48,30 @@ function stepsOf(values: number[], others: Figures[]): BalanceSteps | undefined 
   return others.map((other) => balanceSteps(values, other)).find(Boolean);
 }
 
-/** Unsigned amounts take the sign of their step in the balance. NaN where nothing tells. */
-function signedByBalance({ table }: Context, values: number[], steps: BalanceSteps): number[] {
-  const signs = steps.map((step) => step && Math.sign(step));
-  // The oldest row has no balance before it, but may share a marker, in any language, with others.
-  const signsByMarker = table.columns
+/** A column of two values, in any language, that agrees with every direction already known. */
+function learntMarkers({ table }: Context, known: Directions): Directions | undefined {
+  if (!known.includes('out') || !known.includes('in')) return undefined;
+  return table.columns
     .filter((column) => column.holds === 'text' && varietyOf(column) === 2)
+    .filter(({ role }) => !isAmong(TEXT_ROLES, role))
     .map((column) => {
       const cells = table.rows.map((row) => cellOf(row, column));
-      const known = new Map(
-        cells.flatMap((cell, index) => (signs[index] ? [[cell, signs[index]]] : [])),
+      const meanings = new Map(
+        cells.flatMap((cell, index) => (known[index] ? [[cell, known[index]]] : [])),
       );
-      return cells.map((cell) => known.get(cell));
+      return cells.map((cell) => meanings.get(cell));
     })
-    .find((guesses) => signs.every((sign, index) => !sign || sign === guesses[index]));
-  return values.map((value, index) => value * (signs[index] ?? signsByMarker?.[index] ?? NaN));
+    .find((guesses) => known.every((one, index) => !one || one === guesses[index]));
 }
 
-/** Accounts write money out as negative, and many cards as positive. */
-function outSignOf(context: Context, values: number[], leanings: Directions): OutSign {
-  const { columns, isOfx } = context.table;
-  const negatives = countOf(values, (value) => value < 0);
-  const positives = countOf(values, (value) => value > 0);
-  const votesFor = (sign: number): number =>
-    countOf(
-      values,
-      (value, index) => value && leanings[index] === (value * sign > 0 ? 'out' : 'in'),
-    );
-  const [forNegative, forPositive] = [votesFor(-1), votesFor(1)];
-
-  if (forNegative > 2 * forPositive) return 'negative';
-  if (forPositive > 2 * forNegative && (positives >= negatives || forPositive >= 3) && !isOfx)
-    return 'positive';
-  const isMostlyNegative = negatives > positives || isOfx;
-  if (isMostlyNegative && forNegative >= forPositive) return 'negative';
-
-  const isAccount = columns.some(({ role }) => role === 'balance' || role === 'valueDate');
-  const isMostlyPositive = positives > (isAccount ? 4 * negatives + 4 : 2 * negatives);
-  const isPositive =
-    forPositive === forNegative
-      ? isMostlyPositive
-      : forPositive > forNegative && positives * 3 >= negatives;
-  return ask(context, {
-    about: 'outSign',
-    options: [{ value: 'negative' }, { value: 'positive' }],
-    proposed: isPositive ? 'positive' : 'negative',
+/** Unsigned amounts take the sign of their step in the balance. NaN where nothing tells. */
+function signedByBalance(context: Context, values: number[], steps: BalanceSteps): number[] {
+  const stepped: Directions = steps.map((step) => (step ? (step < 0 ? 'out' : 'in') : undefined));
+  // The oldest row has no balance before it.
+  const directions = learntMarkers(context, stepped) ?? stepped;
+  return values.map((value, index) => {
+    const direction = directions[index];
+    return direction ? (direction === 'out' ? -value : value) : NaN;
   });
 }
 
@@ -105,8 +83,10 @@ export function signedDirections(
   leanings: Directions,
 ): Directions {
   const inCells = written.map((one) => one?.direction);
-  const markers = inCells.some(Boolean) ? inCells : markersOf(context);
   const negatives = countOf(values, (value) => value < 0);
+  const markers = inCells.some(Boolean)
+    ? inCells
+    : (markersOf(context) ?? (negatives === 0 ? learntMarkers(context, leanings) : undefined));
   const marksPositive = (direction: Direction): boolean =>
     values.some((value, index) => value > 0 && markers?.[index] === direction);
   const marksBothWays = marksPositive('out') && marksPositive('in');
@@ -125,7 +105,9 @@ export function signedDirections(
   const steps = negatives === 0 ? stepsOf(values, others) : undefined;
   const falls = steps?.some((step) => step && step < 0);
   const signed = steps && falls ? signedByBalance(context, values, steps) : values;
-  const votes = leanings.map((leaning, index) => markers?.[index] ?? leaning);
+  const votes = leanings.map(
+    (leaning, index) => markers?.[index] ?? leaning ?? (written[index]?.hasPlus ? 'in' : undefined),
+  );
   const isOutNegative = outSignOf(context, signed, votes) === 'negative';
   const onlyFalls = falls && !signed.some((value) => value > 0);
   return signed.map((value, index) => {

@@ -1,6 +1,15 @@
 import type { Direction } from '../cells/amounts';
 import type { RowKind } from '../types';
-import { COMING_IN, GOING_OUT, LABELS, NAMELESS, NO_NAME, PHRASES } from '../words/kinds';
+import {
+  COMING_IN,
+  GOING_OUT,
+  LABELS,
+  MERCHANT_CODES,
+  NAMELESS,
+  NO_NAME,
+  PHRASES,
+} from '../words/kinds';
+import { PENDING_ANYWHERE } from '../words/rows';
 
 /** What a row's words say that it is, before its direction is known. */
 export type Sense = keyof typeof PHRASES | keyof typeof LABELS;
@@ -16,35 +25,46 @@ interface Meaning {
 const MEANINGS: Record<Sense, Meaning> = {
   refund: { out: 'transfer', in: 'refund', usually: 'in' },
   fee: { out: 'fee', in: 'income', usually: 'out' },
+  payment: { out: 'purchase', in: 'refund', usually: 'out' },
   cash: { out: 'cash', in: 'cash' },
   repayment: { out: 'transfer', in: 'transfer', usually: 'in' },
   interest: { out: 'fee', in: 'income' },
-  payment: { out: 'purchase', in: 'refund', usually: 'out' },
   transfer: { out: 'transfer', in: 'transfer' },
   purchase: { out: 'purchase', in: 'refund', usually: 'out' },
+  moved: { out: 'transfer', in: 'transfer' },
   income: { out: 'purchase', in: 'income', usually: 'in' },
+  settlement: { out: 'purchase', in: 'transfer' },
 };
 const SENSES = Object.keys(MEANINGS) as Sense[];
 
-const BANKING_WORDS = [PHRASES, LABELS, NAMELESS, { NO_NAME }]
-  .flatMap((lists) => Object.values(lists))
-  .map(({ source }) => new RegExp(source, 'g'));
+const SENSE_WORDS = new RegExp(
+  [PHRASES, LABELS, NAMELESS]
+    .flatMap((lists) => Object.values(lists).map(({ source }) => source))
+    .join('|'),
+  'g',
+);
+const FILLER_WORDS = new RegExp(NO_NAME.source, 'g');
 
 export interface Wording {
-  /** Something is left once the bank's own words are taken out. */
-  namesSomeone: boolean;
+  /** What is left once the bank's own words are taken out. Empty if the cell names nobody. */
+  name: string;
   senses: Sense[];
   direction: Direction | undefined;
+  isPending: boolean;
 }
 
 export function wordingOf(words: string, isLabel: boolean): Wording {
+  const rest = words.replace(SENSE_WORDS, '');
+  const name = rest.replace(FILLER_WORDS, '').trim();
+  // Most payees hold none of the words, which spares a search of each list.
   const sensesIn = (lists: Partial<Record<Sense, RegExp>>): Sense[] =>
-    SENSES.filter((sense) => lists[sense]?.test(words));
-  const namesSomeone =
-    BANKING_WORDS.reduce((rest, list) => rest.replace(list, ''), words).trim() !== '';
-  const senses = [...sensesIn(PHRASES), ...(isLabel || !namesSomeone ? sensesIn(LABELS) : [])];
-  const direction = GOING_OUT.test(words) ? 'out' : COMING_IN.test(words) ? 'in' : undefined;
-  return { namesSomeone, senses, direction };
+    rest === words ? [] : SENSES.filter((sense) => lists[sense]?.test(words));
+  return {
+    name,
+    senses: [...sensesIn(PHRASES), ...(isLabel || !name ? sensesIn(LABELS) : [])],
+    direction: GOING_OUT.test(words) ? 'out' : COMING_IN.test(words) ? 'in' : undefined,
+    isPending: PENDING_ANYWHERE.test(words),
+  };
 }
 
 export function strongestSense(wordings: Wording[]): Sense | undefined {
@@ -52,16 +72,19 @@ export function strongestSense(wordings: Wording[]): Sense | undefined {
   return SENSES.find((sense) => wordings.some(({ senses }) => senses.includes(sense)));
 }
 
-export function namelessSense(words: string): Sense | undefined {
-  if (NAMELESS.cash.test(words)) return 'cash';
-  return NAMELESS.transfer.test(words) ? 'transfer' : undefined;
+function cashOrTransfer(text: string, signs: typeof NAMELESS): Sense | undefined {
+  if (signs.cash.test(text)) return 'cash';
+  return signs.transfer.test(text) ? 'transfer' : undefined;
 }
+
+export const namelessSense = (words: string): Sense | undefined => cashOrTransfer(words, NAMELESS);
+export const codedSense = (code: string): Sense | undefined => cashOrTransfer(code, MERCHANT_CODES);
 
 export function usualDirection(sense: Sense | undefined): Direction | undefined {
   return sense && MEANINGS[sense].usually;
 }
 
-/** Money in that says nothing of itself may be a refund, which only a purchase can confirm. */
-export function kindOf(sense: Sense | undefined, direction: Direction): RowKind {
-  return MEANINGS[sense ?? 'purchase'][direction];
+/** Money in that says nothing of itself is a refund only if it comes from someone who was paid. */
+export function kindOf(sense: Sense | undefined, direction: Direction, wasPaid: boolean): RowKind {
+  return MEANINGS[sense ?? (wasPaid ? 'purchase' : 'income')][direction];
 }

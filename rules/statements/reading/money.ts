@@ -1,10 +1,12 @@
 import type { Money } from '@/types/values';
 import { decimalsOf } from '../../currencies';
+import { readAmountCell } from '../cells/amounts';
 import { excerptOf } from '../cells/payee';
 import { countOf } from '../lists';
 import { UNREAD } from '../messages';
 import { isFilled } from '../table/columns';
-import { cellOf, type TableRow } from '../table/types';
+import { AMOUNT_ROLES, isAmong } from '../table/roles';
+import { cellOf, type Column, type TableRow } from '../table/types';
 import { amountColumnsOf, type AmountColumns } from './amountColumns';
 import type { Context } from './context';
 import { currencyReader } from './currency';
@@ -37,11 +39,25 @@ function directionsOf(
   });
 }
 
-/** The money of each of the table's rows, or undefined if no column holds any. */
-export function moneyOfRows(context: Context, leanings: Directions): RowMoney[] | undefined {
-  const found = amountColumnsOf(context);
-  if (!found) return undefined;
+/** Quotes the cell that should have held the amount, if there is one. */
+function whyNoAmount(row: TableRow, columns: Column[]): string {
+  const cells = columns.map((column) => cellOf(row, column)).filter(isFilled);
+  const unreadable = cells.find((cell) => {
+    const amount = readAmountCell(cell);
+    return !amount || amount.point !== 0;
+  });
+  if (unreadable) return UNREAD.badAmount(excerptOf(unreadable));
+  return cells.length > 0 ? UNREAD.zero : UNREAD.noAmount;
+}
+
+/** The money of each of the table's rows. */
+export function moneyOfRows(context: Context, leanings: Directions): RowMoney[] {
   const { rows, columns } = context.table;
+  const found = amountColumnsOf(context);
+  if (!found) {
+    const headed = columns.filter(({ role }) => isAmong(AMOUNT_ROLES, role));
+    return rows.map((row) => ({ problem: whyNoAmount(row, headed) }));
+  }
   const { shape, amounts } = found.layout;
   const sources = rows.map((_, index) => amounts.find(({ values }) => values[index]));
   const directions = directionsOf(context, found, sources, leanings);
@@ -61,13 +77,7 @@ export function moneyOfRows(context: Context, leanings: Directions): RowMoney[] 
     first && 'code' in first ? first.code : context.currency,
   );
 
-  const whyNoAmount = (row: TableRow, index: number): string => {
-    const unreadable = amounts.find(
-      ({ column, written }) => !written[index] && isFilled(cellOf(row, column)),
-    );
-    if (unreadable) return UNREAD.badAmount(excerptOf(cellOf(row, unreadable.column)));
-    return amounts.some(({ written }) => written[index]) ? UNREAD.zero : UNREAD.noAmount;
-  };
+  const amountColumns = amounts.map(({ column }) => column);
   // An unquoted decimal comma leaves the cents in a column past the last heading.
   const lastHeaded = columns.findLastIndex(({ heading }) => heading);
   const isTorn = (row: TableRow, { column }: Figures): boolean =>
@@ -78,7 +88,7 @@ export function moneyOfRows(context: Context, leanings: Directions): RowMoney[] 
 
   return rows.map((row, index): RowMoney => {
     const [source, currency, direction] = [sources[index], currencies[index], directions[index]];
-    if (!source || !currency) return { problem: whyNoAmount(row, index) };
+    if (!source || !currency) return { problem: whyNoAmount(row, amountColumns) };
     if (isTorn(row, source)) return { problem: UNREAD.misaligned };
     if ('unknown' in currency) return { problem: UNREAD.badCurrency(excerptOf(currency.unknown)) };
     if (shape !== 'signed' && amounts[0]?.values[index] && amounts[1]?.values[index])

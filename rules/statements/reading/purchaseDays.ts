@@ -24,7 +24,7 @@ const DATE_IN_TEXT = new RegExp(
   'gi',
 );
 /** Bare digits are a branch's number, except after these words. */
-const BEFORE_BARE_DATE = /\b(?:checkcard|purchase|carte|du|cb|fact|kortköp) $/i;
+const BEFORE_BARE_DATE = /\b(?:checkcard|purchase|carte|du|cb|fact|kortköp|ostopvm) $/i;
 
 function dayNear(written: string, posted: Day, fileOrder: DateOrder): Day | undefined {
   const year = Number(posted.slice(0, 4));
@@ -35,6 +35,13 @@ function dayNear(written: string, posted: Day, fileOrder: DateOrder): Day | unde
     .flatMap((text) => readDate(text ?? '') ?? [])
     .flatMap((date) => orders.flatMap((order) => dayOf(date, order) ?? []))
     .find((day) => day <= posted && daysBetween(day, posted) <= MOST_DAYS_TO_POST);
+}
+
+/** "USD 12.03" and "12.03 €" are prices, but "12.03 NOK 45.00" begins with a date. */
+function isBesideCurrency(before: string, after: string): boolean {
+  return [/(\w+|[$€£]) ?$/.exec(before.slice(-6)), /^ ?(\w+\b|[$€£])(?! ?\d)/.exec(after)].some(
+    (word) => word?.[1] && (isCurrency(word[1]) || /\W/.test(word[1])),
+  );
 }
 
 type Found = Pick<StatementRow, 'date' | 'time'>;
@@ -48,14 +55,9 @@ function momentInText(
     const [whole, lead = '', written = '', time = ''] = match;
     const before = text.slice(0, match.index + lead.length);
     if (/^\d+$/.test(written) && !BEFORE_BARE_DATE.test(before)) continue;
-    // "USD 12.03" is a price.
-    const neighbours = [
-      /(\w+|[$€£]) ?$/.exec(before.slice(-6)),
-      /^ ?(\w+|[$€£])/.exec(text.slice(match.index + whole.length)),
-    ];
     const isPrice =
       /^\d\d\.\d\d$/.test(written) &&
-      neighbours.some((word) => word?.[1] && (isCurrency(word[1]) || /\W/.test(word[1])));
+      isBesideCurrency(before, text.slice(match.index + whole.length));
     const date = isPrice ? undefined : dayFor(written);
     if (date) return { date, time: /^00.00$/.test(time) ? null : readTime(time) };
   }

@@ -1,11 +1,14 @@
 import type { Direction } from '../cells/amounts';
+import { labelledName } from '../cells/payee';
 import { remembering } from '../lists';
-import { isFilled, varietyOf } from '../table/columns';
-import { isAmong, TEXT_ROLES } from '../table/roles';
+import { isFilled } from '../table/columns';
+import { isAmong, PARTY_ROLES, type Role } from '../table/roles';
 import { cellOf, type Column, type TableRow } from '../table/types';
 import { wordsOf } from '../words/list';
-import { askColumn, type Context } from './context';
+import { CANCELLED, PENDING } from '../words/rows';
+import type { Context } from './context';
 import {
+  codedSense,
   namelessSense,
   strongestSense,
   usualDirection,
@@ -13,101 +16,103 @@ import {
   type Sense,
   type Wording,
 } from './kinds';
+import { holdsCodes, payeeColumns } from './payeeColumns';
 
 export interface RowText {
-  /** The cell that best names who was paid. Empty when the row has no words. */
+  /** The text that best names who was paid. Empty when the row has no words. */
   payee: string;
+  /** The payee's folded words, less the bank's own. */
+  name: string;
   /** Who sent the money, where a column says so. */
   payer: string;
   /** All that the bank wrote about the row. */
   whole: string;
+  category: string;
+  status: 'pending' | 'cancelled' | undefined;
   sense: Sense | undefined;
   /** The way that its words suggest the money went. */
   leaning: Direction | undefined;
 }
 
-/** How much a column tells rows apart by words, as payees do and types and references do not. */
-function wordiness({ sample, filled }: Column): number {
-  const texts = new Set(sample.map((cell) => wordsOf(cell.replace(/\S*\d\S*/g, '')).trim()));
-  return (
-    ([...texts].reduce((sum, text) => sum + Math.min(text.length, 40), 0) / sample.length) * filled
-  );
+const REFERENCE = /\b[a-z]*\d+[a-z]+\d\w*|^[A-Z]{2}\d\d[\dA-Z ]{11,}\d$|^[\dx*-]{12,} ?\w{0,2}$/gi;
+/** "H&M" and "O2" are names, though a letter on its own is none. */
+const SHORT_NAME = /^([a-z])(?: ?[&+] ?[a-z]|\d)\b/i;
+
+/** A "yes" states its column's heading, such as "Pending". */
+function statedIn(row: TableRow, column: Column): string {
+  const cell = cellOf(row, column);
+  return /^(?:true|yes|y|1)$/i.test(cell) ? column.heading : cell;
 }
 
-/** The columns that may name the payee, best first. */
-function payeeColumns(context: Context, namesSomeone: (cell: string) => boolean): Column[] {
-  const texts = context.table.columns.filter(({ holds }) => holds === 'text');
-  const headed = TEXT_ROLES.flatMap((role) => texts.filter((column) => column.role === role));
-  const unheaded = texts
-    .filter(({ role, sample }) => !role && sample.some(namesSomeone))
-    .sort((a, b) => wordiness(b) - wordiness(a));
-
-  // A bare "Name" is the account holder's if it never changes, or if the payee has a column too.
-  const parties = context.table.columns.filter(({ role }) => role === 'payee');
-  const isHolder = (column: Column): boolean => {
-    const isFixed = varietyOf(column) === 1 && column.filled === 1 && column.sample.length > 2;
-    return column.role === 'name'
-      ? isFixed || parties.length > 0
-      : column.role === 'payee' && isFixed && parties.length > 1;
-  };
-  const named = headed.filter((column) => column.role !== 'memo' && !isHolder(column));
-  const memos = headed.filter(({ role }) => role === 'memo');
-  const ranked = [
-    ...named,
-    ...(named.length > 0
-      ? [...memos, ...unheaded]
-      : [...unheaded, ...memos].sort((a, b) => wordiness(b) - wordiness(a))),
-    ...headed.filter(isHolder),
-  ];
-
-  const [best] = ranked;
-  const rivals =
-    best && unheaded.includes(best)
-      ? unheaded.filter((column) => wordiness(column) >= wordiness(best) * 0.6)
-      : [];
-  if (!best || rivals.length < 2) return ranked;
-  return [...new Set([askColumn(context, 'textColumn', rivals, best), ...ranked])];
+function statusIn(text: string): RowText['status'] {
+  const words = wordsOf(text);
+  return CANCELLED.test(words) ? 'cancelled' : PENDING.test(words) ? 'pending' : undefined;
 }
 
 export function textReader(context: Context): (row: TableRow) => RowText {
   const { columns } = context.table;
   const ofWords = remembering((words) => wordingOf(words, false));
   const ofText = remembering((cell) =>
-    ofWords(wordsOf(cell.replace(/[a-z]*\d+[a-z]+\d\w*|^[A-Z]{2}\d\d[\dA-Z ]{11,}\d$/gi, ' '))),
+    ofWords(wordsOf(cell.replace(REFERENCE, ' ').replace(SHORT_NAME, '$1name'))),
   );
   const ofLabel = remembering((cell) => wordingOf(wordsOf(cell), true));
+  const nameIn = (cell: string): string => (isFilled(cell) ? ofText(cell).name : '');
+  const statusOf = remembering(statusIn);
 
-  const payees = payeeColumns(context, (cell) => ofText(cell).namesSomeone);
-  const types = columns
-    .filter(({ role, holds }) => holds === 'text' && (role === 'type' || !role))
-    .filter((column) => !payees.includes(column));
-  const categories = columns.filter(({ role, holds }) => holds === 'text' && role === 'category');
-  const payerColumn = columns.find(({ role, holds }) => role === 'payer' && holds === 'text');
+  const headed = (role: Role): Column[] =>
+    columns.filter((column) => column.role === role && column.holds !== 'nothing');
+  const [categories, statuses, payers] = [headed('category'), headed('status'), headed('payer')];
+  const payees = payeeColumns(context, nameIn);
+  const codes = columns.filter((column) => column.holds === 'text' && holdsCodes(column));
+  const written = [...payees, ...codes];
 
-  return (row) => {
-    const cells = payees.map((column) => cellOf(row, column));
-    const namedAt = cells.findIndex((cell) => isFilled(cell) && ofText(cell).namesSomeone);
-    const labels = types.map((column) => cellOf(row, column));
-    const wordings: Wording[] = labels.map(ofLabel);
+  const read = (row: TableRow): RowText => {
+    const cellsOf = (group: Column[]): string[] => group.map((column) => cellOf(row, column));
+    const cells = cellsOf(written);
+    const namedAt = cells.findIndex((cell, at) => at < payees.length && nameIn(cell));
+    const whole = cells.join('; ');
+    const labelled = isAmong(PARTY_ROLES, payees[namedAt]?.role)
+      ? undefined
+      : cells.map(labelledName).find(nameIn);
+    const payee = labelled ?? cells[namedAt] ?? cells.find(isFilled) ?? '';
+
+    const filed = cellsOf(categories).filter(isFilled);
     // "Fees" is the bank's word on a row, but "School fees" is what was bought.
-    for (const column of categories) wordings.push(ofText(cellOf(row, column)));
-    cells.forEach((cell, at) => {
+    const wordings: Wording[] = filed.map(ofText);
+    written.forEach((column, at) => {
+      const cell = cellOf(row, column);
+      if (!cell) return;
+      const isLabel = at >= payees.length || (column.role === 'type' && at !== namedAt);
       // What people write in a memo says nothing sure about the kind of payment.
-      const isBanks =
-        at <= namedAt || !isAmong(['memo'], payees[at]?.role) || !ofText(cell).namesSomeone;
-      if (cell && isBanks) wordings.push(ofText(cell));
+      const isMessage = column.role === 'memo' && at > namedAt && nameIn(cell);
+      if (isLabel) wordings.push(ofLabel(cell));
+      else if (!isMessage || ofText(cell).isPending) wordings.push(ofText(cell));
     });
-
-    const whole = cells.concat(labels).join('; ');
     const sense =
-      strongestSense(wordings) ?? (namedAt < 0 ? namelessSense(wordsOf(whole)) : undefined);
-    const payer = cellOf(row, payerColumn);
+      filed.map(codedSense).find(Boolean) ??
+      strongestSense(wordings) ??
+      (namedAt < 0 ? namelessSense(wordsOf(whole)) : undefined);
+
     return {
-      payee: cells[namedAt] ?? cells.concat(labels).find(isFilled) ?? '',
-      payer: ofText(payer).namesSomeone ? payer : '',
+      payee,
+      name: nameIn(payee),
+      payer: cellsOf(payers).find(nameIn) ?? '',
       whole,
+      category: filed[0] ?? '',
+      status:
+        statuses.map((column) => statusOf(statedIn(row, column))).find(Boolean) ??
+        (wordings.some(({ isPending }) => isPending) ? 'pending' : undefined),
       sense,
       leaning: usualDirection(sense) ?? wordings.find(({ direction }) => direction)?.direction,
     };
+  };
+  // Most rows repeat the words of another.
+  const known = new Map<string, RowText>();
+  const used = [...written, ...categories, ...statuses, ...payers];
+  return (row) => {
+    const key = used.reduce((text, column) => `${text}\0${cellOf(row, column)}`, '');
+    const text = known.get(key) ?? read(row);
+    known.set(key, text);
+    return text;
   };
 }

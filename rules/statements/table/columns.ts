@@ -2,7 +2,7 @@ import { isCurrency } from '../../currencies';
 import { currenciesOf, isGarbledSign, readAmountCell } from '../cells/amounts';
 import { readDate, readTime } from '../cells/dates';
 import { commonestOf, sampleOf, shareOf } from '../lists';
-import { AMOUNT_ROLES, DATE_ROLES, isAmong, roleOf, type Role } from './roles';
+import { AMOUNT_ROLES, DATE_ROLES, isAmong, roleOf, TEXT_ROLES, type Role } from './roles';
 import type { Column, TableRow } from './types';
 
 const SAMPLE_SIZE = 150;
@@ -11,6 +11,8 @@ const SAMPLE_SIZE = 150;
 export function isFilled(cell: string): boolean {
   return cell.length > 4 || !/^(?:[-–—.*/ ]*|n\/?a|null|none)$/i.test(cell);
 }
+
+const hasWord = (cell: string): boolean => /[a-z]{4}/i.test(cell);
 
 function holdsFigures(sample: string[], enough: number): boolean {
   const amounts = sample.map(readAmountCell);
@@ -39,13 +41,23 @@ export function columnsOf(headings: string[], transactions: TableRow[]): Column[
     (most, row) => Math.max(most, row.cells.length),
     headings.length,
   );
+  const roles = headings.map(roleOf);
+  const hasDateHeading = roles.some((role) => isAmong(DATE_ROLES, role));
   return Array.from({ length: width }, (_, index) => {
     const cells = transactions.map((row) => row.cells[index] ?? '').filter(isFilled);
     const heading = headings[index] ?? '';
-    const role = roleOf(heading);
+    const said = roles[index];
     const sample = sampleOf(cells, SAMPLE_SIZE);
-    const filled = cells.length / transactions.length;
-    return { index, heading, role, holds: contentOf(sample, role), sample, filled };
+    // "Rent 1 May 2026" reads as a date, and "Payee data" as a date's heading.
+    const isPayee = hasDateHeading && isAmong(TEXT_ROLES, said) && sample.some(hasWord);
+    const holds = isPayee ? 'text' : contentOf(sample, said);
+    const role =
+      holds === 'text' &&
+      isAmong(['date', 'out', 'in'], said) &&
+      !sample.every((cell) => /^\W*\d/.test(cell))
+        ? undefined
+        : said;
+    return { index, heading, role, holds, sample, filled: cells.length / transactions.length };
   });
 }
 

@@ -1,9 +1,12 @@
+import { readDate } from '../cells/dates';
 import { STATEMENT_LIMITS } from '../limits';
-import { bestOf, commonestOf } from '../lists';
+import { bestOf, commonestOf, sampleOf } from '../lists';
 import { REFUSALS, Refused } from '../messages';
 import { bodyOf } from './body';
 import { columnsOf } from './columns';
-import { alignedRows, completeDates } from './mend';
+import { alignedRows, markAccountLines } from './mend';
+import { carryDatesDown, completeDates } from './partialDates';
+import { isAmong, TEXT_ROLES } from './roles';
 import { filledCount, hasOnlyWords, looksLikeHeader, looksLikeTransaction } from './rowShapes';
 import type { Table, TableRow } from './types';
 
@@ -58,6 +61,13 @@ function sectionsOf(rows: TableRow[]): Section[] {
   return [withHeaderByShape(leading), ...headed.values()];
 }
 
+/** With no header, a line about the account gives itself away by where its date stands. */
+function datedAlike(rows: TableRow[]): TableRow[] {
+  const dateIndex = ({ cells }: TableRow): number => cells.findIndex(readDate);
+  const usual = commonestOf(sampleOf(rows.slice(1), 50).map(dateIndex));
+  return rows.filter((row, at) => at > 0 || usual === undefined || dateIndex(row) === usual);
+}
+
 function tableOf({ headings, titles, rows }: Section): Table[] {
   completeDates(headings, rows, titles);
   const transactions = rows.filter(looksLikeTransaction);
@@ -66,12 +76,12 @@ function tableOf({ headings, titles, rows }: Section): Table[] {
   const width = widths.includes(headings.length)
     ? headings.length
     : Math.max(headings.length, commonestOf(widths.sort((a, b) => a - b)) ?? 0);
-  const columns = columnsOf(
-    headings,
-    transactions.filter(({ cells }) => cells.length <= width),
-  );
+  const fitting = transactions.filter(({ cells }) => cells.length <= width);
+  const columns = columnsOf(headings, headings.length > 0 ? fitting : datedAlike(fitting));
   const lines = new Set(transactions.map(({ line }) => line));
   const body = bodyOf(alignedRows(rows, columns), columns, titles, lines);
+  carryDatesDown(body, columns);
+  if (headings.length === 0) markAccountLines(body, columns);
   return [{ columns, rows: body, titles, transactionCount: transactions.length }];
 }
 
@@ -90,11 +100,13 @@ export function findTables(sheets: TableRow[][]): Table[] {
   );
   if (!main) throw new Refused(REFUSALS.noRows);
 
-  // One row under its own header, above the main table, describes the account.
+  // One row above the main table describes the account, unless its header promises a payee.
+  const isAboutAccount = (table: Table, index: number): boolean =>
+    table.transactionCount === 1 &&
+    index < found.indexOf(main) &&
+    !table.columns.some(({ role }) => role !== 'name' && isAmong([...TEXT_ROLES, 'type'], role));
   const tables = found.filter(
-    (table, index) =>
-      table === main ||
-      (isListing(table) && (table.transactionCount > 1 || index > found.indexOf(main))),
+    (table, index) => table === main || (isListing(table) && !isAboutAccount(table, index)),
   );
   const count = tables.reduce((sum, table) => sum + table.transactionCount, 0);
   if (count > STATEMENT_LIMITS.rows) throw new Refused(REFUSALS.tooManyRows);

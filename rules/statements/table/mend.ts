@@ -1,52 +1,8 @@
-import type { Day } from '@/types/values';
 import { readAmountCell } from '../cells/amounts';
-import { DATE_ORDERS, dayOf, readDate, spellBareDate, withYear } from '../cells/dates';
-import { bestOf, commonestOf, shareOf } from '../lists';
-import { REFUSALS, Refused, UNREAD } from '../messages';
-import { DATE_ROLES, isAmong, roleOf } from './roles';
-import type { Column, TableRow } from './types';
-
-/** The last day that the lines above the header name, such as the end of the period. */
-function closingDay(titles: TableRow[]): Day | undefined {
-  const text = titles.flatMap((row) => row.cells).join('; ');
-  const written = text.match(
-    /\d{1,4}[./-]\d\d?[./-]\d{2,4}|(?:\d\d? [a-z]{3,9}|[a-z]{3,9} \d\d?,) \d{4}/gi,
-  );
-  return (written ?? [])
-    .flatMap((cell) => readDate(cell) ?? [])
-    .flatMap((date) => [dayOf(date, 'dayFirst') ?? [], dayOf(date, 'monthFirst') ?? []].flat())
-    .sort()
-    .at(-1);
-}
-
-function inYearUpTo(cell: string, closing: Day): string {
-  const year = Number(closing.slice(0, 4));
-  const date = readDate(withYear(cell, year) ?? '');
-  const fits = date && DATE_ORDERS.some((order) => (dayOf(date, order) ?? '9') <= closing);
-  return withYear(cell, fits ? year : year - 1) ?? cell;
-}
-
-/** Spells out the dates that only their heading, or a year given above it, makes readable. */
-export function completeDates(headings: string[], rows: TableRow[], titles: TableRow[]): void {
-  const indexes = headings.flatMap((heading, index) =>
-    isAmong(DATE_ROLES, roleOf(heading)) ? index : [],
-  );
-  const yearless = indexes.filter(
-    (index) => shareOf(rows.slice(0, 50), ({ cells }) => withYear(cells[index] ?? '', 2000)) >= 0.4,
-  );
-  const closing = yearless.length > 0 ? closingDay(titles) : undefined;
-  if (!closing && yearless.length > 0 && yearless.length === indexes.length) {
-    throw new Refused(REFUSALS.noYear);
-  }
-  for (const index of indexes) {
-    for (const { cells } of rows) {
-      const cell = cells[index];
-      if (cell && /^\d{5}/.test(cell)) cells[index] = spellBareDate(cell);
-      else if (cell && closing && yearless.includes(index))
-        cells[index] = inYearUpTo(cell, closing);
-    }
-  }
-}
+import { readDate } from '../cells/dates';
+import { bestOf, commonestOf } from '../lists';
+import { UNREAD } from '../messages';
+import { cellOf, type Column, type TableRow } from './types';
 
 function fits(cells: string[], columns: Column[]): boolean {
   return columns.every(({ index, holds }) => {
@@ -84,15 +40,39 @@ function realigned(row: TableRow, columns: Column[]): TableRow {
   return best ? { line, cells: best.mended } : { ...row, fault: UNREAD.misaligned };
 }
 
+/** It lacks cells that every other row fills, and does not end on a whole amount. */
+function isCutOff({ cells }: TableRow, others: TableRow[], columns: Column[]): boolean {
+  return (
+    others.length > 0 &&
+    !/\d[.,]\d\d$/.test(cells.at(-1) ?? '') &&
+    columns.slice(cells.length).some((column) => others.every((row) => cellOf(row, column)))
+  );
+}
+
 /** Mends or marks the rows that are wider than the table, and a last one that was cut short. */
 export function alignedRows(rows: TableRow[], columns: Column[]): TableRow[] {
-  const isNarrow = (row: TableRow): boolean => row.cells.length < columns.length;
   return rows.map((row, index) => {
     if (row.cells.length > columns.length) return realigned(row, columns);
-    const isCutOff =
-      index === rows.length - 1 &&
-      rows.findIndex(isNarrow) === index &&
-      columns.slice(row.cells.length).some(({ filled }) => filled === 1);
-    return isCutOff ? { ...row, fault: UNREAD.cutOff } : row;
+    const isLast = index === rows.length - 1;
+    return isLast && isCutOff(row, rows.slice(0, -1), columns)
+      ? { ...row, fault: UNREAD.cutOff }
+      : row;
   });
+}
+
+/**
+ * A file with no header may open or close on a line about the account, with a date and a balance.
+ * That line is short and has no words, or spells its date in another way than the rows do.
+ */
+export function markAccountLines(rows: TableRow[], columns: Column[]): void {
+  const [first, last] = [rows[0], rows.at(-1)];
+  if (!first || !last || rows.length < 3) return;
+  const dates = columns.find(({ holds }) => holds === 'dates');
+  const yearAt = (row: TableRow): number => Math.sign(cellOf(row, dates).search(/\d{4}/));
+  const usual = commonestOf(rows.slice(1, 50).map(yearAt));
+  if (yearAt(first) === 0 && usual === 1) first.fault = UNREAD.total;
+  for (const row of [first, last]) {
+    const isShort = row.cells.length < columns.length;
+    if (isShort && !/[^\d\s!-@]{2}/.test(row.cells.join(' '))) row.fault = UNREAD.total;
+  }
 }

@@ -4,7 +4,8 @@ import { wordsOf, wordsWithoutAccents } from '../words/list';
 
 export const DATE_ROLES = ['purchaseDate', 'date', 'postingDate', 'valueDate'] as const;
 export const AMOUNT_ROLES = ['amount', 'perhapsAmount', 'out', 'in', 'originalAmount'] as const;
-export const TEXT_ROLES = ['payee', 'name', 'description', 'memo'] as const;
+export const PARTY_ROLES = ['merchant', 'payee', 'name'] as const;
+export const TEXT_ROLES = [...PARTY_ROLES, 'description', 'memo'] as const;
 
 /** What a heading says that its column holds. Its cells must still bear that out. */
 export type Role =
@@ -39,8 +40,9 @@ function roleOfWords(words: string): Role | undefined {
   if (has(HEADING.CATEGORY)) return 'category';
   if (has(HEADING.STATUS)) return 'status';
   if (has(HEADING.SIDE_FIGURE) && !/ (?:after|incl\w*) /.test(words)) return 'unused';
-  const isAboutAccount = has(HEADING.IDENTIFIER) || has(HEADING.ACCOUNT);
-  if (has(HEADING.AMOUNT) && has(HEADING.ORIGINAL)) return 'originalAmount';
+  const isAboutAccount = [HEADING.IDENTIFIER, HEADING.ACCOUNT, HEADING.CHEQUE].some(has);
+  const isMoney = [HEADING.AMOUNT, HEADING.PERHAPS_AMOUNT, HEADING.OUT, HEADING.IN].some(has);
+  if (isMoney && has(HEADING.ORIGINAL)) return 'originalAmount';
   if (has(HEADING.CURRENCY) && !has(HEADING.AMOUNT)) {
     return has(HEADING.ORIGINAL) ? 'originalCurrency' : 'currency';
   }
@@ -51,12 +53,14 @@ function roleOfWords(words: string): Role | undefined {
   }
   if (has(HEADING.AMOUNT)) return 'amount';
   if (has(HEADING.PLACE) && !has(HEADING.NAME)) return 'unused';
-  if (has(HEADING.PAYEE) && !has(HEADING.MEMO) && !has(HEADING.TYPE)) {
+  const party = has(HEADING.MERCHANT) ? 'merchant' : has(HEADING.PAYEE) && 'payee';
+  if (party && !has(HEADING.MEMO) && !has(HEADING.TYPE)) {
     const isName = !isAboutAccount || (has(HEADING.NAME) && !/ bank/.test(words));
-    return isName ? 'payee' : 'unused';
+    return isName ? party : 'unused';
   }
   if (has(HEADING.PAYER)) return 'payer';
-  if (isAboutAccount) return 'unused';
+  // Banks put anything under a bare "Code", even the payee.
+  if (isAboutAccount) return words === ' code ' ? 'memo' : 'unused';
   if (has(HEADING.TYPE) && !has(HEADING.MEMO)) return 'type';
   if (has(HEADING.NAME)) return 'name';
   if (has(HEADING.DESCRIPTION)) return 'description';

@@ -4,6 +4,8 @@ import { countOf } from '../lists';
 import { AMOUNT_ROLES, DATE_ROLES, isAmong, roleOf } from './roles';
 import type { TableRow } from './types';
 
+const FIGURE = /^[\s!-/£¥€]{0,2}\d[\s!-@£¥€]*$|\d[.,]\d\d/;
+
 export function filledCount({ cells }: TableRow): number {
   return countOf(cells, Boolean);
 }
@@ -16,7 +18,7 @@ export function looksLikeTransaction({ cells }: TableRow): boolean {
 }
 
 export function hasOnlyWords({ cells }: TableRow): boolean {
-  return !cells.some((cell) => /^\W{0,2}\d[\d\W]*$|\d[.,]\d\d/.test(cell) || readDate(cell));
+  return !cells.some((cell) => FIGURE.test(cell) || readDate(cell));
 }
 
 export function looksLikeHeader({ cells }: TableRow): boolean {

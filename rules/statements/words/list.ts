@@ -13,11 +13,14 @@ const SPELT_OUT: Partial<Record<string, string>> = {
 const ACCENTED = /[\u00c0-\u024f\u1e00-\u1eff]/g;
 /** Thai, Chinese, Japanese and Korean, whose words a space does not set apart. */
 const UNSPACED = /[\u0e00-\u0e7f\u3040-\ud7af]/;
+const LATIN_BESIDE_UNSPACED = /[a-z](?=[\u3040-\ud7af])|[\u3040-\ud7af](?=[a-z])/g;
 const NOT_A_LETTER = /[^a-z\u00df-\u1fff\u3040-\ud7af\ufffd]+/g;
 
 /** A text's words, folded, with one space around each. Digits and punctuation are dropped. */
 export function wordsOf(text: string): string {
-  const folded = /[^ -~]/.test(text) ? fold(text) : text.toLowerCase();
+  const folded = /[^ -~]/.test(text)
+    ? fold(text).replace(LATIN_BESIDE_UNSPACED, '$& ')
+    : text.toLowerCase();
   return ` ${folded} `.replace(NOT_A_LETTER, ' ');
 }
 
@@ -28,7 +31,7 @@ export function wordsWithoutAccents(text: string): string {
 
 function patternOf(entry: string): string {
   return entry
-    .replace(/[\u0370-\u04ff]+/g, fold)
+    .replace(/[\u0370-\u04ff\u0e00-\u0e7f]+/g, fold)
     .replace(/\((?!\?)/g, '(?:')
     .replaceAll('*', '[^ ]{0,24}')
     .replace(ACCENTED, (letter) => {
