@@ -33,12 +33,3 @@ export function sampleOf<Item>(items: Item[], size: number): Item[] {
   const step = Math.ceil(items.length / size);
   return step > 1 ? items.filter((_, index) => index % step === 0) : items;
 }
-
-/** A statement repeats its dates and payees many times over, so each is worked out once. */
-export function remembering<Result>(work: (text: string) => Result): (text: string) => Result {
-  const known = new Map<string, Result>();
-  return (text) => {
-    if (!known.has(text)) known.set(text, work(text));
-    return known.get(text) as Result;
-  };
-}

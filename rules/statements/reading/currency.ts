@@ -1,6 +1,7 @@
 import { isCurrency } from '../../currencies';
+import { remembered } from '../../remembered';
 import { currenciesOf, isGarbledSign } from '../cells/amounts';
-import { bestOf, remembering } from '../lists';
+import { bestOf } from '../lists';
 import { AMOUNT_ROLES, headingWords, isAmong } from '../table/roles';
 import { cellOf, type Column, type Table, type TableRow } from '../table/types';
 import { CURRENCY } from '../words/headings';
@@ -92,9 +93,9 @@ export function currencyReader(
     if (isShared && !known.isAssumed) return known;
     return { code, isAssumed: isShared };
   };
-  const inRow = remembering((cell) => {
+  const inRow = remembered((cell: string) => {
     const known = refined(usual, cell);
-    return remembering((mark) => refined(known, mark));
+    return remembered((mark: string) => refined(known, mark));
   });
   return (row, mark = '') => inRow(cellOf(row, column))(mark);
 }

@@ -64,9 +64,12 @@ export function dateOrderOf(
   });
   if (!likeliest) return local;
 
+  // 26-03-14 is 26 March 2014 to most, but people import recent statements.
+  const isMoreRecent = ({ days: [day = 0] }: Trial): boolean =>
+    day <= today && day > (likeliest.days[0] ?? 0) + 365;
   const rivals = readable.filter(
     (trial) =>
-      isCustomary(trial) &&
+      (isCustomary(trial) || isMoreRecent(trial)) &&
       trial.days.some((day, index) => day !== likeliest.days[index]) &&
       trial.meanGap <= Math.max(IMPLAUSIBLE_GAP_DAYS, likeliest.meanGap * 2),
   );

@@ -1,5 +1,6 @@
+import { remembered } from '../../remembered';
 import type { Direction } from '../cells/amounts';
-import { bestOf, countOf, remembering, shareOf } from '../lists';
+import { bestOf, countOf, shareOf } from '../lists';
 import { varietyOf } from '../table/columns';
 import { isAmong, TEXT_ROLES } from '../table/roles';
 import { cellOf, type Column } from '../table/types';
@@ -23,7 +24,7 @@ function markerOf(cell: string): Direction | undefined {
 
 /** What a column of "Debit" and "Credit", or the like, says of each row. */
 function markersOf({ table: { columns, rows } }: Context): Directions | undefined {
-  const read = remembering(markerOf);
+  const read = remembered(markerOf);
   const shareMarked = ({ sample }: Column): number => shareOf(sample, read);
   const column = bestOf(
     columns

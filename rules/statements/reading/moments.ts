@@ -1,9 +1,10 @@
 import type { ClockTime, Day } from '@/types/values';
 import { localDay, localTime } from '../../days';
+import { remembered } from '../../remembered';
 import { dayOf, readDate, readTime } from '../cells/dates';
 import { excerptOf } from '../cells/payee';
 import { withoutFillerTimes } from '../fillerTimes';
-import { countOf, remembering } from '../lists';
+import { countOf } from '../lists';
 import { UNREAD } from '../messages';
 import { isFilled, varietyOf } from '../table/columns';
 import type { Role } from '../table/roles';
@@ -42,7 +43,7 @@ const rankOf = ({ role }: Column): number => (role && RANKS[role]) ?? PLAIN_RANK
 
 export function momentReader(context: Context): MomentReader {
   const { columns, rows } = context.table;
-  const written = remembering(readDate);
+  const written = remembered(readDate);
   const dated = columns.filter(({ holds }) => holds === 'dates');
   const cells = dated.flatMap((column) => [...new Set(rows.map((row) => cellOf(row, column)))]);
   const isDotted = dated.every(({ sample }) => /^\d+\./.test(sample[0] ?? ''));
@@ -51,7 +52,7 @@ export function momentReader(context: Context): MomentReader {
     cells.flatMap((cell) => written(cell) ?? []),
     isDotted,
   );
-  const dayIn = remembering((cell) => {
+  const dayIn = remembered((cell: string) => {
     const date = written(cell);
     return date && dayOf(date, order);
   });
@@ -78,7 +79,7 @@ export function momentReader(context: Context): MomentReader {
     (clock && readTime(cellOf(row, clock))) ?? written(cellOf(row, main))?.time ?? null;
   const realTimes = new Set(withoutFillerTimes(rows.map(timeIn)));
   const isHeadedUtc = /\b(?:UTC|GMT)\b(?![+-])/.test(`${main?.heading} ${clock?.heading}`);
-  const saysPending = remembering((cell) => !dayIn(cell) && PENDING.test(wordsOf(cell)));
+  const saysPending = remembered((cell: string) => !dayIn(cell) && PENDING.test(wordsOf(cell)));
   const mayHoldPending = columns.filter(
     (column) => dated.includes(column) || column.role === 'postingDate',
   );

@@ -48,7 +48,7 @@ export function outSignOf(
   const lead = positives - negatives;
   const isPositive =
     forPositive > forNegative
-      ? positives * 3 >= negatives
+      ? Math.max(positives, forPositive) * 3 >= negatives
       : lead > leadNeeded(table, negatives) + 8 * (forNegative - forPositive);
   return ask(context, {
     about: 'outSign',

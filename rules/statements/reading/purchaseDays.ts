@@ -1,8 +1,9 @@
 import type { Day } from '@/types/values';
 import { isCurrency } from '../../currencies';
 import { daysBetween, isoWeekday } from '../../days';
+import { remembered } from '../../remembered';
 import { DATE_ORDERS, dayOf, readDate, readTime, spellBareDate, withYear } from '../cells/dates';
-import { remembering, shareOf } from '../lists';
+import { shareOf } from '../lists';
 import type { DateOrder, StatementRow } from '../types';
 import type { MomentReader } from './moments';
 
@@ -67,7 +68,7 @@ function momentInText(
 /** People shop at weekends and banks do not book then, whether those start on Friday or Saturday. */
 function skipWeekends(purchases: StatementRow[]): boolean {
   if (purchases.length < FEWEST_TO_JUDGE_WEEKENDS) return false;
-  const weekdayOf = remembering(isoWeekday);
+  const weekdayOf = remembered(isoWeekday);
   const weekdays = purchases.map(({ date }) => weekdayOf(date));
   return [5, 6].some(
     (first) => shareOf(weekdays, (day) => day === first || day === first + 1) <= MOST_AT_WEEKENDS,
@@ -79,7 +80,7 @@ export function settlePurchaseDays(
   purchases: { row: StatementRow; text: string }[],
   { order, hasBothDates }: MomentReader,
 ): void {
-  const dayFor = remembering((key) => dayNear(key.slice(10), key.slice(0, 10), order));
+  const dayFor = remembered((key: string) => dayNear(key.slice(10), key.slice(0, 10), order));
   const unsure: StatementRow[] = [];
   for (const { row, text } of purchases) {
     const isSure = hasBothDates && !row.isPostingDate;

@@ -1,6 +1,6 @@
+import { remembered } from '../../remembered';
 import type { Direction } from '../cells/amounts';
 import { labelledName } from '../cells/payee';
-import { remembering } from '../lists';
 import { isFilled } from '../table/columns';
 import { isAmong, PARTY_ROLES, type Role } from '../table/roles';
 import { cellOf, type Column, type TableRow } from '../table/types';
@@ -51,13 +51,13 @@ function statusIn(text: string): RowText['status'] {
 
 export function textReader(context: Context): (row: TableRow) => RowText {
   const { columns } = context.table;
-  const ofWords = remembering((words) => wordingOf(words, false));
-  const ofText = remembering((cell) =>
+  const ofWords = remembered((words: string) => wordingOf(words, false));
+  const ofText = remembered((cell: string) =>
     ofWords(wordsOf(cell.replace(REFERENCE, ' ').replace(SHORT_NAME, '$1name'))),
   );
-  const ofLabel = remembering((cell) => wordingOf(wordsOf(cell), true));
+  const ofLabel = remembered((cell: string) => wordingOf(wordsOf(cell), true));
   const nameIn = (cell: string): string => (isFilled(cell) ? ofText(cell).name : '');
-  const statusOf = remembering(statusIn);
+  const statusOf = remembered(statusIn);
 
   const headed = (role: Role): Column[] =>
     columns.filter((column) => column.role === role && column.holds !== 'nothing');

@@ -1,7 +1,7 @@
+import { remembered } from '../../remembered';
 import { readAmountCell } from '../cells/amounts';
 import { readDate } from '../cells/dates';
 import { LONGEST_CELL } from '../limits';
-import { remembering } from '../lists';
 import { UNREAD } from '../messages';
 import { wordsOf } from '../words/list';
 import { PENDING, PERHAPS_SUMMARY, SUMMARY } from '../words/rows';
@@ -45,7 +45,7 @@ export function bodyOf(
   const texts = holding('text').filter(({ role }) => role !== 'unused');
   const payees = texts.filter(({ role }) => isAmong([...PARTY_ROLES, 'description'], role));
   const hasHeader = columns.some(({ heading }) => heading);
-  const summaryOf = remembering(summaryIn);
+  const summaryOf = remembered(summaryIn);
   const first = rows.findIndex(({ line }) => transactionLines.has(line));
   const last = rows.findLastIndex(({ line }) => transactionLines.has(line));
 

@@ -40,11 +40,14 @@ function realigned(row: TableRow, columns: Column[]): TableRow {
   return best ? { line, cells: best.mended } : { ...row, fault: UNREAD.misaligned };
 }
 
-/** It lacks cells that every other row fills, and does not end on a whole amount. */
+/** It lacks cells that every other row fills, and may have lost an amount or the end of one. */
 function isCutOff({ cells }: TableRow, others: TableRow[], columns: Column[]): boolean {
   return (
     others.length > 0 &&
     !/\d[.,]\d\d$/.test(cells.at(-1) ?? '') &&
+    columns
+      .slice(cells.length - 1)
+      .some(({ holds, role }) => holds === 'figures' && role !== 'unused') &&
     columns.slice(cells.length).some((column) => others.every((row) => cellOf(row, column)))
   );
 }

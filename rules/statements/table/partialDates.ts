@@ -1,6 +1,7 @@
 import type { Day } from '@/types/values';
+import { remembered } from '../../remembered';
 import { DATE_ORDERS, dayOf, readDate, spellBareDate, withYear } from '../cells/dates';
-import { countOf, remembering } from '../lists';
+import { countOf } from '../lists';
 import { REFUSALS, Refused } from '../messages';
 import { DATE_PARTS } from '../words/headings';
 import { DATE_ROLES, headingWords, isAmong, roleOf } from './roles';
@@ -64,7 +65,7 @@ export function completeDates(headings: string[], rows: TableRow[], titles: Tabl
   if (!closing && yearless.length > 0 && yearless.length === indexes.length) {
     throw new Refused(REFUSALS.noYear);
   }
-  const dated = remembering((cell) => (closing ? inYearUpTo(cell, closing) : cell));
+  const dated = remembered((cell: string) => (closing ? inYearUpTo(cell, closing) : cell));
   for (const index of indexes) {
     for (const { cells } of rows) {
       const cell = cells[index];

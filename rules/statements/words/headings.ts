@@ -7,6 +7,7 @@ export const DATE = wordList(`
   dt, day, *datum*, *dato,
   data, fecha, f (valor|operación|contable), dia, (buchungs|umsatz|valuta|beleg)tag, *dag, ^buchung$,
   wertstellung, *päivä*, pvm, *kuupäev, dátum*, *nap, tarih*, dags*, tanggal, tgl, tarikh, ngày,
+  thời gian,
   ^created( at| on)?$, ^(posted|booked|completed|finished|settled|cleared)( at| on)?$, timestamp,
   datetime, ^bokfört$, ^bokført$, ^bogført$, дата, датум, ημερομηνία, ημ νία, תאריך, *تاريخ,
   日期, 年月日, 日付, 日時, 日$, 交易时间, 交易時間, 创建时间, 付款时间, 일자, 일시, 날짜, 거래일, 이용일, 승인일, วันที่`);
