@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
 import { COLORS, FONTS, type Colors, type Scheme, type TextStep } from '@/constants/theme';
 
 export const SchemeContext = createContext<Scheme>('light');
@@ -31,4 +31,10 @@ export function textStyle({ font, size, line, cap }: TextStep): TextStyle {
     fontSize: scaled(size),
     lineHeight: scaled(line),
   };
+}
+
+/** A width that grows with the user's text size, for words that need that much room. */
+export function textWidth(points: number): number {
+  if (Platform.OS === 'web') return `${points / 16}rem` as unknown as number;
+  return points * PixelRatio.getFontScale();
 }

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card, SectionTitle } from '@/components/ui/Card';
 import { GoalProgress } from '@/components/ui/GoalProgress';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Badge } from '@/components/ui/Marks';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -39,15 +39,18 @@ function GoalCard({ goal }: { goal: Goal }): ReactElement {
         </Text>
       )}
       {ended.slice(0, RESULTS_SHOWN).map((past) => (
-        <Row key={past.from} spread>
+        <Column key={past.from} gap={0}>
+          <Row spread>
+            <Text variant="caption">{spanText(past, today)}</Text>
+            <Badge
+              label={copy.statuses[past.status]}
+              tone={past.status === 'met' ? 'accent' : 'textMuted'}
+            />
+          </Row>
           <Text variant="caption" color="textMuted">
-            {dotted(spanText(past, today), goalCounts(goal, past), goalPercent(goal, past), capMargin(goal, past))}
+            {dotted(goalCounts(goal, past), capMargin(goal, past) ?? goalPercent(goal, past))}
           </Text>
-          <Badge
-            label={copy.statuses[past.status]}
-            tone={past.status === 'met' ? 'accent' : 'textMuted'}
-          />
-        </Row>
+        </Column>
       ))}
       <Button
         kind="plain"

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { deletePurchase } from '@/components/shared/deletePurchase';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -19,6 +20,7 @@ import type { Thunk } from '@/store/types';
 import type { Category } from '@/types/vocabulary';
 import { priceText } from '@/utils/format/prices';
 import { showToast } from '@/utils/toast';
+import { useAfterPaint } from '@/utils/useAfterPaint';
 import { useForm } from '@/utils/useForm';
 import { CategoryChoice } from './CategoryChoice';
 import { MerchantField } from './MerchantField';
@@ -50,9 +52,20 @@ interface FieldsProps {
   savedCount?: number;
   onSuggestCategory: (category: Category | undefined, isPicked: boolean) => void;
   onSubmit: () => void;
+  /** Follows the last field. */
+  children: ReactNode;
 }
 
-function PurchaseFields({ form, isNew, savedCount, ...merchant }: FieldsProps): ReactElement {
+function PurchaseFields({
+  form,
+  isNew,
+  savedCount,
+  children,
+  ...merchant
+}: FieldsProps): ReactElement {
+  // A new purchase starts with its amount, so the rest may come a frame later.
+  const showsRest = useAfterPaint(true, !isNew);
+  const chooseCategory = useLatestCallback((category: Category) => form.set('category', category));
   return (
     <>
       <MoneyField
@@ -63,9 +76,14 @@ function PurchaseFields({ form, isNew, savedCount, ...merchant }: FieldsProps): 
         onSubmitEditing={() => form.focus('merchant')}
       />
       <MerchantField key={savedCount} field={form.bind('merchant')} {...merchant} />
-      <CategoryChoice form={form} />
-      <WhenFields form={form} isNew={isNew} />
-      <Field label={copy.note} multiline {...form.bind('note')} />
+      {showsRest && (
+        <>
+          <CategoryChoice chosen={form.values.category} onChoose={chooseCategory} />
+          <WhenFields form={form} isNew={isNew} />
+          <Field label={copy.note} multiline {...form.bind('note')} />
+          {children}
+        </>
+      )}
     </>
   );
 }
@@ -100,8 +118,9 @@ export function AddPurchaseScreen(): ReactElement {
         savedCount={savedCount}
         onSuggestCategory={(category) => form.suggest('category', category ?? initial.category)}
         onSubmit={save}
-      />
-      <Button kind="secondary" icon="Plus" label={copy.saveAndAdd} onPress={saveAndStay} />
+      >
+        <Button kind="secondary" icon="Plus" label={copy.saveAndAdd} onPress={saveAndStay} />
+      </PurchaseFields>
       {guard.question}
     </Screen>
   );
@@ -140,14 +159,15 @@ function PurchaseEditor({ purchase }: { purchase: Purchase }): ReactElement {
           if (category && isPicked) form.suggest('category', category);
         }}
         onSubmit={save}
-      />
-      {!isGone && (
-        <Button
-          kind="danger"
-          label={purchasesCopy.deletePurchase}
-          onPress={() => guard.finish(() => dispatch(deletePurchase(purchase)))}
-        />
-      )}
+      >
+        {!isGone && (
+          <Button
+            kind="danger"
+            label={purchasesCopy.deletePurchase}
+            onPress={() => guard.finish(() => dispatch(deletePurchase(purchase)))}
+          />
+        )}
+      </PurchaseFields>
       {guard.question}
     </Screen>
   );

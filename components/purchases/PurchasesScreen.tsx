@@ -66,6 +66,7 @@ const Results = memo(function Results({
     <PurchaseList
       ref={list}
       purchases={shown}
+      searchKey={`${filter}/${query}`}
       header={
         <Column>
           <Switcher
@@ -133,5 +134,5 @@ export function PurchasesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   total: { alignItems: 'baseline' },
-  sums: { textAlign: 'right' },
+  sums: { textAlign: 'right', marginLeft: 'auto' },
 });

@@ -11,6 +11,7 @@ import { selectToday } from '@/store/selectors/records';
 import { selectCurrency } from '@/store/selectors/settings';
 import { dayText } from '@/utils/format/dates';
 import { totalsText } from '@/utils/format/prices';
+import { useAfterPaint } from '@/utils/useAfterPaint';
 import { PurchaseRow } from './PurchaseRow';
 import { PurchaseSheet } from './PurchaseSheet';
 
@@ -18,6 +19,7 @@ type Item = DayOfPurchases | Purchase;
 
 /** Days are put in order only as the user scrolls towards them. */
 const ITEMS_PER_PAGE = 400;
+const ITEMS_ON_SCREEN = 12;
 
 function itemsOf(days: readonly DayOfPurchases[], wanted: number): Item[] {
   let items: Item[] = [];
@@ -50,15 +52,24 @@ interface Props {
   empty: ReactElement;
   /** Scrolls away with the list. */
   header?: ReactElement;
+  /** When this changes, one screenful shows first and the rest follows. */
+  searchKey?: string;
   ref?: Ref<FlatList>;
 }
 
 /** Purchases under their days, newest first. Only the rows near the screen are rendered. */
-export function PurchaseList({ purchases, empty, header, ref }: Props): ReactElement {
+export function PurchaseList({ purchases, empty, header, searchKey, ref }: Props): ReactElement {
   const [opened, setOpened] = useState<Purchase>();
   const [wanted, setWanted] = useState(ITEMS_PER_PAGE);
   const days = useMemo(() => groupByDay(purchases), [purchases]);
-  const items = useMemo(() => itemsOf(days, wanted), [days, wanted]);
+  const isNewSearch = useAfterPaint(searchKey, searchKey) !== searchKey;
+  const items = useMemo(
+    () =>
+      isNewSearch
+        ? itemsOf(days, ITEMS_ON_SCREEN).slice(0, ITEMS_ON_SCREEN)
+        : itemsOf(days, wanted),
+    [days, wanted, isNewSearch],
+  );
   const renderItem = useCallback(
     ({ item }: { item: Item }) =>
       'day' in item ? <DayHeading {...item} /> : <PurchaseRow purchase={item} onOpen={setOpened} />,
@@ -70,7 +81,7 @@ export function PurchaseList({ purchases, empty, header, ref }: Props): ReactEle
         ref={ref}
         data={items}
         keyExtractor={keyOf}
-        initialNumToRender={12}
+        initialNumToRender={ITEMS_ON_SCREEN}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         onEndReached={() => setWanted(Math.max(wanted, items.length + ITEMS_PER_PAGE))}

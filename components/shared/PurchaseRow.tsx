@@ -16,7 +16,7 @@ import type { Purchase } from '@/rules/records';
 import { timeText } from '@/utils/format/dates';
 import { dotted } from '@/utils/format/dotted';
 import { priceText } from '@/utils/format/prices';
-import { themed } from '@/utils/theme';
+import { textWidth, themed } from '@/utils/theme';
 import { VERDICT_LOOKS } from './verdicts';
 
 export function tagsText({ mood, trigger }: Purchase): string {
@@ -35,7 +35,7 @@ export const PurchaseRow = memo(function PurchaseRow({
   return (
     <Tappable testID="purchase-row" onPress={() => onOpen(purchase)} style={styles.row}>
       <CategoryTile category={category} />
-      <Column gap={0} grow>
+      <Column gap={0} style={styles.words}>
         <Text variant="strong" numberOfLines={2}>
           {merchant}
         </Text>
@@ -49,7 +49,13 @@ export const PurchaseRow = memo(function PurchaseRow({
         </Text>
       </Column>
       <Column gap={0} style={styles.end}>
-        <Text variant="amount" color={refundedOn ? 'textMuted' : 'text'} style={Boolean(refundedOn) && styles.refunded}>{priceText(purchase)}</Text>
+        <Text
+          variant="amount"
+          color={refundedOn ? 'textMuted' : 'text'}
+          style={Boolean(refundedOn) && styles.refunded}
+        >
+          {priceText(purchase)}
+        </Text>
         <Text
           variant="label"
           color={rating === 'unrated' ? 'textMuted' : VERDICT_LOOKS[rating].tone}
@@ -64,8 +70,9 @@ export const PurchaseRow = memo(function PurchaseRow({
 const useStyles = themed((colors) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.gap,
+    columnGap: SPACE.gap,
     padding: SPACE.gap,
     marginBottom: 6,
     borderRadius: CORNERS.row,
@@ -73,6 +80,8 @@ const useStyles = themed((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  end: { alignItems: 'flex-end', maxWidth: '40%' },
+  // Where the words would be squeezed, the amount moves under them.
+  words: { flexGrow: 1, flexBasis: textWidth(88) },
+  end: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
   refunded: { textDecorationLine: 'line-through' },
 }));

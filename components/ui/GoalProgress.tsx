@@ -8,6 +8,7 @@ import type { Day } from '@/types/values';
 import { spanText } from '@/utils/format/dates';
 import { capMargin, goalCounts, goalPercent, goalTitle } from '@/utils/format/goals';
 import { totalsText } from '@/utils/format/prices';
+import { textWidth } from '@/utils/theme';
 import { Column, Row } from './Layout';
 import { ProgressBar } from './Marks';
 import { Text } from './Text';
@@ -25,13 +26,15 @@ export function GoalProgress({
   const margin = capMargin(goal, result);
   return (
     <>
-      <Row spread>
-        <Text variant="strong">{title}</Text>
+      <Row spread wrap gap={0} style={styles.line}>
+        <Text variant="strong" style={styles.title}>
+          {title}
+        </Text>
         <Text variant="amount">{goalPercent(goal, result)}</Text>
       </Row>
       <ProgressBar label={title} share={result.share} isQuiet={goal.type !== 'no_spend_days'} />
       <Column gap={0}>
-        <Row spread wrap gap={0} style={styles.counts}>
+        <Row spread wrap gap={0} style={styles.line}>
           <Text variant="caption" color="textMuted">
             {goalCounts(goal, result)}
           </Text>
@@ -54,4 +57,7 @@ export function GoalProgress({
   );
 }
 
-const styles = StyleSheet.create({ counts: { columnGap: SPACE.tight } });
+const styles = StyleSheet.create({
+  line: { columnGap: SPACE.tight },
+  title: { flexGrow: 1, flexBasis: textWidth(140) },
+});

@@ -95,11 +95,14 @@ interface Props {
   size?: number;
 }
 
+/** In a browser, long words beside an icon would squeeze it. */
+const WHOLE = { flexShrink: 0 };
+
 export const Icon = memo(function Icon({
   name,
   color = 'textMuted',
   size = 20,
 }: Props): ReactElement {
   const Glyph = ICONS[name];
-  return <Glyph color={useColors()[color]} size={size} aria-hidden />;
+  return <Glyph color={useColors()[color]} size={size} style={WHOLE} aria-hidden />;
 });
