@@ -1,11 +1,12 @@
 import { stampAfter } from '@/rules/merge';
 import type { Account, AccountData } from '@/rules/records';
 import { dataOf, toEntity } from '@/rules/records/entity';
-import { digest } from '../digest';
 import { ApiError } from '../errors';
 import type { Services } from '../services';
 import { Ledger, readAll } from '../sync/ledger';
-import { DERIVED_ID_LENGTH, importRows } from './importRows';
+import { changePurchases } from './changePurchases';
+import { derivedId } from './ids';
+import { importRows } from './importRows';
 import type { BankAccount, Delivery } from './provider';
 
 /**
@@ -18,10 +19,7 @@ async function accountIdOf(
   account: BankAccount,
 ): Promise<string> {
   for (let removals = 0; ; removals++) {
-    const id = digest(ledger.userId, institution.id, account.id, removals).slice(
-      0,
-      DERIVED_ID_LENGTH,
-    );
+    const id = derivedId(ledger.userId, institution.id, account.id, removals);
     await ledger.load('account', [id]);
     if (ledger.get('account', id)?.data !== null) return id;
   }
@@ -38,18 +36,30 @@ function putAccount(ledger: Ledger, id: string, data: AccountData, now: number):
   return toEntity<'account'>(change, data);
 }
 
-async function takeDelivery(
+function changeAccount(
   ledger: Ledger,
-  delivery: Delivery,
+  account: Account,
+  fields: Partial<AccountData>,
+  now: number,
+): Account {
+  return putAccount(ledger, account.id, { ...dataOf<'account'>(account), ...fields }, now);
+}
+
+async function takeAccount(
+  ledger: Ledger,
+  id: string,
+  { institution }: Delivery,
   account: BankAccount,
+  isNewlyOpened: boolean,
   now: number,
 ): Promise<Account> {
-  const id = await accountIdOf(ledger, delivery, account);
-  const { institution } = delivery;
   const earlier = ledger.get('account', id)?.data;
+  const noRoom = earlier ? undefined : await ledger.roomProblem('account');
+  if (noRoom) throw new ApiError(413, 'too_large', noRoom);
   const lastSyncedAt = new Date(now).toISOString();
   await importRows(ledger, id, account, institution.demo, now);
   const data: AccountData = {
+    ...earlier,
     institutionId: institution.id,
     institutionName: institution.name,
     accountName: account.name,
@@ -58,10 +68,50 @@ async function takeDelivery(
     currency: account.currency,
     status: 'active',
     lastSyncedAt,
-    reconnectedAt: earlier?.status === 'needs_reauth' ? lastSyncedAt : earlier?.reconnectedAt,
     demo: institution.demo,
+    closedAt: undefined,
+    ...(earlier?.status === 'needs_reauth' && { reconnectedAt: lastSyncedAt }),
+    ...(isNewlyOpened && { openedAt: lastSyncedAt }),
   };
   return putAccount(ledger, id, data, now);
+}
+
+/**
+ * Takes all of a bank's accounts, or the one to refresh and any that are new. Those that it no
+ * longer lists are marked closed, and come last.
+ */
+async function takeDelivery(
+  ledger: Ledger,
+  delivery: Delivery,
+  now: number,
+  refreshedId?: string,
+): Promise<Account[]> {
+  const taken: Account[] = [];
+  const listed = new Set<string>();
+  for (const account of delivery.accounts) {
+    const id = await accountIdOf(ledger, delivery, account);
+    listed.add(id);
+    const isNewlyOpened = refreshedId !== undefined && !ledger.get('account', id);
+    if (isNewlyOpened || id === (refreshedId ?? id)) {
+      taken.push(await takeAccount(ledger, id, delivery, account, isNewlyOpened, now));
+    }
+  }
+  const lastSyncedAt = new Date(now).toISOString();
+  for (const account of await ledger.loadAll('account')) {
+    const { id, institutionId, status } = account;
+    if (institutionId !== delivery.institution.id || status === 'unlinked' || listed.has(id))
+      continue;
+    const closedAt = account.closedAt ?? lastSyncedAt;
+    taken.push(
+      changeAccount(
+        ledger,
+        account,
+        { status: 'active', balanceMinor: 0, closedAt, lastSyncedAt },
+        now,
+      ),
+    );
+  }
+  return taken;
 }
 
 function linkedAccount(accounts: Account[], accountId: string): Account {
@@ -76,20 +126,15 @@ export async function linkInstitution(
   institutionId: string,
 ): Promise<Account[]> {
   const delivery = await bank.link(institutionId, now());
-  return Ledger.change(db, userId, now(), async (ledger) => {
-    const accounts: Account[] = [];
-    for (const account of delivery.accounts) {
-      accounts.push(await takeDelivery(ledger, delivery, account, now()));
-    }
-    return accounts;
-  });
+  return Ledger.change(db, userId, now(), (ledger) => takeDelivery(ledger, delivery, now()));
 }
 
+/** Gives that account first, then any that the bank opened or closed. */
 export async function refreshAccount(
   { db, bank, now }: Services,
   userId: string,
   accountId: string,
-): Promise<Account> {
+): Promise<Account[]> {
   const { institutionId, reconnectedAt } = linkedAccount(
     await readAll(db, userId, 'account'),
     accountId,
@@ -102,26 +147,11 @@ export async function refreshAccount(
     // Looked up again, since it may have been unlinked while the bank was answering.
     const account = linkedAccount(await ledger.loadAll('account'), accountId);
     if (delivery === 'needs_reauth') {
-      return putAccount(
-        ledger,
-        accountId,
-        { ...dataOf<'account'>(account), status: 'needs_reauth' },
-        now(),
-      );
+      return [changeAccount(ledger, account, { status: 'needs_reauth' }, now())];
     }
-    for (const delivered of delivery.accounts) {
-      if ((await accountIdOf(ledger, delivery, delivered)) === accountId) {
-        return takeDelivery(ledger, delivery, delivered, now());
-      }
-    }
-    throw new ApiError(404, 'unknown_account', 'The bank no longer lists this account.');
+    const accounts = await takeDelivery(ledger, delivery, now(), accountId);
+    return accounts.sort((a, b) => Number(b.id === accountId) - Number(a.id === accountId));
   });
-}
-
-/** The stamps stay, so a rating made offline before the unlinking still wins. */
-function detach(ledger: Ledger, purchaseId: string): void {
-  const stored = ledger.get('purchase', purchaseId);
-  if (stored?.data) ledger.put({ ...stored, data: { ...stored.data, accountId: null } });
 }
 
 export function unlinkAccount(
@@ -130,21 +160,9 @@ export function unlinkAccount(
   accountId: string,
 ): Promise<void> {
   return Ledger.change(db, userId, now(), async (ledger) => {
-    const account = dataOf<'account'>(linkedAccount(await ledger.loadAll('account'), accountId));
-    putAccount(ledger, accountId, { ...account, status: 'unlinked', balanceMinor: 0 }, now());
-    for (const purchase of await ledger.loadAll('purchase')) {
-      if (purchase.accountId === accountId) detach(ledger, purchase.id);
-    }
-  });
-}
-
-export function removeDemoData({ db, now }: Services, userId: string): Promise<void> {
-  return Ledger.change(db, userId, now(), async (ledger) => {
-    for (const kind of ['account', 'purchase'] as const) {
-      for (const record of await ledger.loadAll(kind)) {
-        if (!record.demo) continue;
-        ledger.put({ kind, id: record.id, updatedAt: stampAfter(record, now()), data: null });
-      }
-    }
+    const account = linkedAccount(await ledger.loadAll('account'), accountId);
+    changeAccount(ledger, account, { status: 'unlinked', balanceMinor: 0 }, now());
+    const own = (await ledger.loadAll('purchase')).filter((each) => each.accountId === accountId);
+    changePurchases(ledger, new Map(own.map(({ id }) => [id, { accountId: null }])), now());
   });
 }

@@ -4,7 +4,8 @@ import * as field from '@/rules/fields';
 import type { AccountsAnswer } from '@/rules/wire';
 import { readBody } from '../readBody';
 import type { Services } from '../services';
-import { linkInstitution, refreshAccount, removeDemoData, unlinkAccount } from './accounts';
+import { linkInstitution, refreshAccount, unlinkAccount } from './accounts';
+import { removeDemoData } from './demoData';
 
 const linkRequest = object({ institutionId: field.text().required() });
 
@@ -25,7 +26,7 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
   app.post<OneAccount>(
     '/accounts/:id/refresh',
     async ({ userId, params }): Promise<AccountsAnswer> => ({
-      accounts: [await refreshAccount(services, userId, params.id)],
+      accounts: await refreshAccount(services, userId, params.id),
     }),
   );
 
