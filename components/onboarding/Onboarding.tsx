@@ -1,95 +1,109 @@
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import {
+  Activity,
+  useEffect,
+  useState,
+  type ComponentProps,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chips';
-import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { CATEGORY_LOOKS } from '@/constants/categories';
-import { CATEGORY_NAMES, common } from '@/constants/copy/common';
+import { common } from '@/constants/copy/common';
+import { importCopy } from '@/constants/copy/imports';
 import { onboardingCopy as copy } from '@/constants/copy/onboarding';
-import { LIMITS } from '@/rules/limits';
-import { beginSettings, changeSettings } from '@/store/actions/settings';
+import type { Goal } from '@/rules/records';
+import { changeSettings } from '@/store/actions/settings';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectGoals } from '@/store/selectors/habits';
-import { selectHasSettings } from '@/store/selectors/settings';
-import { CATEGORIES, type Category } from '@/types/vocabulary';
-import { deviceCurrency } from '@/utils/platform/locale';
+import { selectHasSettings, selectSettings } from '@/store/selectors/settings';
+import { CategoriesStep } from './CategoriesStep';
 
 const STEPS = 3;
-const MOST = LIMITS.focusCategories;
 
-interface Props {
-  FirstGoal: ComponentType<{ step: string }>;
+interface Props extends Pick<ComponentProps<typeof CategoriesStep>, 'CurrencyRow'> {
+  FirstGoal: ComponentType<{ step: string; goal?: Goal; onBack: () => void; onSaved: () => void }>;
+  ImportFlow: ComponentType<{
+    onFinished: (next: 'cards' | 'back') => void;
+    children: (picker: ReactElement) => ReactElement;
+  }>;
   Institutions: ComponentType<{ onLinked: () => void }>;
-  CurrencyRow: ComponentType<{ currency: string; onChoose: (currency: string) => void }>;
 }
 
-function CategoriesStep({ CurrencyRow }: Pick<Props, 'CurrencyRow'>): ReactElement {
-  const dispatch = useAppDispatch();
-  const [chosen, setChosen] = useState<Category[]>([]);
-  const [currency, setCurrency] = useState(deviceCurrency);
-  const toggle = (category: Category): void =>
-    setChosen(
-      chosen.includes(category)
-        ? chosen.filter((other) => other !== category)
-        : [...chosen, category].slice(0, MOST),
-    );
-  return (
-    <Screen
-      kind="bare"
-      title={copy.categoriesTitle}
-      overline={copy.step(1, STEPS)}
-      footer={
-        <Button
-          label={common.next}
-          onPress={() => dispatch(beginSettings({ currency, focusCategories: chosen }))}
-        />
-      }
-    >
-      <Text color="textMuted">{copy.categoriesBody(MOST)}</Text>
-      <Row wrap>
-        {CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            label={CATEGORY_NAMES[category]}
-            emoji={CATEGORY_LOOKS[category].emoji}
-            isChosen={chosen.includes(category)}
-            onPress={() => toggle(category)}
-          />
-        ))}
-      </Row>
-      {chosen.length === MOST && (
-        <Text variant="caption" color="textMuted" role="status">
-          {copy.categoriesFull(MOST)}
-        </Text>
-      )}
-      <Card>
-        <CurrencyRow currency={currency} onChoose={setCurrency} />
-      </Card>
-    </Screen>
-  );
-}
-
-/** The step follows from what is saved, so it resumes where it was left, on any device. */
-export function Onboarding({ FirstGoal, Institutions, CurrencyRow }: Props): ReactElement {
+/** How far it has come follows from what is saved, so it resumes where it was left, on any device. */
+export function Onboarding({
+  CurrencyRow,
+  FirstGoal,
+  ImportFlow,
+  Institutions,
+}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const hasSettings = useAppSelector(selectHasSettings);
-  const hasGoal = useAppSelector(selectGoals).length > 0;
-  if (!hasSettings) return <CategoriesStep CurrencyRow={CurrencyRow} />;
-  if (!hasGoal) return <FirstGoal step={copy.step(2, STEPS)} />;
-  const finish = (): void => dispatch(changeSettings({ onboarded: true }));
+  const { currency, focusCategories } = useAppSelector(selectSettings);
+  const [goal] = useAppSelector(selectGoals);
+  const [visited, visit] = useState(STEPS);
+  const step = Math.min(visited, hasSettings ? (goal ? 3 : 2) : 1);
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step === 1) return undefined;
+    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+      visit(step - 1);
+      return true;
+    });
+    return () => listening.remove();
+  }, [step]);
+
+  const label = copy.step(step, STEPS);
+  if (step < STEPS) {
+    return (
+      <>
+        {step === 1 && (
+          <CategoriesStep step={label} CurrencyRow={CurrencyRow} onSaved={() => visit(2)} />
+        )}
+        {/* A typed goal outlasts a step back, unless the choices that it started from change. */}
+        {hasSettings && (
+          <Activity mode={step === 2 ? 'visible' : 'hidden'}>
+            <FirstGoal
+              key={`${currency} ${focusCategories[0]}`}
+              step={copy.step(2, STEPS)}
+              goal={goal}
+              onBack={() => visit(1)}
+              onSaved={() => visit(3)}
+            />
+          </Activity>
+        )}
+      </>
+    );
+  }
+
+  /** Leads to Home, whatever address onboarding was shown at. */
+  function finish(next?: 'cards' | 'back'): void {
+    dispatch(changeSettings({ onboarded: true }));
+    router.dismissTo('/');
+    if (next === 'cards') router.navigate('/review');
+  }
   return (
-    <Screen
-      kind="bare"
-      title={copy.linkTitle}
-      overline={copy.step(STEPS, STEPS)}
-      footer={<Button kind="secondary" label={common.skip} onPress={finish} />}
-    >
-      <Text color="textMuted">{copy.linkBody}</Text>
-      <Card>
-        <Institutions onLinked={finish} />
-      </Card>
-    </Screen>
+    <ImportFlow onFinished={finish}>
+      {(picker) => (
+        <Screen
+          kind="bare"
+          title={copy.spendingTitle}
+          overline={label}
+          onBack={() => visit(2)}
+          footer={<Button kind="secondary" label={common.skip} onPress={() => finish()} />}
+        >
+          <Text color="textMuted">{copy.spendingBody}</Text>
+          <Card title={importCopy.title}>
+            <Text color="textMuted">{importCopy.howTo}</Text>
+            {picker}
+          </Card>
+          <Card title={copy.link}>
+            <Institutions onLinked={() => finish()} />
+          </Card>
+        </Screen>
+      )}
+    </ImportFlow>
   );
 }

@@ -3,7 +3,7 @@ import { counted } from './common';
 export const accountsCopy = {
   title: 'Accounts',
   emptyTitle: 'No linked accounts',
-  emptyBody: 'Link one and its purchases arrive ready to rate.',
+  emptyBody: 'Link one, or import a statement from any bank. Its purchases arrive ready to rate.',
   linkNew: 'Link new',
   choose: 'Choose a bank',
   demoNote:
@@ -14,11 +14,16 @@ export const accountsCopy = {
   reconnect: 'Reconnect',
   expired: 'Access expired. Reconnect to get new purchases.',
   lastSynced: (when: string): string => `Last synced: ${when}`,
+  closed: 'Closed',
+  closedNote: 'The bank no longer lists it. Its purchases stay.',
+  opened: 'New account',
+  unlinkAgain: 'Unlink again',
   unlinkTitle: (name: string): string => `Unlink ${name}?`,
   unlinkBody: 'Its past purchases and your ratings stay. No new ones will arrive.',
   removeDemo: 'Remove demo data',
   removeDemoTitle: 'Remove demo data?',
   removeDemoBody: (count: number): string =>
-    `This deletes ${counted(count, 'demo purchase')} with their ratings and unlinks the demo banks. Purchases you added stay.`,
+    `This deletes ${counted(count, 'demo purchase')} with their ratings, and your choices on demo subscriptions. The demo banks are unlinked. Purchases you added or imported stay.`,
   remove: 'Remove',
+  removeAgain: 'Remove again',
 };

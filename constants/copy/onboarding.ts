@@ -6,7 +6,7 @@ export const onboardingCopy = {
   categoriesFull: (most: number): string => `That is ${most} already. Unselect one to swap it.`,
   goalTitle: 'Set a first goal',
   goalBody: 'Something small is fine. You can change it at any time.',
-  linkTitle: 'Link an account?',
-  linkBody:
-    'Linked purchases arrive ready to rate. You can also add them by hand, or link later in Settings.',
+  spendingTitle: 'Bring in your spending',
+  spendingBody: 'You can also add purchases by hand, or do this later.',
+  link: 'Link an account?',
 };
