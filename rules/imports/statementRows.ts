@@ -24,15 +24,18 @@ export function canBeTakenIn({ kind, amountMinor }: StatementRow): boolean {
   return kind !== 'purchase' && amountMinor > 0;
 }
 
-/** In the file's order, with a gap for each row that is neither a purchase nor a refund. */
+/** In the file's order, with a gap for each row that can be neither a purchase nor a refund. */
 export function bankRowsOf(
   rows: readonly StatementRow[],
   takenIn: ReadonlySet<number>,
 ): (BankRow | undefined)[] {
   return rows.map((row, index): BankRow | undefined => {
     const { kind, amountMinor } = row;
-    if (amountMinor < 0)
-      return kind === 'refund' ? { ...row, kind, amountMinor: -amountMinor } : undefined;
+    if (amountMinor < 0) {
+      // Only an earlier file's purchase may show that what reads as income is a refund.
+      const mayRefund = kind === 'refund' || kind === 'income';
+      return mayRefund ? { ...row, kind: 'refund', amountMinor: -amountMinor } : undefined;
+    }
     return kind === 'purchase' || takenIn.has(index) ? { ...row, kind: 'purchase' } : undefined;
   });
 }

@@ -1,13 +1,10 @@
-import { dayNumber } from '../days';
 import type { Purchase, PurchaseData } from '../records';
-import { addToList, pairUp, type Candidate } from './pairUp';
+import { pairByDate } from './pairByDate';
+import { addToList } from './pairUp';
 import { amountPerRow, counting } from './repeats';
 
 // A typed purchase and its bank row are twins. Both stay stored, and are paired on reading: so it
 // does not matter which came first or on which device, and splitting them loses nothing.
-
-/** Days from the typed purchase to its bank row, the likeliest first. */
-const GAPS = [0, 1, 2, 3, -1, 4, 5];
 
 /** All that pairing reads. A rating changes none of it. */
 export const PAIRING_FIELDS = [
@@ -35,38 +32,10 @@ export interface Twins {
   doubts: ReadonlyMap<string, string>;
 }
 
-function candidatesOf(
-  typed: readonly Pairable[],
-  fromBank: readonly Pairable[],
-): Candidate<Pairable, Pairable>[] {
-  const byAmountAndDay = new Map<number, Map<number, Pairable[]>>();
-  const amounts = new Set(typed.map(({ amountMinor }) => amountMinor));
-  for (const row of fromBank) {
-    const amount = amountPerRow(row);
-    if (!amounts.has(amount)) continue;
-    const byDay = byAmountAndDay.get(amount) ?? new Map<number, Pairable[]>();
-    byAmountAndDay.set(amount, byDay);
-    addToList(byDay, dayNumber(row.date), row);
-  }
-  const candidates: Candidate<Pairable, Pairable>[] = [];
-  for (const seeker of typed) {
-    const byDay = byAmountAndDay.get(seeker.amountMinor);
-    if (!byDay) continue;
-    const day = dayNumber(seeker.date);
-    GAPS.forEach((gap, rank) => {
-      for (const place of byDay.get(day + gap) ?? []) {
-        if (place.currency !== seeker.currency || seeker.apartFrom?.includes(place.id)) continue;
-        candidates.push({ seeker, place, rank });
-      }
-    });
-  }
-  // Every device must make the same pairs, in whatever order it holds the purchases.
-  return candidates.sort((a, b) => inOrder(a.seeker, b.seeker) || inOrder(a.place, b.place));
-}
-
-function inOrder(a: Pairable, b: Pairable): number {
-  if (a === b) return 0;
-  return (a.date === b.date ? a.id < b.id : a.date < b.date) ? -1 : 1;
+/** Most purchases have no equal on the other side, and need no closer look. */
+function withAmountIn(others: readonly Pairable[], purchases: readonly Pairable[]): Pairable[] {
+  const amounts = new Set(others.map(amountPerRow));
+  return purchases.filter((purchase) => amounts.has(amountPerRow(purchase)));
 }
 
 export function findTwins(purchases: readonly Pairable[]): Twins {
@@ -89,17 +58,19 @@ export function findTwins(purchases: readonly Pairable[]): Twins {
     if (typedIds) for (const typedId of typedIds.sort().slice(0, repeats ?? 1)) join(typedId, id);
   }
 
-  const candidates = candidatesOf(typed, fromBank);
-  const pairsWhere = (merchantsAgree: boolean): Map<Pairable, Pairable> =>
-    pairUp(
-      candidates.filter(
-        ({ seeker, place }) =>
-          !bankOf.has(seeker.id) && (seeker.merchantId === place.merchantId) === merchantsAgree,
-      ),
+  const rows = withAmountIn(typed, fromBank);
+  const seekers = withAmountIn(rows, typed);
+  const price = (purchase: Pairable): string => `${purchase.currency} ${amountPerRow(purchase)}`;
+  const pairsBy = (likenessOf: (purchase: Pairable) => string): [Pairable, Pairable][] =>
+    pairByDate(
+      seekers.filter(({ id }) => !bankOf.has(id)),
+      rows,
+      likenessOf,
       ({ id, repeats }) => (repeats ?? 1) - (typedOf.get(id)?.length ?? 0),
     );
-  for (const [one, row] of pairsWhere(true)) join(one.id, row.id);
-  for (const [one, row] of pairsWhere(false)) doubts.set(one.id, row.id).set(row.id, one.id);
+  const sure = pairsBy((purchase) => `${price(purchase)} ${purchase.merchantId}`);
+  for (const [one, row] of sure) join(one.id, row.id);
+  for (const [one, row] of pairsBy(price)) doubts.set(one.id, row.id).set(row.id, one.id);
   return { bankOf, typedOf, doubts };
 }
 
