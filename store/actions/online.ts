@@ -1,5 +1,6 @@
 import type { Institution } from '@/rules/wire';
 import { ApiFailure, type Api } from '@/services/api';
+import { selectUnsentCount } from '../selectors/sync';
 import type { SyncOutcome } from '../status';
 import type { Thunk } from '../types';
 
@@ -14,10 +15,15 @@ export function syncNow(): Thunk<Promise<SyncOutcome>> {
  * the work counts as cut off. Every call is safe to repeat.
  */
 function onServer(call: (api: Api) => Promise<unknown>): Thunk<Promise<void>> {
-  return async (_dispatch, _getState, { api, sync }) => {
+  return async (_dispatch, getState, { api, sync }) => {
+    async function syncOrFail(): Promise<void> {
+      const outcome = await sync();
+      if (outcome !== 'synced') throw new ApiFailure(outcome, 0, 'The sync did not finish');
+    }
+    // The server can only match a bank's rows with the purchases that it has.
+    if (selectUnsentCount(getState()) > 0) await syncOrFail();
     await call(api);
-    const outcome = await sync();
-    if (outcome !== 'synced') throw new ApiFailure(outcome, 0, 'The changes were not fetched');
+    await syncOrFail();
   };
 }
 

@@ -1,11 +1,11 @@
 import { timeAfter } from '@/rules/merchants/choices';
-import { countingAllRepeats, ratingFields } from '@/rules/purchases';
+import { ratingFields } from '@/rules/purchases';
 import type { PurchaseData } from '@/rules/records';
 import type { Rating } from '@/types/vocabulary';
 import { selectMerchantBook } from '../selectors/merchants';
 import type { Thunk } from '../types';
 import { updatePurchase } from './twins';
-import { addRecord, updateRecord } from './write';
+import { addRecord } from './write';
 
 export type PurchaseDetails = Pick<
   PurchaseData,
@@ -54,8 +54,4 @@ export function ratePurchase(id: string, rating: Rating): Thunk {
 
 export function tagRegret(id: string, tags: Pick<PurchaseData, 'mood' | 'trigger'>): Thunk {
   return updatePurchase(id, ({ rating }) => (rating === 'regret' ? tags : {}));
-}
-
-export function countRepeats(id: string): Thunk {
-  return updateRecord('purchase', id, countingAllRepeats);
 }
