@@ -66,6 +66,13 @@ export function Preview({ flow, previewed }: { flow: Import; previewed: Previewe
       }
     >
       <Column testID="import-preview">
+        {questions.length > 0 && (
+          <Questions
+            questions={questions}
+            answers={answers}
+            onAnswer={(given) => flow.answer(previewed, given)}
+          />
+        )}
         <Card title={copy.found(added.length)}>
           {added[0] && <Text variant="figure">{totalsText(totals, added[0].currency)}</Text>}
           <Text variant="caption" color="textMuted">
@@ -86,19 +93,14 @@ export function Preview({ flow, previewed }: { flow: Import; previewed: Previewe
           )}
           {rowsBy.has('refunding') && fateRow('refunding')}
         </Card>
-        {questions.length > 0 && (
-          <Questions
-            questions={questions}
-            answers={answers}
-            onAnswer={(given) => flow.answer(previewed, given)}
-          />
-        )}
         {added.length > 0 && (
           <Card title={copy.samples}>
             {added.slice(0, SAMPLES).map((row) => (
               <RowLine key={row.index} row={row} merchant={merchantOf(row).fields} />
             ))}
-            <Button kind="plain" label={copy.showAll} onPress={() => setSheet('added')} />
+            {(added.length > SAMPLES || proposal.takenIn.size > 0) && (
+              <Button kind="plain" label={copy.showAll} onPress={() => setSheet('added')} />
+            )}
           </Card>
         )}
         {unread.length > 0 && (

@@ -23,7 +23,7 @@ export function RowLine({
     <Row gap={SPACE.gap} accessible testID="import-row">
       {merchant && <CategoryTile category={merchant.category} />}
       <Column gap={0} grow>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={merchant && 2}>
           {merchant?.merchant ?? row.bankText}
         </Text>
         <Text variant="caption" color="textMuted">

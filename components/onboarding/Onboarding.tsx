@@ -94,7 +94,6 @@ export function Onboarding({
           onBack={() => visit(2)}
           footer={<Button kind="secondary" label={common.skip} onPress={() => finish()} />}
         >
-          <Text color="textMuted">{copy.spendingBody}</Text>
           <Card title={importCopy.title}>
             <Text color="textMuted">{importCopy.howTo}</Text>
             {picker}
@@ -102,6 +101,9 @@ export function Onboarding({
           <Card title={copy.link}>
             <Institutions onLinked={() => finish()} />
           </Card>
+          <Text variant="caption" color="textMuted" centered>
+            {copy.spendingBody}
+          </Text>
         </Screen>
       )}
     </ImportFlow>

@@ -72,7 +72,7 @@ export const FATE_COPY: Record<Fate, { name: string; why: string }> = {
   known: { name: 'Already here', why: 'Your ratings stay as they are' },
   deleted: { name: 'Deleted by you', why: 'They stay deleted' },
   transfer: { name: 'Transfers and repayments', why: 'Money moved, not spent' },
-  cash: { name: 'Cash', why: 'The bank cannot see what it bought' },
+  cash: { name: 'Cash', why: 'No merchant to rate' },
   fee: { name: 'Fees and interest', why: 'Not something you bought' },
   pending: { name: 'Pending', why: 'They come with a later statement' },
   income: { name: 'Income', why: 'Money in' },

@@ -6,7 +6,7 @@ export const onboardingCopy = {
   categoriesFull: (most: number): string => `That is ${most} already. Unselect one to swap it.`,
   goalTitle: 'Set a first goal',
   goalBody: 'Something small is fine. You can change it at any time.',
-  spendingTitle: 'Bring in your spending',
+  spendingTitle: 'Add your spending',
   spendingBody: 'You can also add purchases by hand, or do this later.',
   link: 'Link an account?',
 };

@@ -32,7 +32,9 @@ export function dayText(day: Day, today: Day): string {
 }
 
 export function spanText({ from, to }: DaySpan, today: Day): string {
-  return `${dateText(from, today)} to ${dateText(to, today)}`;
+  if (from === to) return dateText(from, today);
+  // Once the start has its year, an end without one would seem to share it.
+  return `${dateText(from, today)} to ${dateText(to, from.slice(0, 4) === to.slice(0, 4) ? today : from)}`;
 }
 
 function twelveHour(hour: number, minutes: string): string {
