@@ -13,6 +13,8 @@ import {
   GestureHandlerRootView,
   type PanGesture,
 } from 'react-native-gesture-handler';
+// It sets itself up on import, which belongs with loading this code and not with the first card.
+import 'react-native-reanimated';
 import { SPACE } from '@/constants/theme';
 import type { Move, Visit } from '@/rules/visit';
 import { answerCard } from '@/store/actions/review';

@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { Platform } from 'react-native';
 import { useAppDispatch } from '@/store/hooks';
+import { useAfterPaint } from '@/utils/useAfterPaint';
 
 type Transition = 'transitionStart' | 'transitionEnd';
 
@@ -65,5 +66,7 @@ export function WhileFocused({
   useEffect(() => {
     if (isShown) dispatch(screenShown());
   }, [dispatch, isShown]);
-  return <Activity mode={isShown ? 'visible' : 'hidden'}>{children}</Activity>;
+  // Hiding walks the whole screen, so the one that takes its place is painted first.
+  const wasShown = useAfterPaint(isShown, isShown);
+  return <Activity mode={isShown || wasShown ? 'visible' : 'hidden'}>{children}</Activity>;
 }

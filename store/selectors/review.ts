@@ -1,6 +1,5 @@
 import { TIPS } from '@/data/tips';
 import { factsOf, type CardFacts } from '@/rules/cardFacts';
-import { addToList } from '@/rules/imports/pairUp';
 import type { ShownPurchase } from '@/rules/merchants/shown';
 import { newestFirst } from '@/rules/purchases';
 import { chooseTip, latestTagged, recentTriggers } from '@/rules/tips';
@@ -68,13 +67,11 @@ export function selectTipAt(state: RootState, slot: TipSlot): Tip {
   return selectVisit(state).tips[slotKey(slot)] ?? selectNextTip(state);
 }
 
-const selectPartsByMerchant = byPart(selectPurchaseParts, (part) => {
-  const byMerchant = new Map<string, ShownPurchase[]>();
-  for (const purchase of part) addToList(byMerchant, purchase.merchantId, purchase);
-  return byMerchant;
-});
-
 export function selectCardFacts(state: RootState, purchase: ShownPurchase): CardFacts {
-  const lists = selectPartsByMerchant(state).map((part) => part.get(purchase.merchantId) ?? []);
-  return factsOf(purchase, ([] as ShownPurchase[]).concat(...lists));
+  const isFromMerchant = ({ merchantId }: ShownPurchase): boolean =>
+    merchantId === purchase.merchantId;
+  return factsOf(
+    purchase,
+    selectPurchaseParts(state).flatMap((part) => part.filter(isFromMerchant)),
+  );
 }
