@@ -133,3 +133,21 @@ test("a card leads to its merchant's page and back, unrated", async ({ app, page
     .poll(app.ratings)
     .toEqual({ 'Shop 1': 'worth_it', 'Shop 2': 'worth_it', 'Shop 3': 'unrated' });
 });
+
+test('a card that is too tall scrolls under a finger, which rates nothing', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.start(
+    '/review',
+    shops(2, () => ({ merchant: 'Long name '.repeat(8).trim(), note: 'A gift' })),
+  );
+  await app.id('top-card').waitFor();
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await expect(app.id('card-note')).not.toBeInViewport({ ratio: 1 });
+  await app.drag([0, -20], [4, -90], [8, -160], [8, -220]);
+  await app.touch('touchEnd');
+  await expect(app.id('card-note')).toBeInViewport({ ratio: 0.9 });
+  await expect(app.id('deck-progress')).toHaveText('1 of 2');
+});
