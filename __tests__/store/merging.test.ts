@@ -115,6 +115,26 @@ it('keeps what two tabs changed in one purchase at once, offline and after a res
   expect(await world.stored(first)).toMatchObject([both]);
 });
 
+it('fetches again what a tab of an earlier release stored without its new fields', async () => {
+  const phone = await world.signedIn();
+  const id = phone.dispatch(addPurchase(COFFEE));
+  phone.dispatch(editPurchase(id, { merchant: 'Kiosk' }));
+  await phone.sync();
+  const { values } = phone.disk;
+  for (const [key, text] of values) {
+    if (key.includes('/part/purchase/')) {
+      values.set(key, JSON.stringify([JSON.parse(text)[0].slice(0, 19)]));
+    } else if (key.endsWith('/head')) {
+      values.set(key, JSON.stringify({ ...JSON.parse(text), version: 1, knows: undefined }));
+    }
+  }
+  phone.dispatch(beginSettings({ currency: 'USD', focusCategories: [] }));
+  await phone.sync();
+  await phone.restart();
+  await phone.sync();
+  expect(phone.purchase(id)?.formerName).toBe(COFFEE.merchant);
+});
+
 describe('what a later release wrote', () => {
   const LATER = { category: 'pets', mood: 'hungry', rating: 'regret', receipt: { pages: [1, 2] } };
   const keyIn = ({ disk }: Phone, area: string) =>

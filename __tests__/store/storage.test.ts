@@ -59,7 +59,7 @@ it('restores 6,000 purchases and a queued write where values over 2 MB cannot be
   };
   receive(phone, 6000);
   await phone.restart();
-  expect(phone.purchases).toHaveLength(6001);
+  expect(phone.records).toHaveLength(6001);
   expect(phone.state.saved.queue).toMatchObject([{ id }]);
 });
 

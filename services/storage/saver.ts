@@ -165,10 +165,12 @@ export class Saver {
   private async writeHead(state: SavedState): Promise<void> {
     const head = layout.writeHead(state);
     if (this.isPartial || head === layout.writeHead(this.saved)) return;
-    const stored = await this.storage.getItem(this.prefix + layout.HEAD_KEY);
-    // The site's data was cleared with the app open, or another tab made room.
-    const wasWhole = this.saved.cursor !== '' || this.saved.hasPulled;
-    this.isPartial = wasWhole && (stored ?? layout.PARTIAL_HEAD) === layout.PARTIAL_HEAD;
+    const stored = layout.readHead(await this.storage.getItem(this.prefix + layout.HEAD_KEY));
+    // The site's data was cleared with the app open, or another tab made room or runs another release.
+    this.isPartial =
+      stored === 'newer' ||
+      (this.saved.cursor !== '' && !stored?.cursor) ||
+      (this.saved.hasPulled && !stored?.hasPulled);
     if (!this.isPartial) await this.set([[layout.HEAD_KEY, head]]);
   }
 
