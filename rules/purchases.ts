@@ -28,18 +28,6 @@ export function lacksTags({ rating, mood, trigger }: PurchaseData): boolean {
   return rating === 'regret' && !(mood && trigger);
 }
 
-export function hasUncountedRepeats({ repeats, countedRepeats }: PurchaseData): boolean {
-  return (repeats ?? 1) > (countedRepeats ?? 1);
-}
-
-export function countingAllRepeats(purchase: PurchaseData): Partial<PurchaseData> {
-  const each = purchase.amountMinor / (purchase.countedRepeats ?? 1);
-  return {
-    amountMinor: Math.round(each * (purchase.repeats ?? 1)),
-    countedRepeats: purchase.repeats,
-  };
-}
-
 export interface DayOfPurchases {
   day: Day;
   purchases: Purchase[];
