@@ -45,7 +45,7 @@ function phone(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/__tests__/harness/phoneSetup.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/__tests__/harness/noWarnings.js'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/harness/noWarnings.ts'],
   };
 }
 

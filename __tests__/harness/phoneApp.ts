@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
-import type { ComponentType } from 'react';
 import { localDay } from '@/rules/days';
 import { device } from '@/services/device';
 import { emptyState } from '@/services/storage/parts';
@@ -55,11 +54,11 @@ export async function storeUser(purchases: object[]) {
   );
 }
 
-export function launch(overrides: Record<string, ComponentType> = {}, initialUrl = '/') {
-  return renderRouter({ appDir: './app', overrides: overrides as {} }, { initialUrl });
+export function launch(overrides: Record<string, () => never> = {}, initialUrl = '/') {
+  return renderRouter({ appDir: './app', overrides }, { initialUrl });
 }
 
-export async function openApp(purchases: object[], overrides?: Record<string, ComponentType>) {
+export async function openApp(purchases: object[], overrides?: Record<string, () => never>) {
   await storeUser(purchases);
   const app = launch(overrides);
   await screen.findByTestId('home-streak', {}, SLOW);

@@ -1,8 +1,8 @@
 // A warning from React or a library fails the test that caused it.
-const { format } = require('node:util');
+import { format } from 'node:util';
 
-const warnings = [];
-for (const level of ['warn', 'error'])
+const warnings: string[] = [];
+for (const level of ['warn', 'error'] as const)
   console[level] = (...parts) => warnings.push(format(...parts));
 
 afterEach(() => {
