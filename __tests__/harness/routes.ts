@@ -9,6 +9,7 @@ export const ROUTES: Record<string, string | RegExp> = {
   '/purchases/new': 'Add purchase',
   '/purchases/p0': 'Edit purchase',
   '/merchant/p0': 'Rename',
+  '/import': 'Import a statement',
   '/pause': /One minute between/,
   '/pauses': 'Past pauses',
   '/subscriptions': 'No subscriptions found',
