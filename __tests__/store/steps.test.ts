@@ -9,6 +9,7 @@ import type { Purchase } from '@/rules/records';
 import { abandonChallenge } from '@/store/actions/challenges';
 import { addGoal } from '@/store/actions/goals';
 import { moveInLesson } from '@/store/actions/lessons';
+import { renameMerchant } from '@/store/actions/merchants';
 import { addPurchase, ratePurchase, tagRegret } from '@/store/actions/purchases';
 import { startChallengeFor } from '@/store/actions/steps';
 import { selectChallenges } from '@/store/selectors/habits';
@@ -90,6 +91,13 @@ describe('a step', () => {
     expect(title).toBe('Two weeks without Thread & Hem');
     phone.dispatch(abandonChallenge(id));
     expect(step('merchant', 'threadhem')).not.toHaveProperty('since');
+  });
+
+  it('follows its merchant through a rename', () => {
+    take('merchant', 'threadhem');
+    phone.dispatch(renameMerchant({ id: 'threadhem', name: JACKETS.merchant }, 'Tailor'));
+    expect(tally('merchant', 'tailor').name).toBe('Tailor');
+    expect(step('merchant', 'tailor')).toMatchObject({ before: { regrets: 4 } });
   });
 
   it('stays in view after it has ended its own finding', () => {
