@@ -2,7 +2,7 @@ import { LESSONS } from '@/data/lessons';
 import { fitFor } from '@/data/steps';
 import { shiftDays } from '@/rules/days';
 import { suggestedCap } from '@/rules/insights/cap';
-import { WINDOWS, type FacetKind } from '@/rules/insights/facets';
+import { WINDOWS, type GroupKind } from '@/rules/insights/facets';
 import { stepFor, type OfferedStep } from '@/rules/insights/steps';
 import { tallyOf, tallyRatings } from '@/rules/insights/tally';
 import type { Purchase } from '@/rules/records';
@@ -34,11 +34,11 @@ function buy({ rating = 'unrated', trigger, ...details }: Partial<Purchase>) {
 }
 
 const JACKETS = { merchant: 'Thread & Hem', category: 'clothing', amountMinor: 4000 } as const;
-const tally = (kind: FacetKind, value: string) => tallyOf(selectAllTime(phone.state), kind, value);
-const step = (kind: FacetKind, value: string) =>
+const tally = (kind: GroupKind, value: string) => tallyOf(selectAllTime(phone.state), kind, value);
+const step = (kind: GroupKind, value: string) =>
   stepFor(tally(kind, value), selectStepContext(phone.state));
 
-function take(kind: FacetKind, value: string) {
+function take(kind: GroupKind, value: string) {
   const offered = step(kind, value) as OfferedStep;
   if (offered.type === 'cap') phone.dispatch(addGoal(offered.cap.terms));
   else if (offered.type === 'challenge')
@@ -93,6 +93,12 @@ describe('a step', () => {
     expect(step('merchant', 'threadhem')).not.toHaveProperty('since');
   });
 
+  it('for a merchant goes by most of its purchases, not by the latest', () => {
+    take('merchant', 'threadhem');
+    buy({ ...JACKETS, category: 'health', date: '2026-03-10', rating: 'neutral' });
+    expect(step('merchant', 'threadhem')).toMatchObject({ template: { id: 'merchant-break' } });
+  });
+
   it('follows its merchant through a rename', () => {
     take('merchant', 'threadhem');
     phone.dispatch(renameMerchant({ id: 'threadhem', name: JACKETS.merchant }, 'Tailor'));
@@ -113,7 +119,7 @@ describe('a step', () => {
 });
 
 it('every finding has a challenge, and no cap rations health or bills', () => {
-  const fits = (kind: FacetKind, values: readonly string[]) =>
+  const fits = (kind: GroupKind, values: readonly string[]) =>
     values.map((value) => fitFor(tallyOf(tallyRatings([]), kind, value)));
   const timed = [...fits('weekday', [...'1234567']), ...fits('window', WINDOWS)];
   const others = [

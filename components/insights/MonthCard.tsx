@@ -8,7 +8,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { insightsCopy as copy } from '@/constants/copy/insights';
 import { SPACE } from '@/constants/theme';
-import { tallyOf } from '@/rules/insights/tally';
+import { tallyOfMonth } from '@/rules/insights/tally';
 import { useAppSelector } from '@/store/hooks';
 import { selectAllTime, selectTrend } from '@/store/selectors/insights';
 import { selectToday } from '@/store/selectors/records';
@@ -44,7 +44,7 @@ function Trend(): ReactElement {
 export function MonthCard({ showsTrend }: { showsTrend: boolean }): ReactElement {
   const currency = useAppSelector(selectCurrency);
   const today = useAppSelector(selectToday);
-  const month = tallyOf(useAppSelector(selectAllTime), 'month', today.slice(0, 7));
+  const month = tallyOfMonth(useAppSelector(selectAllTime), today.slice(0, 7));
   return (
     <Card title={copy.monthTitle}>
       <Tappable onPress={() => openEvidence({ facet: month })}>

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { insightsCopy as copy } from '@/constants/copy/insights';
 import { monthStart, shiftMonths } from '@/rules/days';
-import { mostRegretted, tallyOf } from '@/rules/insights/tally';
+import { mostRegretted, tallyOfMonth } from '@/rules/insights/tally';
 import { useAppSelector } from '@/store/hooks';
 import { selectAllTime } from '@/store/selectors/insights';
 import { selectToday } from '@/store/selectors/records';
@@ -46,7 +46,7 @@ function Months(): ReactElement {
   const allTime = useAppSelector(selectAllTime);
   const thisMonth = monthStart(useAppSelector(selectToday));
   const months = Array.from({ length: MONTHS }, (_, index) =>
-    tallyOf(allTime, 'month', shiftMonths(thisMonth, index + 1 - MONTHS).slice(0, 7)),
+    tallyOfMonth(allTime, shiftMonths(thisMonth, index + 1 - MONTHS).slice(0, 7)),
   );
   return (
     <Card title={copy.months}>

@@ -9,15 +9,18 @@ export const WINDOW_HOURS = 3;
 /** Each window by the hour it starts at. */
 export const WINDOWS = ['0', '3', '6', '9', '12', '15', '18', '21'] as const;
 
-export const FACET_KINDS = [
+/** The kinds that can be a finding. */
+export const GROUP_KINDS = [
   'merchant',
   'category',
   'window',
   'weekday',
   'trigger',
   'mood',
-  'month',
 ] as const;
+export type GroupKind = (typeof GROUP_KINDS)[number];
+
+export const FACET_KINDS = [...GROUP_KINDS, 'month'] as const;
 export type FacetKind = (typeof FACET_KINDS)[number];
 
 /** What a group of purchases has in common: `weekday 5`, `window 21`, `month 2026-03`. */

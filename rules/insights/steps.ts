@@ -8,7 +8,7 @@ import { daysBetween, localDay, localMoment } from '../days';
 import type { ShownPurchase } from '../merchants/shown';
 import type { Challenge, Goal, LessonProgress } from '../records';
 import { suggestedCap, type SuggestedCap } from './cap';
-import { FACET_KINDS, isSameFacet, type Facet } from './facets';
+import { GROUP_KINDS, isSameFacet, type Facet } from './facets';
 import { FEWEST_REGRETS, unlockedFindings, type Finding } from './findings';
 import { boughtSince, sideOf, type Side } from './scope';
 import { recount, talliesOf, type Tallies, type Tally } from './tally';
@@ -128,7 +128,7 @@ export function stepsBeyond(
     return then.some((finding) => isSameFacet(finding, tally));
   };
 
-  return FACET_KINDS.flatMap((kind) => (kind === 'month' ? [] : talliesOf(allTime, kind)))
+  return GROUP_KINDS.flatMap((kind) => talliesOf(allTime, kind))
     .filter((tally) => tally.regrets >= FEWEST_REGRETS)
     .filter((tally) => !shown.some((finding) => isSameFacet(finding, tally)))
     .flatMap((tally) => {

@@ -1,9 +1,17 @@
 import type { Day } from '@/types/values';
-import type { Category, Verdict } from '@/types/vocabulary';
+import { CATEGORIES, type Category, type Verdict } from '@/types/vocabulary';
 import { isoWeekday, type DaySpan } from '../days';
 import type { ShownPurchase } from '../merchants/shown';
 import { countRating, noVerdicts, sumOf, type Counts, type Sign, type Verdicts } from './counts';
-import { ALL_TIME, FACET_KINDS, windowIndex, WINDOWS, type Facet, type FacetKind } from './facets';
+import {
+  ALL_TIME,
+  GROUP_KINDS,
+  windowIndex,
+  WINDOWS,
+  type Facet,
+  type FacetKind,
+  type GroupKind,
+} from './facets';
 
 export const RATINGS_TO_UNLOCK = 10;
 
@@ -12,14 +20,14 @@ export interface Tally extends Facet, Verdicts {
   sittings: number;
   /** The votes for regret, doubled: to count an evenly split one as none would hide busy habits. */
   halfVotes: number;
-  /** For a merchant: its name, and how many of its ratings each category has. */
+  /** For a merchant: its name, and how many of its ratings each of `CATEGORIES` has. */
   name: string;
-  categories: Partial<Record<Category, number>>;
+  categories: number[];
 }
 
 /** Every rating, counted by each kind of group. A group without ratings is left out. */
 export interface Tallies {
-  groups: Record<FacetKind, ReadonlyMap<string, Tally>>;
+  groups: Record<GroupKind, ReadonlyMap<string, Tally>>;
   overall: Counts;
   /** Regrets that lack a mood, a trigger or both. */
   untagged: number;
@@ -48,7 +56,7 @@ function emptyTally(kind: FacetKind, value: string): Tally {
     sittings: 0,
     halfVotes: 0,
     name: '',
-    categories: {},
+    categories: kind === 'merchant' ? CATEGORIES.map(() => 0) : [],
   };
 }
 
@@ -57,7 +65,7 @@ function copyOf(tally: Tally): Tally {
   return {
     ...tally,
     regretted: { ...regretted },
-    categories: { ...categories },
+    categories: [...categories],
   };
 }
 
@@ -86,22 +94,23 @@ function draftOf(kind: FacetKind, earlier: ReadonlyMap<string, Tally> | undefine
   };
 }
 
-function byKind<Value>(make: (kind: FacetKind) => Value): Record<FacetKind, Value> {
-  const entries = FACET_KINDS.map((kind) => [kind, make(kind)]);
-  return Object.fromEntries(entries) as Record<FacetKind, Value>;
+function byKind<Value>(make: (kind: GroupKind) => Value): Record<GroupKind, Value> {
+  const entries = GROUP_KINDS.map((kind) => [kind, make(kind)]);
+  return Object.fromEntries(entries) as Record<GroupKind, Value>;
 }
 
 /** Counts one date's rated purchases in or out, and gives how many are regrets that lack a tag. */
 function countDay(
-  { month, weekday, window, merchant, category, mood, trigger }: Record<FacetKind, Draft>,
+  { weekday, window, merchant, category, mood, trigger }: Record<GroupKind, Draft>,
   date: Day,
   purchases: readonly ShownPurchase[],
   sign: Sign,
 ): number {
   const countWithVote = (counter: Counter, purchase: ShownPurchase, way: Sign): void => {
-    const { tally, lead } = counter;
+    const { tally } = counter;
     countRating(tally, purchase, sign);
     if (counter.sitting === purchases) {
+      const { lead } = counter;
       counter.lead = lead + way;
       // The vote moves by a half whenever the sitting leaves level or regains it.
       if (lead === 0 || lead === -way) tally.halfVotes += way * sign;
@@ -112,7 +121,6 @@ function countDay(
       if (way > 0) tally.halfVotes += 2 * sign;
     }
   };
-  const thisMonth = month.of(date.slice(0, 7)).tally;
   const thisWeekday = weekday.of(String(isoWeekday(date))).tally;
   /** A weekday has a sitting for each window, and one for purchases without a time. */
   const weekdaySittings: Counter[] = [];
@@ -123,10 +131,8 @@ function countDay(
     const slot = purchase.time ? windowIndex(purchase.time) : WINDOWS.length;
     const hours = WINDOWS[slot];
     const shop = merchant.of(purchase.merchantId);
-    const { categories } = shop.tally;
     if (sign > 0) shop.tally.name = purchase.merchantName;
-    categories[purchase.category] = (categories[purchase.category] ?? 0) + sign;
-    countRating(thisMonth, purchase, sign);
+    shop.tally.categories[CATEGORIES.indexOf(purchase.category)]! += sign;
     countWithVote(shop, purchase, way);
     countWithVote(category.of(purchase.category), purchase, way);
     if (hours) countWithVote(window.of(hours), purchase, way);
@@ -199,25 +205,31 @@ export function purchasesRated({ days }: Tallies, verdict: Verdict): ShownPurcha
     .filter(({ rating }) => rating === verdict);
 }
 
-export function tallyOf({ groups }: Tallies, kind: FacetKind, value: string): Tally {
+export function tallyOf({ groups }: Tallies, kind: GroupKind, value: string): Tally {
   return groups[kind].get(value) ?? emptyTally(kind, value);
 }
 
-export function talliesOf({ groups }: Tallies, kind: FacetKind): Tally[] {
+export function tallyOfMonth({ days }: Tallies, month: string): Tally {
+  const tally = emptyTally('month', month);
+  for (let day = 1; day <= 31; day += 1) {
+    const purchases = days.get(`${month}-${String(day).padStart(2, '0')}`);
+    purchases?.forEach((purchase) => countRating(tally, purchase, 1));
+  }
+  return tally;
+}
+
+export function talliesOf({ groups }: Tallies, kind: GroupKind): Tally[] {
   return [...groups[kind].values()];
 }
 
 /** A category itself, or the one that most of a merchant's ratings are in. */
 export function categoryOf({ kind, value, categories }: Tally): Category | undefined {
   if (kind === 'category') return value as Category;
-  const [commonest] = Object.entries(categories).sort(
-    (a, b) => b[1] - a[1] || (a[0] < b[0] ? -1 : 1),
-  );
-  return commonest?.[0] as Category | undefined;
+  return CATEGORIES[categories.indexOf(Math.max(...categories))];
 }
 
 /** The groups with any regrets, most first; between equals, where they are the larger share. */
-export function mostRegretted(tallies: Tallies, kind: FacetKind): Tally[] {
+export function mostRegretted(tallies: Tallies, kind: GroupKind): Tally[] {
   return talliesOf(tallies, kind)
     .filter(({ regrets }) => regrets > 0)
     .sort((a, b) => b.regrets - a.regrets || a.rated - b.rated || (a.value < b.value ? -1 : 1));

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { FACET_KINDS, PERIODS, spanOf, type Period } from '@/rules/insights/facets';
+import { GROUP_KINDS, PERIODS, spanOf, type Period } from '@/rules/insights/facets';
 import { findingsIn } from '@/rules/insights/findings';
 import { purchasesIn } from '@/rules/insights/scope';
 import {
-  categoryOf,
   narrowedTo,
   recount,
   talliesOf,
+  tallyOfMonth,
   tallyRatings,
   type Tallies,
 } from '@/rules/insights/tally';
@@ -26,7 +26,6 @@ const GROUPS = {
   trigger: ({ trigger }: Purchase) => trigger,
   category: ({ category }: Purchase) => category,
   merchant: ({ merchant }: Purchase) => merchant.toLowerCase(),
-  month: ({ date }: Purchase) => date.slice(0, 7),
 };
 
 function isIn(period: Period, date: string, today: string) {
@@ -90,7 +89,7 @@ it.each(['America/Chicago', 'Pacific/Kiritimati'])(
       const found: unknown[] = [tallies.overall.rated, tallies.overall.regrets, tallies.untagged];
       const expected: unknown[] = [rated.length, regretsOf(rated).length, untagged.length];
 
-      for (const kind of FACET_KINDS) {
+      for (const kind of GROUP_KINDS) {
         const entering = rated.filter((it) => GROUPS[kind](it) !== null);
         found.push(talliesOf(tallies, kind).length);
         expected.push(new Set(entering.map((it) => GROUPS[kind](it))).size);
@@ -102,7 +101,6 @@ it.each(['America/Chicago', 'Pacific/Kiritimati'])(
             countsOf(opened.own.filter(isRated)),
           );
           expected.push(countsOf(own), countsOf(own));
-          if (kind === 'month') continue;
 
           const finding = findings.find((it) => it.kind === kind && it.value === tally.value);
           const chips = { mood: 6, trigger: 8 }[kind as string];
@@ -121,6 +119,9 @@ it.each(['America/Chicago', 'Pacific/Kiritimati'])(
           expected.push(countsOf(opened.others.filter(isRated)).slice(0, 2));
         }
       }
+      const march = tallyOfMonth(tallies, '2026-03');
+      found.push([march.rated, march.regrets, march.regretted]);
+      expected.push(countsOf(rated.filter(({ date }) => date.startsWith('2026-03'))));
       expect(found).toEqual(expected);
     };
     const todays = fc.constantFrom('2026-03-01', '2026-03-31', '2026-04-01');
@@ -136,14 +137,10 @@ it('counting what changed gives what counting afresh does, and leaves the earlie
   const figuresOf = (tallies: Tallies) => [
     tallies.overall,
     tallies.untagged,
-    FACET_KINDS.flatMap((kind) =>
+    GROUP_KINDS.flatMap((kind) =>
       talliesOf(tallies, kind)
         .sort((a, b) => (a.value < b.value ? -1 : 1))
-        .map((tally) => ({
-          ...tally,
-          name: tally.name.toLowerCase(),
-          categories: categoryOf(tally),
-        })),
+        .map((tally) => ({ ...tally, name: tally.name.toLowerCase() })),
     ),
   ];
   const check = (staying: Purchase[], gone: Purchase[], come: Purchase[]) => {
