@@ -1,7 +1,7 @@
 import type { Day } from '@/types/values';
 import { currentResult, endedResults, type GoalResult } from '../goals';
 import { foldTwins } from '../imports/twins';
-import type { purchaseShower } from '../merchants/read';
+import type { PurchaseShower, purchaseShower } from '../merchants/read';
 import type { ShownPurchase } from '../merchants/shown';
 import { newestFirst } from '../purchases';
 import type { Entity, Goal, Purchase, Subscription } from '../records';
@@ -38,11 +38,36 @@ function* pagesOf<Item, Entry>(items: Item[], entryOf: (item: Item) => Entry): I
 /** What showing adds for the app's own use. */
 const WORKING_FIELDS = ['merchantId', 'merchantName', 'isMuted'];
 
-function entryOf(stored: Purchase, shown: ShownPurchase): PurchaseEntry {
-  const differing = differingFields(stored, shown)
-    .filter((name) => !WORKING_FIELDS.includes(name))
-    .map((name) => [name, Reflect.get(shown, name) ?? null]);
-  return differing.length > 0 ? [shown.id, Object.fromEntries(differing)] : [shown.id];
+type Changes = Map<string, Partial<Purchase>>;
+
+function noteChanges(changes: Changes, before: Purchase, after: ShownPurchase): void {
+  for (const name of differingFields(before, after)) {
+    if (WORKING_FIELDS.includes(name)) continue;
+    changes.set(after.id, { ...changes.get(after.id), [name]: Reflect.get(after, name) ?? null });
+  }
+}
+
+/** Each real purchase once, what showing changed in them, and the ids that were folded away. */
+function showAll(
+  stored: Purchase[],
+  show: PurchaseShower,
+): { purchases: ShownPurchase[]; changes: Changes; matched: string[] } {
+  const changes: Changes = new Map();
+  const unfolded: ShownPurchase[] = [];
+  for (let next = stored.pop(); next; next = stored.pop()) {
+    const shown = show(next);
+    noteChanges(changes, next, shown);
+    unfolded.push(shown);
+  }
+  const purchases = foldTwins(unfolded).sort(newestFirst);
+  const kept = new Set(purchases);
+  const replaced = new Map(unfolded.filter((it) => !kept.has(it)).map((it) => [it.id, it]));
+  for (const folded of purchases) {
+    const before = replaced.get(folded.id);
+    if (before) noteChanges(changes, before, folded);
+    replaced.delete(folded.id);
+  }
+  return { purchases, changes, matched: [...replaced.keys()] };
 }
 
 function withResults(goal: Goal, purchases: ShownPurchase[], today: Day): object {
@@ -73,20 +98,20 @@ function withChoices(rows: SubscriptionRow[], choices: Subscription[]): object[]
   return [...rows.map(withReview), ...choices.filter(({ id }) => !shown.has(id))];
 }
 
+/** Empties `records.purchase` as it goes, so that a large account is not held twice. */
 export function readAccount(
   records: ReadRecords,
   today: Day,
   showerOf: typeof purchaseShower,
 ): Reading {
   const show = showerOf(records.merchant, records.purchase);
-  const purchases = foldTwins(records.purchase.map((stored) => show(stored))).sort(newestFirst);
-  const stored = new Map(records.purchase.map((purchase) => [purchase.id, purchase]));
-  const matched = new Set(stored.keys());
-  for (const { id } of purchases) matched.delete(id);
+  const { purchases, changes, matched } = showAll(records.purchase, show);
+  const entryOf = ({ id }: Purchase): PurchaseEntry =>
+    changes.has(id) ? [id, changes.get(id)] : [id];
   const rows = subscriptionRows(purchases, records.subscription, today, show.idOf);
   return {
-    purchases: pagesOf(purchases, (shown) => entryOf(stored.get(shown.id) as Purchase, shown)),
-    matchedBankRows: pagesOf([...matched], (id): PurchaseEntry => [id]),
+    purchases: pagesOf(purchases, entryOf),
+    matchedBankRows: pagesOf(matched, (id): PurchaseEntry => [id]),
     goals: records.goal.map((goal) => [withResults(goal, purchases, today)]),
     subscriptions: pagesOf(withChoices(rows, records.subscription), inUnits),
   };

@@ -5,6 +5,9 @@ import type { Entity, Kind, Purchase } from '@/rules/records';
 import { accountDeleted } from '../auth/sessions';
 import type { Database } from '../db/tables';
 
+/** Resting after every page would keep a large account in memory for minutes on a busy server. */
+const REST_EVERY_MS = 10;
+
 export interface Row {
   id: string;
   updated_at: number;
@@ -15,8 +18,10 @@ export function entityOfRow<K extends Kind>({ id, updated_at, data }: Row): Enti
   return Object.assign(JSON.parse(data), { id, updatedAt: updated_at });
 }
 
-/** Reads a user's records a page at a time, and lets other requests run between the pages. */
+/** Reads a user's records a page at a time, and lets other requests run in between. */
 export class StoredAccount implements HeldAccount {
+  private restedAt = 0;
+
   private constructor(
     private readonly db: Database,
     readonly user: HeldAccount['user'],
@@ -46,7 +51,10 @@ export class StoredAccount implements HeldAccount {
   }
 
   private async read(kind: Kind, operator: '>' | 'in', ids: string | string[]): Promise<Row[]> {
-    await nextTurn();
+    if (performance.now() - this.restedAt > REST_EVERY_MS) {
+      await nextTurn();
+      this.restedAt = performance.now();
+    }
     const rows = await this.db
       .selectFrom('records')
       .select(['id', 'updated_at', 'data'])
