@@ -47,6 +47,8 @@ function sqliteIn(dataDir: string): Dialect {
   // An answered write must survive a power cut, and a deleted one must not linger in free pages.
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');
+  // In KiB. The system caches the file too, and a large account would fill the default 16 MB.
+  database.pragma('cache_size = -4096');
   return new SqliteDialect({ database: reusingStatements(database) });
 }
 
