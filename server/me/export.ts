@@ -8,7 +8,8 @@ import type { Day } from '@/types/values';
 import type { ThreadInput, ThreadOutput } from './readingThread';
 import type { StoredAccount } from './storedAccount';
 
-const THREAD_MEMORY = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 };
+/** Fits the most purchases that an account holds, each at a merchant of its own. */
+const THREAD_MEMORY = { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 8 };
 const LONGEST_READING_MS = 5 * 60_000;
 /** JSON may begin with spaces. The compressor holds back a stream's first 10 bytes. */
 const SIGN_OF_LIFE = ' '.repeat(10);
