@@ -2,6 +2,7 @@ import { syncNow } from '@/store/actions/online';
 import { addPurchase } from '@/store/actions/purchases';
 import { beginSettings, changeSettings } from '@/store/actions/settings';
 import { selectCurrency, selectStage } from '@/store/selectors/settings';
+import { backUp } from '../harness/database';
 import { COFFEE, settle, setUpWorld, type Phone } from '../harness/device';
 
 const world = setUpWorld();
@@ -36,6 +37,19 @@ it('keeps the queue after a 401, hidden from a second user, until its own return
   await phone.signIn(`other-${world.email}`);
   expect([phone.purchases, await world.stored(phone)]).toEqual([[], []]);
   await phone.keeper.signOut();
+  await phone.signIn(world.email);
+  expect(await world.stored(phone)).toMatchObject([{ id }]);
+});
+
+it('refills a restored server from a session that is newer than the backup', async () => {
+  await world.server.signIn(world.email);
+  const restore = await backUp(world.server);
+  const phone = await world.signedIn();
+  const id = phone.dispatch(addPurchase(COFFEE));
+  await phone.sync();
+  await restore();
+  await phone.sync();
+  expect(phone.keeper.getState()).toEqual({ phase: 'signedOut', reason: 'expired' });
   await phone.signIn(world.email);
   expect(await world.stored(phone)).toMatchObject([{ id }]);
 });
