@@ -19,6 +19,8 @@ export async function meRoutes(app: FastifyInstance, { db, now, log }: Services)
     encodings: ['gzip', 'identity'],
     globalDecompression: false,
     flushOnIdle: true,
+    // Each chunk waits its turn behind other requests, so a page should fit in one.
+    zlibOptions: { chunkSize: 64 * 1024 },
   });
 
   app.get<{ Querystring: { today?: unknown } }>(
