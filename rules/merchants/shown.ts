@@ -55,12 +55,12 @@ export function showPurchase(
     before.category === category &&
     before.isMuted === isMuted;
   if (isSame) return before;
-  return {
-    ...purchase,
+  // Spread and then extended, each copy would get a hidden class of its own in V8.
+  return Object.assign({}, purchase, {
     merchant,
     category,
     merchantId: known.id,
     merchantName: known.name,
     isMuted,
-  };
+  });
 }
