@@ -10,7 +10,7 @@ import { loadMerchantRule } from './merchantRule';
 import type { AppStore } from './types';
 
 /** What was kept is nearly always right, so checking it waits until the app is well under way. */
-export const AFTER_LAUNCH_MS = 5000;
+const AFTER_LAUNCH_MS = 5000;
 /** Lets the screen show a change first. */
 export const AFTER_CHANGE_MS = 250;
 const TEXTS_PER_STEP = 100;
@@ -86,12 +86,21 @@ export async function keepMerchantsRead(
     timer = setTimeout(() => (turn = turn.then(() => readAll(TEXTS_PER_STEP))), delay);
   }
 
+  /** Loading the rule takes several frames, which a card under a finger cannot spare. */
+  function checkWhenQuiet(): void {
+    clearTimeout(timer);
+    timer = setTimeout(
+      () => (store.getState().visit ? checkWhenQuiet() : readIn(0)),
+      AFTER_LAUNCH_MS,
+    );
+  }
+
   let { tables } = store.getState().saved;
   const isUnread = ({ bankText, guessedName }: Purchase): boolean => !!bankText && !guessedName;
   if (kept) store.dispatch(merchantsRead(kept));
   // Once, after an upgrade: Home would otherwise show figures that change a moment later.
   else if (tables.purchase.some((part) => part.some(isUnread))) await readAll(Infinity);
-  readIn(AFTER_LAUNCH_MS);
+  checkWhenQuiet();
 
   const stopListening = [
     store.subscribe(() => {
@@ -100,7 +109,7 @@ export async function keepMerchantsRead(
       if (needsReading(tables, before)) readIn(AFTER_CHANGE_MS);
     }),
     // A browser may have been offline before it had the rule.
-    events.onWake(() => lastStudy ?? readIn(AFTER_LAUNCH_MS)),
+    events.onWake(() => lastStudy ?? checkWhenQuiet()),
   ];
   return () => {
     isStopped = true;
