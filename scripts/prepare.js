@@ -12,6 +12,6 @@ const isOwnInstall =
 
 // With `--omit=dev` there is nothing to build, and so no need for the list.
 if (existsSync(path.join(ROOT, 'node_modules', 'name-suggestion-index'))) {
-  require('tsx/cjs/api').require('./reduceShops.ts', __filename);
+  require('tsx/cjs/api').require('./reduceShops.ts', module.filename);
 }
 if (!isOwnInstall) exitOnFailure(build());

@@ -31,7 +31,7 @@ export function Corrections({ example, purchases }: Props): ReactElement {
       <ListRow label={copy.rename} onPress={() => setOpen('name')} />
       <ListRow
         label={copy.category}
-        value={CATEGORY_NAMES[category]}
+        note={CATEGORY_NAMES[category]}
         onPress={() => setOpen('category')}
       />
       <Toggle

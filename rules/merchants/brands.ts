@@ -7,7 +7,7 @@ import shops from './lists/shops.json';
 import { FUEL_WORDS, VENUES } from './lists/tellingWords';
 import { phraseAt, phrasesOf } from './phrases';
 import { inTitleCase } from './titleCase';
-import { isPlace } from './towns';
+import { isPlace, isTown } from './towns';
 import { categoryOfTrades, isCommon, isDistinct, tradesIn } from './trades';
 import { isUnspaced, wordsIn, type Word } from './words';
 
@@ -95,13 +95,18 @@ function judgeShop(
   return isWholeName && (!trade || fits(trade, brand.category)) ? brand : undefined;
 }
 
+/** "Supermercado Lidl", "Leeds Primark". */
+function introduces(words: readonly Word[], at: number): boolean {
+  return isTown(words, at) || tradesIn(words, at, at + 1).some(({ isFaint }) => !isFaint);
+}
+
 /** A brand after words that the lists do not know, such as another language's "card payment". */
 function buriedBrand(words: readonly Word[], start: number, nameEnd: number): Reading | undefined {
   for (let at = start + 1; at < words.length; at += 1) {
     const word = words[at] as Word;
     const isIntroduced = word.gap.includes('*')
       ? word.key.length > 3
-      : !isDistinct(words, start, at);
+      : at === start + 1 && introduces(words, start);
     if (!isIntroduced && word.key.length < SHORTEST_BURIED_BRAND) continue;
     const match = spelledAt(OWN_BRANDS, words, at);
     if (!match || match.brand.isAmbiguous || match.brand.category === 'other') continue;
@@ -116,16 +121,30 @@ function buriedBrand(words: readonly Word[], start: number, nameEnd: number): Re
   return undefined;
 }
 
-/** The brand that a name stands for. `isCut` if the bank may have cut the name short. */
+interface Hints {
+  /** The bank may have cut the name short. */
+  isCut: boolean;
+  /** Then a name that only starts like a brand is seldom that brand. */
+  isSmallTrader: boolean;
+}
+
+/** The brand that the words from `start` to `nameEnd` stand for. */
 export function brandOf(
   words: readonly Word[],
   start: number,
   nameEnd: number,
-  isCut: boolean,
+  { isCut, isSmallTrader }: Hints,
 ): Reading | undefined {
   const spelled = spelledAt(OWN_BRANDS, words, start);
   if (spelled && spelled.end >= nameEnd) return spelled.brand;
   const shop = spelledAt(SHOPS, words, start);
+  if (isSmallTrader) {
+    if (shop && shop.end >= nameEnd) return judgeShop(shop, words, start, nameEnd);
+    return (
+      spelled &&
+      judge({ ...spelled, brand: { ...spelled.brand, isAmbiguous: true } }, words, nameEnd)
+    );
+  }
   const mayComplete =
     isCut &&
     Math.max(spelled?.end ?? 0, shop?.end ?? 0) < nameEnd &&
@@ -144,6 +163,7 @@ export function brandOf(
   // The index lists a chain's formats apart. They are one merchant unless they sell something else.
   const asOwn = own && judge(own, words, nameEnd);
   if (!asOwn) return asShop ?? buriedBrand(words, start, nameEnd);
-  const isForecourt = asOwn.category === 'transport';
-  return asShop && !isForecourt && !fits(asOwn.category, asShop.category) ? asShop : asOwn;
+  // A filling station's shop mostly takes payment for fuel.
+  if (!asShop || asOwn.category === 'transport') return asOwn;
+  return fits(asOwn.category, asShop.category) ? { ...asShop, name: asOwn.name } : asShop;
 }

@@ -1,7 +1,7 @@
 import { NAME_ENDERS, TRAILERS, WEB_ENDINGS } from './lists/plainWords';
 import { phraseAt, phrasesOf } from './phrases';
 import { isReference, STAMP } from './stamps';
-import { isCommon, isDistinct } from './trades';
+import { isCommon, isEnough } from './trades';
 import type { Word } from './words';
 
 const ENDERS = phrasesOf(NAME_ENDERS);
@@ -40,13 +40,14 @@ function endsName(words: readonly Word[], start: number, at: number): boolean {
   if (isReference(word) && !NAMES_OWN_NUMBER.test(key)) return true;
   const mayEnd =
     isReference(word) ||
-    NEXT_CLAUSE.test(gap) ||
+    // "Smith, Jones & Co" is one name.
+    (NEXT_CLAUSE.test(gap) && (gap !== ', ' || at - start > 1)) ||
     // A label, as in "Kurs: 1.00".
     words[at + 1]?.gap.startsWith(':') ||
     (at - start > 1 && startsAnotherField(words, start, at)) ||
     phraseAt(ENDERS, words, at) ||
     BRANCH_IN_ASIA.test(key);
-  return Boolean(mayEnd) && isDistinct(words, start, at);
+  return Boolean(mayEnd) && isEnough(words, start, at);
 }
 
 /** Where the references, legal forms and other fields after a name begin. */
@@ -58,6 +59,6 @@ export function fieldEnd(words: readonly Word[], start: number): number {
 
 export function withoutTrailers(words: readonly Word[], start: number, fullEnd: number): number {
   let end = fullEnd;
-  while (TRAILING.has(words[end - 1]?.key ?? '') && isDistinct(words, start, end - 1)) end -= 1;
+  while (TRAILING.has(words[end - 1]?.key ?? '') && isEnough(words, start, end - 1)) end -= 1;
   return end;
 }

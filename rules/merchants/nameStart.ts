@@ -6,18 +6,29 @@ import {
   PAYMENT_LINKS,
   PAYMENT_OPENERS,
   PROCESSORS,
+  SMALL_TRADERS_PROCESSORS,
 } from './lists/plainWords';
 import { phraseAt, phrasesBy, phrasesOf } from './phrases';
 import { isReference, STAMP } from './stamps';
-import { isCommon } from './trades';
+import { isPlace } from './towns';
+import { isCommon, tradesIn } from './trades';
 import type { Word } from './words';
 
 const PAYMENT = phrasesBy({ opener: PAYMENT_OPENERS, follower: PAYMENT_FOLLOWERS });
 const LINKS = phrasesOf(PAYMENT_LINKS);
 const CLOSERS = phrasesOf(PAYMENT_CLOSERS);
 const STARRED = phrasesOf(PROCESSORS);
-const BARE = phrasesOf(BARE_PROCESSORS);
-const LONGEST_PROCESSOR_CODE = 3;
+const BARE = phrasesOf(`${BARE_PROCESSORS} ${SMALL_TRADERS_PROCESSORS}`);
+const PAYMENT_COMPOUND =
+  /^$|^[\dx]*xx[\dx]*$|^debit|.(?:karte|zahlung|betaling|kjop)$|デビツト$|決済$/;
+/** "Card" in most of Europe's languages, in any grammatical case. */
+const CARD = /^(?:kart(?!ing)|kort|карт|καρτ|kaart)/;
+const LONGEST_CODE = 3;
+const LONGEST_LEAD_IN = 8;
+
+function startsNumber(word: Word | undefined): boolean {
+  return word !== undefined && (word.gap.includes(STAMP) || isReference(word));
+}
 
 /** How many words at `at` name a firm that took the payment for the merchant. */
 function processorLength(words: readonly Word[], at: number): number {
@@ -26,7 +37,7 @@ function processorLength(words: readonly Word[], at: number): number {
   const known = phraseAt(STARRED, words, at)?.keys.length ?? 0;
   if (known > 0 && isStarred(known)) return known;
   if (words[at + 1]?.key === 'pay' && isStarred(2)) return 2;
-  const isCode = word.key.length <= LONGEST_PROCESSOR_CODE && !isCommon(word);
+  const isCode = word.key.length <= LONGEST_CODE && !isCommon(word);
   return BARE.has(word.key) || (isStarred(1) && (isCode || word.key.endsWith('pay'))) ? 1 : 0;
 }
 
@@ -35,14 +46,50 @@ function paymentLength(words: readonly Word[], at: number, isOpen: boolean): num
   const word = words[at];
   if (!word) return 0;
   const phrase = phraseAt(PAYMENT, words, at);
-  if (phrase && (isOpen || phrase.meaning === 'opener')) return phrase.keys.length;
+  const isBeforeNumber = phrase && startsNumber(words[at + phrase.keys.length]);
+  if (phrase && (isOpen || isBeforeNumber || phrase.meaning === 'opener'))
+    return phrase.keys.length;
+  const next = words[at + 1];
+  if (PAYMENT_COMPOUND.test(word.key) || (isOpen && CARD.test(word.key))) return 1;
+  const isLabel = next?.gap.startsWith(':') && (isOpen || !startsNumber(next));
+  if (isLabel) return 1;
   const isNumber = /^\d+$/.test(word.key);
   // Unprompted, a short number is more likely the name's own: "365 Cafe".
   if (isNumber) return isOpen || word.key.length > 3 || word.key.startsWith('0') ? 1 : 0;
   if (isReference(word)) return 1;
-  if (isOpen && word.key.length === 1 && words[at + 1]?.gap.includes(',')) return 1;
+  if (isOpen && word.key.length === 1 && next?.gap.includes(',')) return 1;
   if (!isOpen || !LINKS.has(word.key)) return 0;
-  return words[at + 1]?.gap.includes(STAMP) || paymentLength(words, at + 1, true) > 0 ? 1 : 0;
+  const goesOn = startsNumber(next) || CLOSERS.has(next?.key ?? '');
+  return goesOn || paymentLength(words, at + 1, true) > 0 ? 1 : 0;
+}
+
+/**
+ * No list has every bank's wording. Words before a number are the bank's if most are known to be, or
+ * if they are a code that a name of several words follows. Taken for a name, they would make one
+ * merchant of all.
+ */
+function unlistedLength(words: readonly Word[], at: number, isOpen: boolean): number {
+  let end = at + 1;
+  while (end < words.length && end - at <= LONGEST_LEAD_IN && !startsNumber(words[end])) end += 1;
+  if (!startsNumber(words[end]) || tradesIn(words, at, end).length > 0) return 0;
+  const isBanks = ({ key }: Word): boolean =>
+    PAYMENT.has(key) ||
+    LINKS.has(key) ||
+    CLOSERS.has(key) ||
+    CARD.test(key) ||
+    PAYMENT_COMPOUND.test(key);
+  const namesAfter = words
+    .slice(end)
+    .filter(
+      (word) => !/\d/.test(word.key) && word.key.length > 2 && !isBanks(word) && !isPlace(word),
+    );
+  const unknown = words.slice(at, end).filter((word) => !isBanks(word));
+  const areCodes = unknown.every(({ key }) => key.length <= LONGEST_CODE);
+  const isMostlyKnown = unknown.length * 2 < end - at + Number(isOpen && areCodes);
+  if (isMostlyKnown) return namesAfter.length > 0 ? end - at : 0;
+  const isCode = end - at === 1 && areCodes;
+  const isAmongFields = isOpen || words[end]?.gap.includes('/');
+  return isCode && isAmongFields && namesAfter.length > 1 ? 1 : 0;
 }
 
 export interface NameStart {
@@ -61,7 +108,8 @@ export function nameStart(words: readonly Word[]): NameStart {
     const ofProcessor = processorLength(words, at);
     const ofPayment = paymentLength(words, at, isOpen);
     const isCloser: boolean = isOpen && ofPayment === 0 && CLOSERS.has(word.key);
-    const length = Math.max(ofProcessor, ofPayment, Number(isCloser));
+    const listed = Math.max(ofProcessor, ofPayment, Number(isCloser));
+    const length = listed || (isClosed ? 0 : unlistedLength(words, at, isOpen));
     if (length === 0 || startsWithBrand(words, at)) return { start: at, processor };
     if (ofProcessor > 0) processor ??= at;
     isClosed = isCloser || ofProcessor === length;

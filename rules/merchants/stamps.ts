@@ -8,6 +8,8 @@ const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
 const STAMPS = new RegExp(
   [
     '\\b\\d*x{2,}\\d+|\\d*\\*{2,}\\d+',
+    // What an import leaves of a long number.
+    '(?:\\b[a-z]{1,2}\\d*)?\\.{3}\\d{4}\\w*',
     '\\b\\d{3}-\\d{3}-?\\d{4}\\b',
     '\\b\\d{1,4}[./-]\\d\\d?[./-]\\d{2,4}(?:T(?=\\d)|\\b)',
     '\\d\\d?:\\d\\d(?::\\d\\d)?(?: ?[ap]m?\\b)?',

@@ -4,8 +4,10 @@ import { remembered } from '../remembered';
 import { shorten } from '../text';
 import { brandOf } from './brands';
 import type { BankReading } from './identity';
+import { SMALL_TRADERS_PROCESSORS } from './lists/plainWords';
 import { fieldEnd, withoutTrailers } from './nameEnd';
 import { nameStart } from './nameStart';
+import { phrasesOf } from './phrases';
 import { STAMP, withoutStamps } from './stamps';
 import { inTitleCase } from './titleCase';
 import { beforePlace } from './towns';
@@ -20,6 +22,7 @@ const USUAL_FIELD = 18;
 const WIDEST_SHARED_FIELD = 25;
 /** These take payments for restaurants only. */
 const DINING_PROCESSOR = /^(?:tst|toast)$/;
+const SMALL_TRADERS = phrasesOf(SMALL_TRADERS_PROCESSORS);
 const LOOKS_PASTED = /[*#]|\d{4}|\d[A-Z]+\d/;
 
 function widthOf(words: readonly Word[], from: number, to: number): number {
@@ -51,20 +54,28 @@ function readCleanText(text: string, ownWidth: number): BankReading | undefined 
   const width = (end === field && filledWidth) || widthTo(end);
   const isCut = width >= NARROWEST_FIELD;
 
-  const brand = brandOf(words, start, end, isCut);
+  const processorKey = words[processor ?? -1]?.key ?? '';
+  const brand = brandOf(words, start, end, {
+    isCut,
+    isSmallTrader: SMALL_TRADERS.has(processorKey),
+  });
   if (brand) return { name: brand.name, category: brand.category, isBrand: true, width: 0 };
   const name = inTitleCase(wordsIn(words, start, end));
   if (/^\w$/.test(name)) return undefined;
-  const isDining = processor !== undefined && DINING_PROCESSOR.test(words[processor]?.key ?? '');
   return {
     name: shorten(name, LIMITS.name),
     category:
       categoryOfTrades(tradesIn(words, start, end, width >= USUAL_FIELD)) ??
-      (isDining ? 'dining' : categoryAfterName(words, end)) ??
+      (DINING_PROCESSOR.test(processorKey) ? 'dining' : categoryAfterName(words, end)) ??
       'other',
     isBrand: false,
-    width: isCut ? width : 0,
+    width: isCut ? Math.max(widthTo(end), NARROWEST_FIELD) : 0,
   };
+}
+
+function unread(bankText: string): BankReading {
+  const name = shorten(bankText.trim(), LIMITS.name);
+  return { name, category: 'other', isBrand: false, width: 0 };
 }
 
 /** Gives the way to read the merchant in a bank's text. Its name is empty only if the text is. */
@@ -72,15 +83,10 @@ export function bankTextReader(): (bankText: string) => BankReading {
   const atWidth = remembered((width: number) =>
     remembered((text: string) => readCleanText(text, width)),
   );
-  return (bankText) =>
-    atWidth(bankText.length <= WIDEST_SHARED_FIELD ? bankText.length : 0)(
-      withoutStamps(bankText),
-    ) ?? {
-      name: shorten(bankText.trim(), LIMITS.name),
-      category: 'other',
-      isBrand: false,
-      width: 0,
-    };
+  return (bankText) => {
+    const read = atWidth(bankText.length <= WIDEST_SHARED_FIELD ? bankText.length : 0);
+    return read(withoutStamps(bankText)) ?? unread(bankText);
+  };
 }
 
 /** Every word that a person types is meant, unless it names a brand or was pasted from a bank. */

@@ -1,7 +1,7 @@
 import { DOUBTFUL_REGIONS, REGIONS, TOWN_ENDS, TOWN_STARTS, TOWNS } from './lists/places';
 import { CONNECTIVES } from './lists/plainWords';
 import { phraseAt, phrasesOf, stumpsOf } from './phrases';
-import { isCommon, isDistinct, mayBeTrade, tradesIn } from './trades';
+import { isCommon, isDistinct, isEnough, mayBeTrade, tradesIn } from './trades';
 import type { Word } from './words';
 
 const KNOWN = phrasesOf(TOWNS);
@@ -16,13 +16,29 @@ const DOUBTFUL_CODES = new Set(DOUBTFUL_REGIONS.split(' '));
 /** One shorter word before a town is often a first name: "Jack London". */
 const SHORTEST_LONE_NAME = 6;
 
+export function isTown(words: readonly Word[], at: number): boolean {
+  return phraseAt(KNOWN, words, at) !== undefined;
+}
+
 export function isPlace(word: Word): boolean {
   const { key, text } = word;
   return KNOWN.has(key) || REGION_CODES.has(text) || (key.length > 4 && STUMPS.has(key));
 }
 
+/** Three letters start too many other words, unless the name before them is plainly whole. */
+function isTownsStump(words: readonly Word[], at: number): boolean {
+  const word = words[at] as Word;
+  if (at < words.length - 1 || !STUMPS.has(word.key)) return false;
+  const isLongEnough = word.key.length > 3 || tradesIn(words, at - 1, at).length > 0;
+  return isLongEnough && !isCommon(word) && !mayBeTrade(word);
+}
+
+function isRegionAt(words: readonly Word[], at: number): boolean {
+  return REGION_CODES.has(words[at]?.text ?? '') && !JOINING.has(words[at - 1]?.key ?? '');
+}
+
 function canEndAt(words: readonly Word[], start: number, end: number): boolean {
-  return end > start && !JOINING.has(words[end - 1]?.key ?? '') && isDistinct(words, start, end);
+  return end > start && !JOINING.has(words[end - 1]?.key ?? '') && isEnough(words, start, end);
 }
 
 /** Before a region comes a town, whether or not it is a known one. */
@@ -30,8 +46,8 @@ function beforeUnknownTown(words: readonly Word[], start: number, end: number): 
   const last = words[end - 1] as Word;
   const hasTwoWords = ENDS.has(last.key) || STARTS.has(words[end - 2]?.key ?? '');
   if (hasTwoWords && canEndAt(words, start, end - 2)) return end - 2;
-  const isTown = !isCommon(last) && !/\d/.test(last.key);
-  return isTown && canEndAt(words, start, end - 1) ? end - 1 : end;
+  const mayBeTown = !isCommon(last) && !/\d/.test(last.key);
+  return mayBeTown && canEndAt(words, start, end - 1) ? end - 1 : end;
 }
 
 /** Where the town and region at the end of a field begin. */
@@ -42,18 +58,17 @@ export function beforePlace(
   isCut: boolean,
 ): number {
   let end = fieldEnd;
-  while (end - start > 1 && fieldEnd - end < 2 && REGION_CODES.has(words[end - 1]?.text ?? '')) {
+  while (end - start > 1 && fieldEnd - end < 2 && isRegionAt(words, end - 1)) {
     end -= 1;
   }
   const hasRegion = end < fieldEnd;
-  const isLongEnough = (at: number): boolean =>
-    hasRegion || at - start > 1 || (words[start] as Word).key.length >= SHORTEST_LONE_NAME;
+  const isOwnName = (at: number): boolean =>
+    (at - start > 1 || (words[start] as Word).key.length >= SHORTEST_LONE_NAME) &&
+    isDistinct(words, start, at);
 
   for (let at = start + 1; at < end; at += 1) {
-    const word = words[at] as Word;
-    const isStump = isCut && at === words.length - 1 && STUMPS.has(word.key);
-    const isTown = phraseAt(KNOWN, words, at) ?? (isStump && !isCommon(word) && !mayBeTrade(word));
-    if (isTown && isLongEnough(at) && canEndAt(words, start, at)) {
+    const startsTown = isTown(words, at) || (isCut && isTownsStump(words, at));
+    if (startsTown && (hasRegion || isOwnName(at)) && canEndAt(words, start, at)) {
       // French banks put the department's number before the town.
       const isNumbered = at - start > 2 && /^\d\d$/.test(words[at - 1]?.key ?? '');
       if (tradesIn(words, at, end, isCut).length === 0) return isNumbered ? at - 1 : at;

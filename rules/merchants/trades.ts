@@ -1,6 +1,6 @@
 import type { Category } from '@/types/vocabulary';
 import { COMMON_WORDS, CONNECTIVES, STREET_WORDS } from './lists/plainWords';
-import { LAST_WORDS, TRADE_WORDS } from './lists/tellingWords';
+import { LAST_WORDS, SHORT_IN_COMPOUNDS, TRADE_WORDS } from './lists/tellingWords';
 import { phraseAt, phrasesBy, phrasesOf, stumpsOf } from './phrases';
 import { isUnspaced, type Word } from './words';
 
@@ -12,6 +12,11 @@ const STUMPS = stumpsOf(TRADES, 4);
 const UNSPACED_TRADES = new RegExp([...TRADES.keys()].filter(isUnspaced).join('|'));
 /** Shorter words turn up inside others by chance. */
 const SHORTEST_IN_COMPOUND = 7;
+const SHORT_TRADE = new RegExp(
+  SHORT_IN_COMPOUNDS.split(' ')
+    .map((word) => `^${word}|${word}$`)
+    .join('|'),
+);
 
 /** Words that tell what a merchant sells, and where they are. */
 export interface Trade {
@@ -33,7 +38,7 @@ function categoryInCompound(key: string): Category | undefined {
     const category = categoryOfWord(key.slice(-length)) ?? categoryOfWord(key.slice(0, length));
     if (category) return category;
   }
-  return undefined;
+  return categoryOfWord(SHORT_TRADE.exec(key)?.[0] ?? '');
 }
 
 export function tradesIn(words: readonly Word[], from: number, to: number, isCut = false): Trade[] {
@@ -80,4 +85,9 @@ export function isDistinct(words: readonly Word[], from: number, to: number): bo
     else if (!isCommon(words[at] as Word)) return true;
   }
   return false;
+}
+
+/** Whether a name can stop here. Two common words can be all of one: "Corner Shop". */
+export function isEnough(words: readonly Word[], from: number, to: number): boolean {
+  return to - from > (words[from]?.key === 'the' ? 2 : 1) || isDistinct(words, from, to);
 }

@@ -42,7 +42,7 @@ export function wordsOf(text: string): Word[] {
 export function wordsIn(words: readonly Word[], from: number, to: number): string {
   let text = words[from]?.text ?? '';
   for (const word of words.slice(from + 1, to)) {
-    text += (/[\s*_]/.test(word.gap) ? word.gap.replace(/[\s*_]+/g, ' ') : word.gap) + word.text;
+    text += word.gap.replace(/[\s*_"«»]+/g, ' ') + word.text;
   }
   return text;
 }

@@ -4,7 +4,7 @@ export const GROCERIES = `
 Tesco, Sainsbury's/Sainsbury/J Sainsbury/JS Online Grocery/Sacat Sainsburys, Asda, Waitrose,
 Morrisons/WM Morrison/WM Morrisons/Morrison?, Aldi/Aldi Sued/Aldi Nord, Lidl, Iceland/Iceland Foods,
 Co-op/Co-operative/Cooperative Food/Central Co-op/Central England Co-op/Central Eng Coop/Cent Eng Coop/Southern Co-op/Midcounties Co-op/East of England Co-op/Lincolnshire Co-op,
-M&S Food/M&S Simply Food/M&S Foodhall/Marks & Spencer Food/Marks & Spencer Simply Food, Ocado,
+Ocado,
 Farmfoods, Heron Foods, Budgens, Londis, Costcutter, Nisa, Premier Stores/Premier Store, Best-one, Day-Today, One Stop?/One Stop Stores, McColl's/Martin McColl,
 Spar/Eurospar/Interspar, Booths?/E H Booth, Bargain Booze, Majestic Wine, Naked Wines, Laithwaites,
 Abel & Cole, Riverford, Milk & More, Gousto, HelloFresh, Blue Apron, Home Chef, Marley Spoon,

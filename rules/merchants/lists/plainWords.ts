@@ -8,13 +8,17 @@ export const PAYMENT_OPENERS = `
   contactless pos point_of_sale eftpos visa mastercard maestro interac ach dbt dda vdp vdc vis
   dd ddr bcc clp cpm sepa withdrawal electronic_withdrawal external_withdrawal pending apple_pay
   google_pay samsung_pay aplpay gglpay www http https upi nets imps neft ecom pin_purchase refund
-  paypal_inst_xfer danke_ihr
+  paypal_inst_xfer danke_ihr belastungen merchant_payment
+  paid_to sent_to transfer_to to_transfer debitcard outgoing kauf abbuchung onlinekauf internetkauf
+  reserverat_belopp reservasjon kortbetaling nettkjøp pirkums maksājums pirkinys pirkimas mokėjimas
+  kaardimakse plaćanje plačilo kupovina kupnja kártyás tranzactie transakce transakcia przelew obciążenie
+  harcama ödeme satış pembelian pembayaran thanh_toán плащане купівля πληρωμη شراء
   kartenzahlung kartenumsatz kartenverfügung karteneinsatz lastschrift basislastschrift
   folgelastschrift dauerauftrag überweisung girocard debitkarte einkauf zahlung bezahlung belastung
   twint carte cb paiement achat prlv prélèvement facture_carte vir virement compra compras pago
   pagamento pagamenti recibo adeudo cargo_por débito tarj tarjeta transacción addebito acquisto
   operazione sdd pix bea betaalpas betaling betaalautomaat incasso bancontact aankoop
-  kortköp köp autogiro varekjøp kortkjøp dankort dk_nota betalingsservice mobilepay vipps swish
+  kortköp köp køb autogiro varekjøp kortkjøp dankort dk_nota betalingsservice mobilepay vipps swish
   korttiosto osto zakup płatność transakcja blik platba nákup vásárlás plata_la_pos cumpărare alışveriş
   покупка оплата списание платеж pokupka oplata αγορα 消费 消費 财付通 支付宝 微信支付 快捷支付 银联
   デビット visaデビット 체크카드 주 株 有 株式会社 주식회사 ооо ooo ип тов`;
@@ -23,16 +27,16 @@ export const PAYMENT_OPENERS = `
 export const PAYMENT_FOLLOWERS = `
   card crd credit cr authorized authorised pin pur non_pin sig signature retail_purchase transaction
   trans tran ref nr date xx karte k1 k2 elv psc sans_contact movil deb cartão crédito carta enviado uur
-  issued_by debetową kredytową ideal nota kort przy_użyciu_karty kartą kartou в_обработке по_карте товаров_и_услуг`;
+  issued_by w_d wdl elo numar_card ending ending_in mastermoney qr dienstleistung numero numéro nummer number n° nº debetową kredytową ideal nota kort przy_użyciu_karty kartą kartou в_обработке по_карте товаров_и_услуг`;
 
 /** These carry it on only before more of it, since names start with them too. */
 export const PAYMENT_LINKS = `
-  of on with via by made no online mobile web internet international intl foreign domestic mit vom par
+  of on with avec la service via by made no online mobile web internet international intl foreign domestic mit vom par
   du de le con com c del alle ore tramite om met pas at
-  jan feb mar apr may jun jul aug sep oct nov dec`;
+  jan feb mar apr may jun jul aug sep oct nov dec eur gbp usd chf nok sek dkk pln czk huf ron rub`;
 
 /** The name comes straight after these. */
-export const PAYMENT_CLOSERS = 'to at from en em chez bei an presso bij aan hos';
+export const PAYMENT_CLOSERS = 'to at from en em chez bei an presso bij aan hos в';
 
 /** They take payments for other merchants, whose names follow a star. */
 export const PROCESSORS = `
@@ -41,15 +45,18 @@ export const PROCESSORS = `
   dojo teya nya nyx mypos viva worldpay wpy gocardless mercadopago mercpago merpago pagseguro ebanx
   dlocal payfast yoco vipps mobilepay venmo cash_app lsp lightspeed nexi satispay razorpay paytm`;
 
-/** Those that banks also write without the star. */
-export const BARE_PROCESSORS = 'paypal sq tst sp sumup zettle izettle iz ztl ccv';
+/** Those that serve small traders, seldom chains. Banks also write them without the star. */
+export const SMALL_TRADERS_PROCESSORS = 'sq tst sp sumup zettle izettle iz ztl';
+
+/** Others that can come without the star. */
+export const BARE_PROCESSORS = 'paypal ccv';
 
 /** What follows one of these says nothing more of who was paid. */
 export const NAME_ENDERS = `
   ltd limited llc llp inc incorporated plc corp corporation pty pte gmbh mbh ag kg ohg ug bv nv vof
   sarl sas sasu eurl srl snc slu ltda lda eireli oy oyj aps sro kft zrt a_s b_v n_v s_a s_l s_r_l s_p_a
   s_r_o sp_z e_k e_v sagt_danke dankt bedankt fil filiale ppd ccd ref reference mandate mandat
-  mandatsref eref ech cb kfn apple_pay google_pay card_ending value_date web_id www http https בע`;
+  mandatsref eref ech cb kfn apple_pay google_pay card_ending dato karte_nr kartennummer value_date web_id www http https בע`;
 
 /** These are dropped from the end of a name. */
 export const TRAILERS = `

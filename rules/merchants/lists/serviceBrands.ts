@@ -2,10 +2,10 @@
 
 export const SUBSCRIPTIONS = `
 Netflix, Spotify, Amazon Prime/AMZN Prime/Amazon.co.uk Prime/Amazon.de Prime/Amazon.ca Prime/Amazon UK Prime, Prime Video/Amazon Prime Video/Amazon Video,
-Amazon Music, Kindle Unlimited/Kindle Unltd, Audible/Amazon Audible, Disney+/Disney Plus/Disney?, Hulu,
-HBO Max/HBO/Max.com/Help.max.com, Paramount+/Paramount Plus/Paramount?, Peacock?/Peacock TV, Discovery+/Discovery Plus,
+Amazon Music, Kindle Unlimited/Kindle Unltd, Audible/Amazon Audible, Disney+?/Disney Plus, Hulu,
+HBO Max/HBO/Max.com/Help.max.com, Paramount+?/Paramount Plus, Peacock?/Peacock TV, Discovery+?/Discovery Plus,
 NOW?/NOW TV, BritBox, Crunchyroll, MUBI, DAZN, ESPN+/ESPN Plus, Sling TV, Fubo/FuboTV, Roku, Plex?, Starz,
-Viaplay, Videoland, Canal+/Canal Plus, Stan?/Stan.com.au, Binge?, Kayo, Crave?, Showmax, Hotstar, Globoplay,
+Viaplay, Videoland, Canal+?/Canal Plus/Groupe Canal, Stan?/Stan.com.au, Binge?, Kayo, Crave?, Showmax, Hotstar, Globoplay,
 YouTube Premium/YouTube/Google YouTube, YouTube TV/Google YouTube TV, Google One/Google Storage/Google Google One/Google Google Storage,
 Google Workspace/Google GSuite/GSuite, Apple?/Apple.com/iTunes/Apple iTunes/Apple Services, iCloud, Apple Music, Apple TV,
 Deezer, Tidal?, SoundCloud, SiriusXM/SXM SiriusXM, Qobuz, Storytel, BookBeat, Scribd, Blinkist, Readly,
@@ -16,7 +16,7 @@ Amazon Web Services/AWS, Google Cloud, DigitalOcean, Linode, Hetzner, OVH, Herok
 GoDaddy, Namecheap, IONOS, Strato, Squarespace, Wix, WordPress, Mailchimp, 1Password, LastPass, Bitwarden,
 Dashlane, NordVPN, ExpressVPN, Surfshark, Mullvad, Proton?/ProtonMail, Fastmail, Norton?/NortonLifeLock, McAfee, Avast,
 Duolingo, Babbel, Coursera, Skillshare, MasterClass, Headspace, Calm?/Calm.com, Strava, Zwift, Peloton, Whoop, Noom,
-MyFitnessPal, YNAB, Ancestry, Experian, Uber One/Uber Pass, DashPass/DoorDash DashPass, Walmart+/Walmart Plus,
+MyFitnessPal, YNAB, Ancestry, Experian, Uber One/Uber Pass, DashPass/DoorDash DashPass, Walmart Plus,
 Xbox Game Pass, PlayStation Plus, The New York Times/NYTimes/NY Times, The Washington Post, The Wall Street Journal/WSJ,
 The Economist, Financial Times, The Guardian?/Guardian News, The Times?/Times Newspapers, The Telegraph?/Telegraph Media,
 The Athletic?, Der Spiegel, Le Monde?, Yandex Plus/Яндекс Плюс, Кинопоиск/Kinopoisk, 넷플릭스, 爱奇艺, 腾讯视频`;
@@ -31,7 +31,7 @@ Skiddle, Fatsoma, TicketSwap, ATG Tickets, BookMyShow, Fandango, Odeon, Cineworl
 Everyman?/Everyman Cinema, Curzon?, Showcase Cinemas/Showcase Cinema/Showcase?, AMC, Regal?/Regal Cinemas, Cinemark, Cineplex,
 Hoyts, Pathé, UGC, Gaumont, Kinepolis, CinemaxX, CineStar, Cinesa, Cinépolis, CGV, O2 Academy, Hollywood Bowl, Tenpin,
 Bowlero, Topgolf, Dave & Buster's, Go Ape, Alton Towers, Thorpe Park, Legoland, Madame Tussauds, Sea Life,
-Disneyland, Six Flags, National Trust, English Heritage, National Lottery/Camelot Lottery, Postcode Lottery,
+Disneyland, Walt Disney World/WDW, Six Flags, National Trust, English Heritage, National Lottery/Camelot Lottery, Postcode Lottery,
 bet365, Betfair, Sky Bet/Sky Betting, Paddy Power, Ladbrokes, William Hill, Betfred, Betway, Unibet, Tipico,
 DraftKings, FanDuel, PokerStars, FDJ, Norsk Tipping, Svenska Spel, Veikkaus`;
 
@@ -77,7 +77,7 @@ Delta Air Lines/Delta Air/Delta?/Delta.com, United Airlines/United?/United.com, 
 Southwest Airlines/Southwest?/Southwes?/Southwest Air, JetBlue, Alaska Airlines/Alaska Air, Spirit Airlines/Spirit Airl,
 Frontier Airlines, Air Canada/Air Can, WestJet, Aeroméxico, LATAM, Avianca, Qantas, Jetstar, Virgin Australia,
 Air New Zealand/Air NZ, Singapore Airlines, Cathay Pacific, AirAsia, IndiGo Airlines, Air India, Air China,
-Japan Airlines/JAL, Korean Air, Premier Inn, Travelodge, Holiday Inn, Crowne Plaza, Hilton, DoubleTree, Hampton Inn,
+Japan Airlines/JAL, Korean Air, Premier Inn, Travelodge, Holiday Inn, Holiday Inn Express, Hilton Garden Inn, Crowne Plaza, Hilton, DoubleTree, Hampton Inn,
 Marriott, Sheraton, Westin, Hyatt, Radisson, Best Western, Ibis, Novotel, Mercure, Accor, Motel One, B&B Hotels,
 Jurys Inn, Scandic, YHA, Hertz, Avis, Europcar, Sixt, Enterprise Rent-A-Car/Enterprise?, Budget Rent a Car,
 Alamo?/Alamo Rent, Rentalcars.com, Turo, World Duty Free/WDFG, Dufry, 携程, じゃらん, 야놀자`;
@@ -96,7 +96,7 @@ Duke Energy, Dominion Energy, Xcel Energy, National Grid, ComEd, PSE&G, FPL, SoC
 Waste Management, ADT, Geico, State Farm, Progressive?/Progressive Ins, Allstate, Liberty Mutual, USAA Insurance, Lemonade?,
 MetLife, Aetna, Cigna, Humana, Blue Cross, Blue Shield, UnitedHealthcare, Rogers?/Rogers Wireless, Bell Canada/Bell Mobility,
 Telus, Fido?, Koodo, Hydro-Québec, BC Hydro, Hydro One, Enbridge, Telstra, Optus, AGL, Origin Energy, EnergyAustralia, Medibank,
-Telekom/Deutsche Telekom, Telefónica, 1&1/1u1 Telecom, congstar, Drillisch, freenet, Unitymedia, Vattenfall, EnBW, eprimo,
+Telekom/Deutsche Telekom, Telefónica, 1&1/1u1 Telecom, congstar, Aldi Talk, Lidl Connect, Drillisch, freenet, Unitymedia, Vattenfall, EnBW, eprimo,
 LichtBlick, Rundfunkbeitrag/Rundfunk ARD/ARD ZDF, HUK-Coburg/HUK24, ERGO?, Debeka, DEVK, Generali, Techniker Krankenkasse, AOK,
 Barmer, ADAC, Vonovia, Magenta?, Wien Energie, Swisscom, Sunrise?, Serafe, Orange?/Orange SA/Orange France, SFR, Bouygues Telecom/Bouygues,
 Free?/Free Telecom/Free HautDebit, Free Mobile, Sosh, Engie, Veolia, MAIF, MACIF, MAAF, Matmut, Groupama, KPN, Ziggo, Odido, Eneco,
@@ -110,5 +110,6 @@ Claro?, Vivo?, Telcel, Telmex, Vodacom, MTN, Etisalat, Airtel, Jio, Singtel, Sta
 export const UNSORTED = `
 PayPal?/PayPal Europe/PayPal Payment/PayPal Inst Xfer?, Google?/Google Services/Google Temporary, Klarna?, Clearpay?, Afterpay?, Affirm?, Venmo?, Cash App?,
 Facebook/Facebk, Royal Mail, Post Office, Parcelforce, Evri, DPD, DHL, UPS?, USPS, FedEx, Deutsche Post, La Poste, PostNL,
-Canada Post, Australia Post, InPost, HMRC/HM Revenue, Generalitat, JustGiving, GoFundMe, Timpson, Udemy, Fiverr, Upwork, Virgin Money, Tesco Bank,
+Canada Post, Australia Post, InPost, HMRC/HM Revenue, Generalitat, JustGiving, GoFundMe, Timpson, Udemy, Fiverr, Upwork, Virgin Money, Emirates NBD, イオン銀行, イオンカード,
+ Tesco Bank,
 Sainsbury's Bank, M&S Bank, Co-operative Bank/Co-op Bank, John Lewis Finance`;

@@ -10,8 +10,8 @@ AbeBooks, World of Books, Wordery, ThriftBooks, Bookshop.org, Ryman, Paperchase,
 Moonpig, Funky Pigeon, Thortful, Photobox, Snapfish, Vistaprint, Shutterfly, Interflora, Bloom & Wild,
 1-800-Flowers, Wilko/Wilkinson?, Poundland, Poundstretcher, Poundworld, B&M, Home Bargains/TJ Morris,
 The Range?/The Range Stores, Dunelm, Homebase, B&Q, Wickes, Screwfix, Toolstation, Robert Dyas, Lakeland?,
-Hobbycraft, Dobbies, IKEA, JYSK, Habitat?, DFS, HomeSense, Flying Tiger, Søstrene Grene, Miniso, Muji,
-Pets at Home, Zooplus, Chewy, Petco, PetSmart, Fressnapf, Smyths Toys/Smyths, The Entertainer, LEGO,
+Hobbycraft, Dobbies, IKEA, JYSK, Habitat?, DFS, HomeSense, Flying Tiger, Søstrene Grene, Miniso, Muji, Zara Home,
+Pets at Home, Zooplus, Chewy, Petco, PetSmart, Fressnapf, Smyths Toys/Smyths, The Entertainer, LEGO, Disney Store,
 Toys R Us, Mothercare, Games Workshop, HMV, Decathlon, Go Outdoors, Wiggle, Chain Reaction Cycles,
 Evans Cycles, Halfords, Pandora?, Swarovski, Target?/Target.com/Target T, Kmart, Big W, Dollar Tree,
 Dollar General, Family Dollar, Five Below, Dollarama, The Home Depot/Home Depot, Lowe's, Menards,
@@ -33,7 +33,7 @@ H&M/H M?/Hennes & Mauritz/HM.com, Zara, Uniqlo, Primark/Penneys, Next?/Next Reta
 ASOS, Shein, Boohoo, PrettyLittleThing, Missguided, Zalando, About You, Vinted, Depop, Poshmark, ThredUp,
 StockX, Farfetch, Net-a-Porter, Yoox, Zappos, Stitch Fix, Fashion Nova, Gymshark, Myntra, Ajio, Zalora,
 Lamoda, Bonprix, Veepee, New Look?/New Look Retail, River Island, Topshop, Topman, Dorothy Perkins, Matalan, Peacocks,
-TK Maxx, TJ Maxx, Marshalls?, Ross?/Ross Stores/Ross Dress, Burlington?/Burlington Stores, Winners?, Nordstrom,
+TK Maxx, TJ Maxx, Marshalls?, Ross?/Ross Stores/Ross Dress, Burlington?/Burlington Stores, Winners?, Nordstrom, Nordstrom Rack,
 Old Navy, Gap?/Gap Outlet/Gap US/Gap Online, Banana Republic, J.Crew, Madewell, Everlane, Aritzia, Lululemon,
 Abercrombie & Fitch/Abercrombie, Hollister?/Hollister Co, American Eagle, Urban Outfitters, Anthropologie,
 Forever 21, Victoria's Secret, Levi's, Nike, Adidas, Puma?, Under Armour, New Balance, Converse, Vans?,
@@ -65,7 +65,7 @@ Elkjøp, Gigantti, Komplett, Verkkokauppa, Kjell & Company, Alza, Datart, Media 
 М.Видео/MVideo, JB Hi-Fi, Harvey Norman, The Good Guys, Croma, ヨドバシカメラ/ヨドバシ, ビックカメラ, ヤマダデンキ`;
 
 export const HEALTH = `
-Boots, LloydsPharmacy, Well Pharmacy, Rowlands Pharmacy, Pharmacy2U, Holland & Barrett, Specsavers,
+Boots, Boots Opticians, LloydsPharmacy, Well Pharmacy, Rowlands Pharmacy, Pharmacy2U, Holland & Barrett, Specsavers,
 Vision Express, Glasses Direct, Vision Direct, Warby Parker, LensCrafters, 1-800 Contacts, Zenni,
 Fielmann, Apollo Optik, CVS, Walgreens, Rite Aid, Duane Reade, GNC, iHerb, Myprotein, GoodRx, Zocdoc,
 Express Scripts, Kaiser Permanente, Quest Diagnostics, Labcorp, One Medical, BetterHelp, Talkspace,

@@ -4,7 +4,8 @@ import type { Category } from '@/types/vocabulary';
 
 /** Each names a trade wherever it stands. Those under `other` name a trade with no category. */
 export const TRADE_WORDS: Record<Category, string> = {
-  dining: `cafe caffe caffé cafes coffee coffeehouse espresso roasters roastery restaurant restaurants
+  dining: `cafe caffe caffé cafes coffee coffeehouse coffe resturant restaurent
+    espresso roasters roastery restaurant restaurants
     restaurante ristorante restauracja restaurace restaurang ravintola restoran étterem bistro bistrot
     brasserie trattoria osteria taverna tavern taberna pizzeria pizzaria pizza pizzas burger burgers
     grill grille bbq barbecue steakhouse smokehouse diner eatery canteen cantina cantine kantine mensa
@@ -29,7 +30,8 @@ export const TRADE_WORDS: Record<Category, string> = {
     焼肉 うどん 餐厅 餐廳 餐饮 饭店 咖啡 奶茶 火锅 面馆 小吃 烧烤 카페 커피 식당 치킨 분식 김밥 베이커리 ร้านอาหาร`,
   groceries: `supermarket supermarkets supermkt hypermarket grocery groceries grocer grocers greengrocer
     greengrocers minimarket mini_market minimart mini_mart foodmart food_mart food_market food_store
-    foodstore food_centre food_center food_hall food_&_wine convenience off_licence off_license liquor
+    foodstore food_centre food_center food_hall food_&_wine convenience newsagent newsagents
+    off_licence off_license liquor
     liquors bottle_shop wine_shop butcher butchers butchery fishmonger fishmongers farm_shop
     farmers_market cash_&_carry wholefoods fruit_&_veg supermarkt lebensmittel metzgerei fleischerei
     getränkemarkt getränke biomarkt hofladen supermarché hypermarché épicerie boucherie fromagerie
@@ -64,7 +66,8 @@ export const TRADE_WORDS: Record<Category, string> = {
     park_&_ride petrol fuel fuels gasoline gas_station service_station filling_station service_stn
     s_stn sstn pfs pay_at_pump forecourt railway railways rail trains train_ticket bus buses coaches tram trams
     tramlink transit toll tolls tollway turnpike car_wash carwash tyres tires autocentre auto_repair
-    auto_parts ticket_machine tankstelle parkhaus parkplatz tiefgarage parken verkehrsbetriebe
+    auto_parts ticket_machine self_serve_ticket railcard
+    tankstelle parkhaus parkplatz tiefgarage parken verkehrsbetriebe
     verkehrsverbund autowerkstatt péage autoroute autoroutes stationnement carburant gasolinera
     estación_de_servicio aparcamiento estacionamiento estacionamento peaje pedágio autopista
     combustíveis auto_posto posto parcheggio carburanti pedaggio tankstation parkeren parkering
@@ -118,6 +121,10 @@ export const LAST_WORDS: Partial<Record<Category, string>> = {
   bills: 'water energy energie energia electric power mobile ins',
   health: 'hospital surgery health therapy swimming climbing',
 };
+
+/** Short, but seldom inside another word by chance. */
+export const SHORT_IN_COMPOUNDS =
+  'coffee cafe pizza sushi kebab grill bistro imbiss bakery hotel apotek';
 
 /** Trades that a chain's branch is often named after: "Church Gate", "Bus Stand". */
 export const VENUES = `
