@@ -23,19 +23,20 @@ interface Finding extends BankReading {
   firstKey?: string;
 }
 
+// Each spread comes last: extended afterwards, a copy gets a hidden class of its own in V8.
 function examine(
   name: string,
   bankText: string | null | undefined,
   readBankText: (bankText: string) => BankReading,
 ): Finding {
-  if (!bankText) return { ...readTypedName(name), list: 'typed' };
+  if (!bankText) return { list: 'typed', ...readTypedName(name) };
   const reading = readBankText(bankText);
   if (name === reading.name || name === shorten(bankText, LIMITS.name)) {
-    return { ...reading, list: 'bank' };
+    return { list: 'bank', ...reading };
   }
   if (name !== shorten(readableMerchant(bankText), LIMITS.name))
-    return { ...reading, list: 'edited' };
-  return { ...reading, list: 'bank', firstKey: nameKey(name) };
+    return { list: 'edited', ...reading };
+  return { list: 'bank', firstKey: nameKey(name), ...reading };
 }
 
 /** In a fixed order, so that equal readings are equal text. */
