@@ -109,7 +109,7 @@ export function nameStart(words: readonly Word[]): NameStart {
     const ofPayment = paymentLength(words, at, isOpen);
     const isCloser: boolean = isOpen && ofPayment === 0 && CLOSERS.has(word.key);
     const listed = Math.max(ofProcessor, ofPayment, Number(isCloser));
-    const length = listed || (isClosed ? 0 : unlistedLength(words, at, isOpen));
+    const length: number = listed || (isClosed ? 0 : unlistedLength(words, at, isOpen));
     if (length === 0 || startsWithBrand(words, at)) return { start: at, processor };
     if (ofProcessor > 0) processor ??= at;
     isClosed = isCloser || ofProcessor === length;
