@@ -1,6 +1,6 @@
 import { standingOf } from '@/rules/challenges';
 import { DAY_MS, isDay, isoWeekday, shiftDays } from '@/rules/days';
-import { currentResult, endedResults, withTerms } from '@/rules/goals';
+import { currentResult, endedResults, resultsLostTo, withTerms } from '@/rules/goals';
 import { minutesOfWork, outcomeAt, reminderAfterWait, savedTotals } from '@/rules/pauses';
 import type { ChallengeData, GoalData, PauseSessionData, Purchase } from '@/rules/records';
 import { countTargetProblem } from '@/rules/records/goal';
@@ -49,6 +49,27 @@ describe('goals', () => {
       { status: 'missed' },
       { status: 'met', value: 20000, otherCurrencies: { EUR: 380 } },
     ]);
+  });
+
+  it('leave a refunded purchase out of a cap', () => {
+    const purchases = ['USD', 'EUR'].map((currency) =>
+      bought(march(1), { currency, refundedOn: march(2) }),
+    );
+    const { value, otherCurrencies } = currentResult(
+      cap,
+      [...purchases, bought(march(2))],
+      march(2),
+    );
+    expect([value, otherCurrencies]).toEqual([380, {}]);
+  });
+
+  it('say what an edit would drop', () => {
+    const lost = (change: Partial<GoalData>, today: string) =>
+      resultsLostTo({ ...cap, ...change }, cap, today);
+    expect(lost({ currency: 'EUR' }, '2026-04-02')).toBe(2);
+    expect(lost({ period: 'week' }, '2026-02-02')).toBe(0);
+    expect(lost({ period: 'week' }, cap.startDate)).toBeUndefined();
+    expect(lost({ target: 1 }, '2026-04-02')).toBeUndefined();
   });
 
   it('return to the 31st after February', () => {

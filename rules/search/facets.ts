@@ -88,7 +88,7 @@ export function facetsOf(wording: Wording): Facet[] {
     },
     {
       valueOf: ({ time }) => time,
-      textOf: (time) => ` ${wording.time(time)}`,
+      textOf: (time) => ` ${wording.time(time)} ${time}`,
       sought: (term) => /^\d\d?:|^[ap]m$/.test(term) && atWordStart(term),
     },
   ];
