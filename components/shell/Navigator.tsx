@@ -10,13 +10,15 @@ const PRELOAD_AFTER_MS = 150;
 const MODAL = { presentation: 'fullScreenModal' } as const;
 const TABS = '(tabs)';
 const CARDS = 'review';
+/** It changes nothing until Save, and waking Home then would hold up the result. */
+const ADD_FORM = 'purchases/new';
 
 const screenLayout: ComponentProps<typeof Stack>['screenLayout'] = ({
   route,
   navigation,
   children,
 }) => (
-  <UntilCovered navigation={navigation}>
+  <UntilCovered navigation={navigation} staysUnder={route.name === TABS ? ADD_FORM : undefined}>
     {route.name === TABS ? children : <WhileFocused>{children}</WhileFocused>}
   </UntilCovered>
 );

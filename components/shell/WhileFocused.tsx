@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { useIsFocused } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import {
   Activity,
   createContext,
@@ -29,9 +30,12 @@ const OnDisplayContext = createContext(false);
 
 export function UntilCovered({
   navigation,
+  staysUnder,
   children,
 }: {
   navigation: Transitions;
+  /** For the stack's first screen: a route that does not count as covering it. */
+  staysUnder?: string;
   children: ReactNode;
 }): ReactElement {
   const [isOnDisplay, setIsOnDisplay] = useState(Platform.OS !== 'web');
@@ -45,7 +49,10 @@ export function UntilCovered({
     ];
     return () => stops.forEach((stop) => stop());
   }, [navigation]);
-  return <OnDisplayContext value={isOnDisplay}>{children}</OnDisplayContext>;
+  const stays = useNavigationState(
+    ({ routes }) => routes.length === 2 && routes[1]?.name === staysUnder,
+  );
+  return <OnDisplayContext value={isOnDisplay || stays}>{children}</OnDisplayContext>;
 }
 
 /**
