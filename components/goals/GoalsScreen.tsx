@@ -48,7 +48,7 @@ function GoalCard({ goal }: { goal: Goal }): ReactElement {
             />
           </Row>
           <Text variant="caption" color="textMuted">
-            {dotted(goalCounts(goal, past), capMargin(goal, past) ?? goalPercent(goal, past))}
+            {dotted(goalCounts(goal, past), goalPercent(goal, past), capMargin(goal, past))}
           </Text>
         </Column>
       ))}

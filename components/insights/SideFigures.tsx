@@ -12,9 +12,20 @@ import { useAppSelector } from '@/store/hooks';
 import { selectCurrency } from '@/store/selectors/settings';
 import { openEvidence } from '@/utils/evidenceAddress';
 import { totalsText } from '@/utils/format/prices';
-import { themed } from '@/utils/theme';
+import { textWidth, themed } from '@/utils/theme';
 
-function SideFigure({ label, side }: { label: string; side: Side }): ReactElement {
+const PADDING = 10;
+/** Of a caption's digit, near enough. */
+const DIGIT_WIDTH = 7.5;
+
+interface Props {
+  label: string;
+  side: Side;
+  /** With less room than this, it takes a line of its own. */
+  width: number;
+}
+
+function SideFigure({ label, side, width }: Props): ReactElement {
   const styles = useStyles();
   const currency = useAppSelector(selectCurrency);
   const { rated, regrets, unrated, tagged, scope } = side;
@@ -26,7 +37,7 @@ function SideFigure({ label, side }: { label: string; side: Side }): ReactElemen
     unrated > 0 && copy.unrated(unrated),
   ].filter(Boolean);
   return (
-    <Tappable onPress={() => openEvidence(scope)} style={styles.side}>
+    <Tappable onPress={() => openEvidence(scope)} style={[styles.side, { flexBasis: width }]}>
       <Text variant="label" color="textMuted">
         {label}
       </Text>
@@ -40,21 +51,28 @@ function SideFigure({ label, side }: { label: string; side: Side }): ReactElemen
 
 /** Two stretches of time beside each other, the earlier first. Each opens its purchases. */
 export function SideFigures({ sides }: { sides: Record<string, Side> }): ReactElement {
+  const currency = useAppSelector(selectCurrency);
+  const prices = Object.values(sides).flatMap(({ regretted }) =>
+    totalsText(regretted, currency).split('\n'),
+  );
+  const longest = Math.max(...prices.map(({ length }) => length));
+  const width = textWidth(longest * DIGIT_WIDTH + 2 * PADDING);
   return (
     <View style={useStyles().pair}>
       {Object.entries(sides).map(([label, side]) => (
-        <SideFigure key={label} label={label} side={side} />
+        <SideFigure key={label} label={label} side={side} width={width} />
       ))}
     </View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  pair: { flexDirection: 'row', gap: SPACE.tight },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
   side: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'flex-start',
-    padding: 10,
+    padding: PADDING,
     borderRadius: CORNERS.row,
     backgroundColor: colors.page,
   },
