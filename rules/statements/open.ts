@@ -3,6 +3,7 @@ import { detect } from 'chardet';
 import { csvRows } from './formats/csv';
 import { isOfx, ofxRows } from './formats/ofx';
 import { refuseOtherBytes, refuseOtherText } from './formats/others';
+import { refuseLongList } from './formats/size';
 import { isZip, sheetsOf } from './formats/xlsx';
 import { STATEMENT_LIMITS } from './limits';
 import { REFUSALS, Refused } from './messages';
@@ -14,6 +15,7 @@ async function tablesOf(bytes: Uint8Array): Promise<Table[]> {
   if (bytes.length > STATEMENT_LIMITS.bytes) throw new Refused(REFUSALS.tooLarge);
   if (isZip(bytes)) return findTables(await sheetsOf(bytes));
   refuseOtherBytes(bytes);
+  refuseLongList(bytes);
   const text = new TextDecoder(detect(bytes) ?? undefined).decode(bytes).replace(/\r\n?/g, '\n');
   if (isOfx(text)) return findTables([ofxRows(text)]).map((table) => ({ ...table, isOfx: true }));
   refuseOtherText(text);

@@ -84,6 +84,14 @@ describe('the limits', () => {
   test('50,000 rows are read, and one more is refused', async () => {
     expect((await read(lines(50_000))).rows.length).toBe(50_000);
     expect((await read(lines(50_001))).refused).toBe(REFUSALS.tooManyRows);
+    expect((await read(lines(400_000))).refused).toBe(REFUSALS.tooManyRows);
+  });
+
+  test.each([
+    ['cells of many lines', `${HEADER}\n`, `2026-03-14,"Deli${'\n1'.repeat(29)}",-1.50\n`],
+    ['OFX', '<OFX>', `<STMTTRN><DTPOSTED>20260314<TRNAMT>-1${'\n<X>1'.repeat(29)}</STMTTRN>\n`],
+  ])('rows are counted, not lines: %s', async (_, head, row) => {
+    expect((await read(head + row.repeat(2000))).rows.length).toBe(2000);
   });
 
   test('a byte over 10 MB is refused', async () => {

@@ -20,7 +20,7 @@ export function bankTextOf(cell: string): string {
 }
 
 const NAME_LABELS =
-  'Name|Naam|Merchant|Payee|Auftraggeber|Empfänger|Zahlungsempfänger|Bénéficiaire|Beneficiar|Terminal|Adres|Nazwa odbiorcy';
+  'Name|Naam|Merchant|Payee|Auftraggeber|Empfänger|Zahlungsempfänger|Bénéficiaire|Beneficiar|Terminal|Adres|Místo|Nazwa odbiorcy';
 const LABELLED_NAME = new RegExp(
   String.raw`\b(?:${NAME_LABELS}) ?: *(.+?)(?= \S+ ?: |\s{3}|\n|$)|/NAME/([^/]+)|\bpresso (.+)`,
 );

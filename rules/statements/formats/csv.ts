@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { STATEMENT_LIMITS } from '../limits';
+import { LONGEST_CELL, STATEMENT_LIMITS } from '../limits';
 import { REFUSALS, Refused } from '../messages';
 import { looksLikeTransaction } from '../table/rowShapes';
 import type { TableRow } from '../table/types';
@@ -19,8 +19,9 @@ function wellQuotedRow(separator: string): RegExp {
 
 /** Quotes each cell anew, taking a quote as the end of a cell only before a separator. */
 function requoted(line: string, separator: string): string {
+  if (line.split(separator).length > STATEMENT_LIMITS.columns) throw new Refused(REFUSALS.tooWide);
   const cell = new RegExp(
-    `(^|[${separator}])(?:"(.*?)"(?=[${separator}]|$)|"?([^${separator}]*))`,
+    `(^|[${separator}])(?:"(.{0,${LONGEST_CELL}}?)"(?=[${separator}]|$)|"?([^${separator}]*))`,
     'g',
   );
   return line.replace(

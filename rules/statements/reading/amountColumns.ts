@@ -1,4 +1,4 @@
-import { bestOf, countOf, shareOf } from '../lists';
+import { bestOf, shareOf } from '../lists';
 import { varietyOf } from '../table/columns';
 import { AMOUNT_ROLES, headingWords, isAmong, type Role } from '../table/roles';
 import type { Column } from '../table/types';
@@ -72,19 +72,21 @@ function billedAmong(context: Context, rivals: Figures[], all: Figures[]): Figur
       const { column } = figures;
       const named = currencyInHeading(column.heading, context.currency);
       const currencies = currencyColumnOf(context.table, column);
-      const signs = [
-        movesABalance([figures], all),
-        BILLED.test(headingWords(column.heading)),
-        named,
-        named === context.currency,
-        !currencies || varietyOf(currencies) === 1,
+      const signs: [unknown, number][] = [
+        [column.filled > 0.9, 8],
+        [movesABalance([figures], all), 4],
+        [BILLED.test(headingWords(column.heading)), 2],
+        [named, 1],
+        [named === context.currency, 2],
+        [!currencies || varietyOf(currencies) === 1, 1],
       ];
-      return [figures, countOf(signs, Boolean) + (column.filled > 0.9 ? 4 : column.filled)];
+      return [figures, signs.reduce((sum, [holds, worth]) => sum + (holds ? worth : 0), 0)];
     }),
   );
-  const best = bestOf(rivals, (figures) => scores.get(figures) ?? 0);
-  const tied = rivals.filter((figures) => best && scores.get(figures) === scores.get(best));
-  return best && askAmong(context, tied, best);
+  const scoreOf = (figures: Figures): number => scores.get(figures) ?? 0;
+  const best = bestOf(rivals, (figures) => scoreOf(figures) + figures.column.filled / 2);
+  const close = rivals.filter((figures) => best && scoreOf(best) - scoreOf(figures) <= 1);
+  return best && askAmong(context, close, best);
 }
 
 function byHeadings(context: Context, all: Figures[]): Layout | undefined {

@@ -2,6 +2,7 @@ import { isCurrency } from '../../currencies';
 import { remembered } from '../../remembered';
 import { currenciesOf, isGarbledSign } from '../cells/amounts';
 import { bestOf } from '../lists';
+import { varietyOf } from '../table/columns';
 import { AMOUNT_ROLES, headingWords, isAmong } from '../table/roles';
 import { cellOf, type Column, type Table, type TableRow } from '../table/types';
 import { CURRENCY } from '../words/headings';
@@ -62,11 +63,18 @@ export function currencyColumnOf({ columns }: Table, amount: Column): Column | u
       amount.role === 'amount'
     );
   };
+  // Only foreign amounts come in changing currencies, if no other column gives theirs.
+  const isForeignOnly = (currencies: Column): boolean =>
+    varietyOf(currencies) > 1 &&
+    columns.some(({ role }) => role === 'originalAmount') &&
+    !columns.some((other) => other !== currencies && other.holds === 'currencies');
+  const isOriginal = (currencies: Column): boolean =>
+    currencies.role === 'originalCurrency' || isForeignOnly(currencies);
   const fitting = columns
     .filter(
       ({ holds, filled, role }) => holds === 'currencies' && filled > 0.9 && role !== 'unused',
     )
-    .filter(({ role }) => (role === 'originalCurrency') === (amount.role === 'originalAmount'))
+    .filter((currencies) => amount.role === 'originalAmount' || !isOriginal(currencies))
     .filter((currencies) => !isForAnother(currencies));
   return bestOf(fitting, (currencies) => closeness(currencies, amount));
 }
@@ -94,7 +102,8 @@ export function currencyReader(
     return { code, isAssumed: isShared };
   };
   const inRow = remembered((cell: string) => {
-    const known = refined(usual, cell);
+    // Russian banks still write the rouble's former code.
+    const known = refined(usual, cell === 'RUR' ? 'RUB' : cell);
     return remembered((mark: string) => refined(known, mark));
   });
   return (row, mark = '') => inRow(cellOf(row, column))(mark);

@@ -4,13 +4,18 @@ import type { Table } from '../table/types';
 import type { OutSign } from '../types';
 import { ask, type Context } from './context';
 
-/** How many more positive than negative amounts make a table read as a card's. */
-function leadNeeded({ columns }: Table, negatives: number): number {
-  const isAccount = columns.some(
+function isAccount({ columns }: Table): boolean {
+  return columns.some(
     ({ role, heading }) => role === 'balance' || role === 'valueDate' || /iban/i.test(heading),
   );
-  const isCard = columns.some(({ role, heading }) => role === 'merchant' || /card/i.test(heading));
-  if (isAccount) return isCard && negatives === 0 ? 0 : 3 * negatives + 4;
+}
+
+/** How many more positive than negative amounts make a table read as a card's. */
+function leadNeeded(table: Table, negatives: number): number {
+  const isCard = table.columns.some(
+    ({ role, heading }) => role === 'merchant' || /card/i.test(heading),
+  );
+  if (isAccount(table)) return isCard && negatives === 0 ? 0 : 3 * negatives + 4;
   return isCard ? 0 : negatives;
 }
 
@@ -37,7 +42,7 @@ export function outSignOf(
   const votesNeeded = negatives === 0 ? Math.max(1, positives / 2) : 1;
   const wins = (votes: number, against: number): boolean =>
     votes > 2 * against && votes >= votesNeeded;
-  const isMostlyNegative = negatives > positives || table.isOfx;
+  const isMostlyNegative = negatives > positives * (isAccount(table) ? 1 : 2) || table.isOfx;
   if (wins(forNegative, forPositive) && (positives <= 2 * negatives + 2 || forNegative >= 3)) {
     return 'negative';
   }

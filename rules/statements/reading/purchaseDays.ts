@@ -13,7 +13,7 @@ const FEWEST_TO_JUDGE_WEEKENDS = 30;
 const MOST_AT_WEEKENDS = 0.03;
 
 const DATE_IN_TEXT = new RegExp(
-  String.raw`(^|[^\d.,/@#*…-]|[a-z][.,/-])(` +
+  String.raw`(^|[^\d.,/@#*…-]|[a-z ][.,/-])(` +
     [
       String.raw`\d{4}[./-]\d\d[./-]\d\d`,
       String.raw`\d\d?[./-]\d\d?[./-](?:20)?\d\d`,
@@ -21,7 +21,7 @@ const DATE_IN_TEXT = new RegExp(
       String.raw`\d\d?[ -]?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?![a-z])(?:[ -]?20\d\d|-?\d\d)?`,
       String.raw`\d{6}|\d{4}`,
     ].join('|') +
-    String.raw`)(?![\d@%]|[.,/-]\d\d(?!:))\.?(?:(?:[ T/,]+|,? (?:kl\.?|um|at|om|a|ore) ?)(\d\d[:.h]\d\d))?`,
+    String.raw`)(?![\d@%]|[.,/-]\d\d(?!:))\.?(?:(?:[ T/,]+|,? (?:kl\.?|um|at|om|a|ore) ?)(\d\d[:.h]\d\d)(?!\.\d{4}))?`,
   'gi',
 );
 /** Bare digits are a branch's number, except after these words. */

@@ -34,7 +34,8 @@ export interface RowText {
   leaning: Direction | undefined;
 }
 
-const REFERENCE = /\b[a-z]*\d+[a-z]+\d\w*|^[A-Z]{2}\d\d[\dA-Z ]{11,}\d$|^[\dx*-]{12,} ?\w{0,2}$/gi;
+const REFERENCE =
+  /\b[a-z]*\d+[a-z]+\d\w*|\b\d{6,}[a-z]{1,4}\b|^[A-Z]{2}\d\d[\dA-Z ]{11,}\d$|^[\dx*-]{12,} ?\w{0,2}$/gi;
 /** "H&M" and "O2" are names, though a letter on its own is none. */
 const SHORT_NAME = /^([a-z])(?: ?[&+] ?[a-z]|\d)\b/i;
 

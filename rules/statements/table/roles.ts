@@ -42,7 +42,9 @@ function roleOfWords(words: string): Role | undefined {
   if (has(HEADING.SIDE_FIGURE) && !/ (?:after|incl\w*) /.test(words)) return 'unused';
   const isAboutAccount = [HEADING.IDENTIFIER, HEADING.ACCOUNT, HEADING.CHEQUE].some(has);
   const isMoney = [HEADING.AMOUNT, HEADING.PERHAPS_AMOUNT, HEADING.OUT, HEADING.IN].some(has);
-  if (isMoney && has(HEADING.ORIGINAL)) return 'originalAmount';
+  // "Amount in currency" means a foreign one, unless it is the account's.
+  const isInCurrency = has(HEADING.AMOUNT) && has(HEADING.CURRENCY) && !has(HEADING.BILLED);
+  if (isMoney && (has(HEADING.ORIGINAL) || isInCurrency)) return 'originalAmount';
   if (has(HEADING.CURRENCY) && !has(HEADING.AMOUNT)) {
     return has(HEADING.ORIGINAL) ? 'originalCurrency' : 'currency';
   }

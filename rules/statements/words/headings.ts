@@ -107,7 +107,8 @@ export const ACCOUNT = wordList(`
   számla*, счет*, карт*, 账户, 帳號`);
 
 export const PLACE = wordList(`
-  address*, adres*, city, town, country, zip, postcode, location, locatie, land, ort, sted, ville, pays,
+  address*, adres*, area, region, province, postal, phone, e ?mail,
+  city, town, country, zip, postcode, location, locatie, land, ort, sted, ville, pays,
   ciudad, país, url, emoji, tags?, receipt`);
 
 export const MERCHANT = wordList(`
@@ -115,7 +116,8 @@ export const MERCHANT = wordList(`
   esercente, handelaar, inköpsställe, brukersted, obchodn*, işyeri, בית ה?עסק, 商户, 店名, 利用先, 가맹점`);
 
 export const PAYEE = wordList(`
-  payee, target name, creditor, counter ?party, other party, beneficia*, bénéficiaire,
+  payee, target name, tegenrekeninghouder, gegen(partei|konto), zahlungsbeteiligte*, motpart,
+  creditor, counter ?party, other party, beneficia*, bénéficiaire,
   recipient, receiver, partner*, paid to, ^to$, *empfänger*, begünstigte*, tiers,
   contrepartie, controparte, tegenpartij,
   begunstigde, mott?a(g|k)(are|er)*, modtager, saaja*, gavėjas, saņēmējs, odbiorc*,
@@ -126,7 +128,7 @@ export const PAYER = wordList(`
   payer, sender, source name, debtor, ^from$, auftraggeber*, zahlungspflichtige*, avsändare, a(v|f)sender, maksaja, nadawc*, ordenante`);
 
 export const NAME = wordList(
-  '*name, naam, nom, nombre, nome, namn, *navn, nimi, nazwa, název, názov, neve?',
+  '*name, naam, tegenrekeninghouder, nom, nombre, nome, namn, *navn, nimi, nazwa, název, názov, neve?',
 );
 
 export const DESCRIPTION = wordList(`

@@ -19,7 +19,8 @@ export const PHRASES = {
     (auslands|karten|jahres|konto)*(entgelt|gebühr), ^entgelt, kapitalertrags*, ^kest,
     frais (bancaires?|de tenue|carte|paiement|mensuels|de service), ^cotis(ation)?s? (?!club|asso)*,
     agios, ^commissions?, ^comisi(ón|on)*, ^commission(e|i), ^comissão, imposta (di )?bollo,
-    imposto (de |do )?selo, canone (mensile|annuo|conto|carta), ^tarifa, ^iof, ^juros, anuidade,
+    imposto (de |do )?selo, ^impto,
+    canone (mensile|annuo|conto|carta), ^tarifa, ^iof, ^juros, anuidade,
     ^bijdrage, ^kosten, (års|kort|månads|bank)(avgift|gebyr), ^gebyr*, ^omkostninger, palvelumaksu*,
     ^opłata (za (kartę|prowadzenie|przelew|obsługę)|miesięczna), ^prowizja, ^poplat(ek|ok|ky),
     vedení účtu, számlavezetési, *kártyadíj, jutalék, ^naknada, ^provizija, komisyon*, bsmv,
@@ -27,11 +28,12 @@ export const PHRASES = {
     ^такса, προμήθεια, עמלת?, עמלה, 手数料, 手续费, 手續費, 수수료, ค่าธรรมเนียม`),
   /** Paying a shop, by a means whose name sounds like cash or a transfer. */
   payment: wordList(`
-    paypal inst xfer, (airport|hotel|taxi) transfers?, atm (card )?purchase, ideal, via wero,
+    paypal inst xfer, (airport|hotel|taxi) transfers?, atm (card )?purchase, cash card, ideal, via wero,
     pix qr*, compra, 口座振替`),
   cash: wordList(`
     atmd?, abm, ^(nwd|atw|atl|eaw|cwdr?), cash (withdraw*|wdl|wd|advance|machine|deposit|out),
-    cashpoint, bargeld*, bar(auszahlung|einzahlung|behebung|abhebung), geldautomat*, ^gaa?$, ^ga nr,
+    ^cash(?! (app|back|and|n|carry|converters?|generators?) ), cashpoint,
+    bargeld*, bar(auszahlung|einzahlung|behebung|abhebung), geldautomat*, ^gaa?$, ^ga nr,
     banco(mat)? bezug, ^bezug, retrait, ^ret dab, cajero, ^reintegro, extracción,
     (retir(o|ada)|disposición|ret) (de )?efectivo, prelievo, prelevamento, ^saque, ^levantamento,
     geldautomaat, geldopn*, geldmaat, *bankoma(t|c)*, kontantuttag, kontantuttak, automatuttag,
@@ -42,11 +44,12 @@ export const PHRASES = {
   /** On a card's own statement these are money in. */
   repayment: wordList(`
     (payment|pymt) (received|thank*), thank you for your payment, paiement (reçu|merci),
-    pagamento recebido, su pago, zahlung erhalten, ihre zahlung, ausgleich kreditkarte`),
+    pagamento recebido, su pago, zahlung erhalten, ihre zahlung, ausgleich kreditkarte,
+    directpay, payments and credits`),
   income: wordList(`
     salary, payroll, wages, direct (dep*|credit), (mobile|check|cheque|remote) deposit, ^deposit,
     dividends?, interest (paid|earned|applied|payment|credit), (credit|gross) interest,
-    bank (giro )?credit, cashback reward, gehalt*, lohn, bezüge, salär, salaire, ^paie, nómina,
+    bank (giro )?credit, cashback (reward|bonus), gehalt*, lohn, bezüge, salär, salaire, ^paie, nómina,
     salário, sueldo, stipendio, salariu, salaris, lön, lønn?, laun, palkka, töötasu, wynagrodzenie,
     mzda, munkabér, ^plaća, maaş, gaji, зарплата, заработная, заплата, μισθοδοσία, משכורת,
     給与, 工资, 薪資, 급여, เงินเดือน`),
@@ -55,7 +58,8 @@ export const PHRASES = {
     (online|internet|mobile|bank|banking|funds?|wire|internal|account|e|balance) (transfer|xfer|tfr|trf),
     (ach|scheduled|customer|sepa|instant|automatic|recurring|savings) (transfer|xfer|tfr|trf),
     (to|from) (savings?|checking|chequing|pot|vault|a c), (sent|received) money, money added,
-    standing order, zelle, venmo, cash app, neft, imps, rtgs, fast (payment|transfer),
+    standing order, zelle, venmo,
+    (sent|received) p p, cash app, neft, imps, rtgs, fast (payment|transfer),
     wire (in|out|to|from|type),
     (credit card|credit crd|crcard|cc|loan) (payment|pmt|pymt|autopay|epay|repayment|bill),
     crcardpmt, card repayment, payment to (* card ending|credit card),
@@ -108,7 +112,7 @@ export const MERCHANT_CODES = { cash: /^601[01]$/, transfer: /^(?:4829|653[6-8]|
 
 /** A cheque or a withdrawal that names nobody is nothing to rate. */
 export const NAMELESS = {
-  cash: wordList('withdrawals?, auszahlung, uttag, uttak, nosto, retiro, wypłata, výběr'),
+  cash: wordList('withdrawals?, auszahlung, automat, uttag, uttak, nosto, retiro, wypłata, výběr'),
   transfer: wordList('checks?(?! ?card), chèque, chq, scheck, ^credit card$'),
 };
 
@@ -121,7 +125,7 @@ export const NO_NAME = wordList(`
   not ?provided, no, nr, ref, to, from, of, at, by, the, and, via,
   zahlung, karte, umsatz, gutschrift, belastung, eingang, ausgang, paiement, par, de, en, con, pago,
   tarjeta, pagamento, carta, cartão, tramite, betaling, debet, przy, użyciu, kart(y|ą), transakcja,
-  płatność, platba, kort, kártyával, 簽帳`);
+  płatność, platba, transakce, platební, kartou, kort, kártyával, 簽帳`);
 
 export const GOING_OUT = wordList(`
   (transfer|xfer|tfr|trf|trsf|payment|money) to, outflow, outgoing, withdrawal, auszahlung, retrait,

@@ -10,7 +10,7 @@ export const PENDING = wordList(`
 
 /** The few that no payee's name begins with, and so count in any cell. */
 export const PENDING_ANYWHERE = wordList(`
-  ^pending, ^(general|pos|card|temporary) authori(s|z)ation$, ^(umsatz )?vorgemerkt$,
+  ^pending, ^hold$, ^(general|pos|card|temporary) authori(s|z)ation$, ^(umsatz )?vorgemerkt$,
   ^(prel|reservation) kortköp, ^reserver(at|t|et)`);
 
 export const CANCELLED = wordList(`
