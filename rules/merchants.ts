@@ -1,1 +1,0 @@
-export { merchantKey, readableMerchant } from './merchants/firstRule';
