@@ -35,7 +35,7 @@ export interface RowText {
 }
 
 const REFERENCE =
-  /\b[a-z]*\d+[a-z]+\d\w*|\b\d{6,}[a-z]{1,4}\b|^[A-Z]{2}\d\d[\dA-Z ]{11,}\d$|^[\dx*-]{12,} ?\w{0,2}$/gi;
+  /\b[a-z]*\d+[a-z]+\d\w*|\b[a-z]{0,2}\d{6,}[a-z]{0,4}\b|^[A-Z]{2}\d\d[\dA-Z ]{11,}\d$|^[\dx*-]{12,} ?\w{0,2}$/gi;
 /** "H&M" and "O2" are names, though a letter on its own is none. */
 const SHORT_NAME = /^([a-z])(?: ?[&+] ?[a-z]|\d)\b/i;
 
@@ -75,7 +75,6 @@ export function textReader(context: Context): (row: TableRow) => RowText {
     const labelled = isAmong(PARTY_ROLES, payees[namedAt]?.role)
       ? undefined
       : cells.map(labelledName).find(nameIn);
-    const payee = labelled ?? cells[namedAt] ?? cells.find(isFilled) ?? '';
 
     const filed = cellsOf(categories).filter(isFilled);
     // "Fees" is the bank's word on a row, but "School fees" is what was bought.
@@ -93,6 +92,10 @@ export function textReader(context: Context): (row: TableRow) => RowText {
       filed.map(codedSense).find(Boolean) ??
       strongestSense(wordings) ??
       (namedAt < 0 ? namelessSense(wordsOf(whole)) : undefined);
+    // Cash and fees have no payee, so the description says more than a remark beside it.
+    const isDescribed = (sense === 'cash' || sense === 'fee') && payees[0]?.role === 'description';
+    const payee =
+      labelled ?? (isDescribed ? undefined : cells[namedAt]) ?? cells.find(isFilled) ?? '';
 
     return {
       payee,

@@ -122,7 +122,7 @@ export const NO_NAME = wordList(`
   idp, sepa, ach, online, internet, mobile, bank, banking, transaction, monthly, annual, misc*, other,
   retail, electronic, recurring, external, pre, authori(s|z)ed, posted, cleared, completed, pending,
   description, true, false, yes, branch, teller, membership, unknown,
-  not ?provided, no, nr, ref, to, from, of, at, by, the, and, via,
+  not ?provided, no, nr, ref(erence)?, to, from, of, at, by, the, and, via,
   zahlung, karte, umsatz, gutschrift, belastung, eingang, ausgang, paiement, par, de, en, con, pago,
   tarjeta, pagamento, carta, cartão, tramite, betaling, debet, przy, użyciu, kart(y|ą), transakcja,
   płatność, platba, transakce, platební, kartou, kort, kártyával, 簽帳`);
