@@ -1,9 +1,9 @@
 import { shiftDays } from '@/rules/days';
 import { merchantLookup } from '@/rules/imports/merchantLookup';
 import type { BankRow, Holdings } from '@/rules/imports/types';
-import { purchaseShower, readMerchants } from '@/rules/merchants/read';
 import { toEntity } from '@/rules/records/entity';
 import type { Ledger } from '../sync/ledger';
+import { loadMerchantRule } from './merchantRule';
 
 /** Days from a row, with no month between them, back to the twin of a purchase that it refunds. */
 const REACH = [7, 0, -24, -48, -72, -96];
@@ -34,6 +34,7 @@ export async function loadHoldings(
     const version = ledger.get('purchase', id);
     return version?.data ? toEntity<'purchase'>(version, version.data) : [];
   });
+  const { purchaseShower, readMerchants } = await loadMerchantRule();
   const show = purchaseShower(await ledger.loadAll('merchant'), stored);
   return {
     purchases: stored.map((purchase) => show(purchase)),
