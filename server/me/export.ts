@@ -9,7 +9,7 @@ import type { ThreadInput, ThreadOutput } from './readingThread';
 import type { StoredAccount } from './storedAccount';
 
 /** Fits the most purchases that an account holds, each at a merchant of its own. */
-const THREAD_MEMORY = { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 8 };
+const THREAD_MEMORY = { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 4 };
 const LONGEST_READING_MS = 5 * 60_000;
 /** JSON may begin with spaces. The compressor holds back a stream's first 10 bytes. */
 const SIGN_OF_LIFE = ' '.repeat(10);

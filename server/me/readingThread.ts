@@ -13,8 +13,8 @@ export type ThreadOutput = [keyof Reading, string[]][];
 /** Notes and unknown fields are most of what a record can weigh, and no rule reads them. */
 function lightened(purchase: Entity): Entity {
   const { fields } = RECORDS.purchase;
-  const isRead = ([name]: [string, unknown]): boolean =>
-    name === 'id' || (fields.has(name) && name !== 'note');
+  const isRead = ([name, value]: [string, unknown]): boolean =>
+    name === 'id' || (value !== null && fields.has(name) && name !== 'note');
   return Object.fromEntries(Object.entries(purchase).filter(isRead)) as Entity;
 }
 
