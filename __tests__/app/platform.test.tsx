@@ -154,7 +154,7 @@ if (Platform.OS === 'ios') {
     const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
     await openApp([]);
     await go('/purchases/new');
-    fireEvent.press(screen.getByLabelText(/^Date /));
+    fireEvent.press(await screen.findByLabelText(/^Date /));
     fireEvent.changeText(screen.getByTestId('amount'), '12');
     await pass(60_000);
     expect(open).toHaveBeenCalledTimes(1);
