@@ -22,6 +22,7 @@ interface Claim extends Brand {
 
 const OTHER_NAMES = ['name:en', 'brand:en', 'official_name'];
 const WORLD = '001';
+const LATIN = /\p{Script=Latin}/u;
 
 function claimsOf({ tags, locationSet }: Item, trade: string): Claim[] {
   const category = categoryOfTrade(trade);
@@ -34,15 +35,17 @@ function claimsOf({ tags, locationSet }: Item, trade: string): Claim[] {
     const key = listKey(spelling);
     // Shorter ones are somebody's initials more often than they are the shop.
     if (key.length < (isUnspaced(key) ? 3 : 4) || /^\d+$/.test(key)) return [];
+    // Someone whose bank writes the English name may not be able to read the local one.
+    const isTranslation = LATIN.test(spelling) && !LATIN.test(name);
     const isDistinct = isUnspaced(key)
       ? key.length >= 4
       : wordsOf(spelling.replace(/^the /i, '')).length > 1
         ? key.length >= 8
-        : key.length >= 6 && EVERYDAY_TRADES.test(trade);
+        : key.length >= 6 && EVERYDAY_TRADES.test(trade) && !isTranslation;
     const weight = reach + (spelling === name ? 2 : 0);
     return {
       key,
-      name: spelling === brand ? brand : name,
+      name: spelling === brand || isTranslation ? spelling : name,
       category,
       isAmbiguous: !isDistinct,
       weight,

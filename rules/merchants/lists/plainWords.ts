@@ -6,7 +6,7 @@ export const PAYMENT_OPENERS = `
   check_card checkcard chkcard credit_card direct_debit standing_order faster_payment bill_payment
   online_payment online_purchase mobile_purchase recurring preauthorized pre_authorized pre_auth
   contactless pos point_of_sale eftpos visa mastercard maestro interac ach dbt dda vdp vdc vis
-  dd ddr bcc clp cpm sepa withdrawal electronic_withdrawal external_withdrawal pending apple_pay
+  dd ddr bcc clp cpm sepa withdrawal automatic_withdrawal electronic_withdrawal external_withdrawal pending apple_pay
   google_pay samsung_pay aplpay gglpay www http https upi nets imps neft ecom pin_purchase refund
   paypal_inst_xfer danke_ihr belastungen merchant_payment
   paid_to sent_to transfer_to to_transfer debitcard outgoing kauf abbuchung onlinekauf internetkauf

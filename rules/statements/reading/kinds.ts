@@ -5,6 +5,7 @@ import {
   GOING_OUT,
   LABELS,
   MERCHANT_CODES,
+  MONEY_KEEPERS,
   NAMELESS,
   NO_NAME,
   PHRASES,
@@ -78,6 +79,8 @@ function cashOrTransfer(text: string, signs: typeof NAMELESS): Sense | undefined
 }
 
 export const namelessSense = (words: string): Sense | undefined => cashOrTransfer(words, NAMELESS);
+export const payeeSense = (words: string): Sense | undefined =>
+  MONEY_KEEPERS.test(words) ? 'transfer' : undefined;
 export const codedSense = (code: string): Sense | undefined => cashOrTransfer(code, MERCHANT_CODES);
 
 export function usualDirection(sense: Sense | undefined): Direction | undefined {

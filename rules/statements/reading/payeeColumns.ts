@@ -13,8 +13,8 @@ export function holdsCodes({ role, sample }: Column): boolean {
   return (!role || role === 'memo') && sample.every((cell) => CODE.test(cell));
 }
 
-const isFixed = (column: Column): boolean =>
-  varietyOf(column) === 1 && column.filled === 1 && column.sample.length > 2;
+const neverChanges = (column: Column): boolean => varietyOf(column) === 1 && column.filled === 1;
+const isFixed = (column: Column): boolean => neverChanges(column) && column.sample.length > 2;
 
 /** The columns that may name the payee, best first. `nameIn` strips the bank's words from a cell. */
 export function payeeColumns(context: Context, nameIn: (cell: string) => string): Column[] {
@@ -28,7 +28,11 @@ export function payeeColumns(context: Context, nameIn: (cell: string) => string)
     column.role === 'name'
       ? isFixed(column) || (parties.length > 0 && varietyOf(column) <= 2)
       : column.role === 'payee' && isFixed(column) && parties.length > 1;
-  const candidates = [...PARTY_ROLES, 'description' as const].flatMap(headed);
+  // Of several descriptions, one that never changes is the account's own.
+  const descriptions = headed('description').sort(
+    (a, b) => Number(neverChanges(a)) - Number(neverChanges(b)),
+  );
+  const candidates = [...PARTY_ROLES.flatMap(headed), ...descriptions];
   const named = candidates.filter((column) => !isHolder(column));
 
   // Payees tell rows apart by their words, as types and references do not.

@@ -10,6 +10,7 @@ import type { Context } from './context';
 import {
   codedSense,
   namelessSense,
+  payeeSense,
   strongestSense,
   usualDirection,
   wordingOf,
@@ -35,7 +36,7 @@ export interface RowText {
 }
 
 const REFERENCE =
-  /\b[a-z]*\d+[a-z]+\d\w*|\b[a-z]{0,2}\d{6,}[a-z]{0,4}\b|^[A-Z]{2}\d\d[\dA-Z ]{11,}\d$|^[\dx*-]{12,} ?\w{0,2}$/gi;
+  /\b[a-z]*\d+[a-z]+\d\w*|\b[a-z]{0,2}\d{6,}[a-z]{0,4}\b|^[A-Z]{2}\d\d[\dA-Z ]{11,}\d$|^[\dx*-]{12,} *\w{0,2}$/gi;
 /** "H&M" and "O2" are names, though a letter on its own is none. */
 const SHORT_NAME = /^([a-z])(?: ?[&+] ?[a-z]|\d)\b/i;
 
@@ -90,6 +91,7 @@ export function textReader(context: Context): (row: TableRow) => RowText {
     });
     const sense =
       filed.map(codedSense).find(Boolean) ??
+      payeeSense(wordsOf(cells[namedAt] ?? '')) ??
       strongestSense(wordings) ??
       (namedAt < 0 ? namelessSense(wordsOf(whole)) : undefined);
     // Cash and fees have no payee, so the description says more than a remark beside it.

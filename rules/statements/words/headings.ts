@@ -39,7 +39,7 @@ export const OF_VALUE = wordList(`
 
 export const OF_ANOTHER_DAY = wordList(`
   due, statement, billing, expir*, export*, updated, modified, period, fällig*, abrechnung*,
-  échéance, vencim*, mandat*, 修改`);
+  échéance, vencim*, mandat*, 修改, (date|datum) (from|to|von|bis)$, ^(from|to) date, bewertung*`);
 
 export const AMOUNT = wordList(`
   *amount*, *amt, sum, *betrag, umsatz, montant, importe?, importo, monto, valor, montante, cantidad,
@@ -101,7 +101,7 @@ export const CHEQUE = wordList('check, chèque, chq');
 
 export const ACCOUNT = wordList(`
   accounts?, acct, card, *holder, member, owner, customer, client, klient*, kunde*,
-  purchased by, user, bank, branch, product, security,
+  purchased by, user, bank, branch, produ(c|k)t, security,
   *konto*, *inhaber*,
   karte, compte, cuenta, tarjeta, titular*, conta, conto, *rekening*, *kaart*, rachun*, účtu?, *banky,
   számla*, счет*, карт*, 账户, 帳號`);

@@ -33,7 +33,7 @@ export const PHRASES = {
   cash: wordList(`
     atmd?, abm, ^(nwd|atw|atl|eaw|cwdr?), cash (withdraw*|wdl|wd|advance|machine|deposit|out),
     ^cash(?! (app|back|and|n|carry|converters?|generators?) ), cashpoint,
-    bargeld*, bar(auszahlung|einzahlung|behebung|abhebung), geldautomat*, ^gaa?$, ^ga nr,
+    bargeld*, bar(auszahlung|einzahlung|behebung|abhebung), geldautomat*, ^gaa?$, ^ge?a nr,
     banco(mat)? bezug, ^bezug, retrait, ^ret dab, cajero, ^reintegro, extracción,
     (retir(o|ada)|disposición|ret) (de )?efectivo, prelievo, prelevamento, ^saque, ^levantamento,
     geldautomaat, geldopn*, geldmaat, *bankoma(t|c)*, kontantuttag, kontantuttak, automatuttag,
@@ -58,7 +58,8 @@ export const PHRASES = {
     (online|internet|mobile|bank|banking|funds?|wire|internal|account|e|balance) (transfer|xfer|tfr|trf),
     (ach|scheduled|customer|sepa|instant|automatic|recurring|savings) (transfer|xfer|tfr|trf),
     (to|from) (savings?|checking|chequing|pot|vault|a c), (sent|received) money, money added,
-    standing order, zelle, venmo,
+    standing order, zelle, venmo, osko, paynow transfer, www (trf|tfr), ^mobi savings?,
+    ^(sold|bought|exchanged) [a-z]{3} (to|with|from) [a-z]{3},
     (sent|received) p p, cash app, neft, imps, rtgs, fast (payment|transfer),
     wire (in|out|to|from|type),
     (credit card|credit crd|crcard|cc|loan) (payment|pmt|pymt|autopay|epay|repayment|bill),
@@ -107,6 +108,14 @@ export const LABELS = {
     sale, deb, dd, ^d d$, (master ?card|visa) (payment|zahlung), presentment, köp, kjøp, køb, osto`),
 };
 
+/** Payees that keep the user's money, or are repaid it: savings schemes, brokers, card issuers. */
+export const MONEY_KEEPERS = wordList(`
+  ^(save|keep) the change, ^round ?ups?$, ^robinhood, ^coinbase, ^binance, ^etoro, questrade,
+  wealthsimple, ^wealthfront, ^betterment, ^trade republic, ^degiro, ^freetrade, ^moneybox,
+  ^hargreaves lansdown?, ^fid bkg svc, ^acorns (invest*|round), ^vanguard (buy|asset|invest*|group),
+  ^trading( uk)?$, ^(american exp(ress)?|amex|barclaycard|mbna( limited| ltd)?|capital one)$,
+  ^b card( * visa)?$`);
+
 /** The card networks' merchant codes for what is no shop. */
 export const MERCHANT_CODES = { cash: /^601[01]$/, transfer: /^(?:4829|653[6-8]|6540)$/ };
 
@@ -123,7 +132,7 @@ export const NO_NAME = wordList(`
   retail, electronic, recurring, external, pre, authori(s|z)ed, posted, cleared, completed, pending,
   description, true, false, yes, branch, teller, membership, unknown,
   not ?provided, no, nr, ref(erence)?, to, from, of, at, by, the, and, via,
-  zahlung, karte, umsatz, gutschrift, belastung, eingang, ausgang, paiement, par, de, en, con, pago,
+  zahlung, (debit|kredit)?karte, umsatz, gutschrift, belastung, eingang, ausgang, paiement, par, de, en, con, pago,
   tarjeta, pagamento, carta, cartão, tramite, betaling, debet, przy, użyciu, kart(y|ą), transakcja,
   płatność, platba, transakce, platební, kartou, kort, kártyával, 簽帳`);
 
