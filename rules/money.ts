@@ -29,7 +29,9 @@ export function totalsOf(amounts: Iterable<Money>): Totals {
 }
 
 export function spendingOf(purchases: readonly (Money & { refundedOn?: Day | null })[]): Totals {
-  return totalsOf(purchases.map(spentOn));
+  const totals: Totals = {};
+  purchases.forEach((purchase) => addTo(totals, spentOn(purchase)));
+  return totals;
 }
 
 /** One line per currency, the user's own first. With nothing to sum, a zero in their own. */

@@ -19,6 +19,8 @@ type Item = DayOfPurchases | Purchase;
 
 /** Days are put in order only as the user scrolls towards them. */
 const ITEMS_PER_PAGE = 400;
+/** A day's heading takes the room of half a row. */
+const ROWS_ON_SCREEN = 9.5;
 const ITEMS_ON_SCREEN = 12;
 
 function itemsOf(days: readonly DayOfPurchases[], wanted: number): Item[] {
@@ -28,6 +30,13 @@ function itemsOf(days: readonly DayOfPurchases[], wanted: number): Item[] {
     items = items.concat(day, day.purchases.sort(newestFirst));
   }
   return items;
+}
+
+function screenfulOf(days: readonly DayOfPurchases[]): Item[] {
+  let rows = 0;
+  return itemsOf(days, ITEMS_ON_SCREEN).filter(
+    (item) => (rows += 'day' in item ? 0.5 : 1) <= ROWS_ON_SCREEN,
+  );
 }
 
 const keyOf = (item: Item): string => ('day' in item ? `day/${item.day}` : item.id);
@@ -64,10 +73,7 @@ export function PurchaseList({ purchases, empty, header, searchKey, ref }: Props
   const days = useMemo(() => groupByDay(purchases), [purchases]);
   const isNewSearch = useAfterPaint(searchKey, searchKey) !== searchKey;
   const items = useMemo(
-    () =>
-      isNewSearch
-        ? itemsOf(days, ITEMS_ON_SCREEN).slice(0, ITEMS_ON_SCREEN)
-        : itemsOf(days, wanted),
+    () => (isNewSearch ? screenfulOf(days) : itemsOf(days, wanted)),
     [days, wanted, isNewSearch],
   );
   const renderItem = useCallback(

@@ -51,9 +51,12 @@ export function searchesIn(
     }
     return {
       find(query) {
-        const [first, ...others] = termsOf(query, wording.months).map(placesWith);
-        if (!first) return purchases;
-        return purchases.filter((_, place) => first[place] && others.every((each) => each[place]));
+        const terms = termsOf(query, wording.months);
+        if (terms.length === 0) return purchases;
+        const isFound = terms
+          .map(placesWith)
+          .reduce((all, next) => all.map((mark, place) => mark & (next[place] ?? 0)));
+        return purchases.filter((_, place) => isFound[place]);
       },
       preparations: facets.map((facet) => () => void entriesFor(facet)),
     };
