@@ -40,6 +40,8 @@ function phone(platform) {
     displayName: platform,
     testMatch: ['<rootDir>/__tests__/app/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
+    // No test has a snapshot, and loading the preset's resolver makes Babel compile its own preset.
+    snapshotResolver: undefined,
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
