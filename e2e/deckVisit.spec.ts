@@ -18,6 +18,8 @@ test('a card can be edited without being rated, with reduced motion too', async 
   await app.press('Edit');
   await app.id('amount').fill('7');
   await app.id('save-purchase').click();
+  await expect(app.id('amount')).toBeHidden();
+  await app.expectTop(1);
   await expect(app.id('top-card')).toContainText('Shop 1$7.00');
   await app.swipe('right');
   await app.expectTop(2);

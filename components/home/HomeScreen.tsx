@@ -86,6 +86,11 @@ function Now(): ReactElement {
       {toRate > 0 ? <PauseTile /> : <ToRateTile count={0} />}
     </Row>
   );
+  const pauseNote = (
+    <Text variant="caption" color="textMuted" centered>
+      {copy.pauseNote}
+    </Text>
+  );
   if (isEmpty) {
     return (
       <>
@@ -99,12 +104,14 @@ function Now(): ReactElement {
         <Row>
           <PauseTile />
         </Row>
+        {pauseNote}
       </>
     );
   }
   return (
     <>
       {toRate > 0 ? <ToRateTile count={toRate} /> : <PauseTile leads />}
+      {toRate === 0 && pauseNote}
       {figures}
       <Row wrap gap={SPACE.gap}>
         {add}

@@ -1,38 +1,13 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { homeCopy as copy } from '@/constants/copy/home';
 import { useAppSelector } from '@/store/hooks';
 import { selectStreak } from '@/store/selectors/streak';
 import { themed } from '@/utils/theme';
-
-interface TileProps {
-  /** The one thing to do now: full width, in the colour of the main action. */
-  leads?: boolean;
-  icon: IconName;
-  note: string;
-  testID?: string;
-  onPress: () => void;
-  children: ReactNode;
-}
-
-function Tile({ leads, icon, note, children, ...card }: TileProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Card {...card} style={leads ? styles.lead : styles.half}>
-      <Row spread>
-        {children}
-        <Icon name={icon} color={leads ? 'onAccent' : 'accent'} size={24} />
-      </Row>
-      <Text variant={leads ? 'body' : 'caption'} color={leads ? 'onAccent' : 'textMuted'}>
-        {note}
-      </Text>
-    </Card>
-  );
-}
 
 function Count({
   count,
@@ -57,33 +32,45 @@ function Count({
 }
 
 export function ToRateTile({ count }: { count: number }): ReactElement {
+  const styles = useStyles();
   const leads = count > 0;
   return (
-    <Tile
+    <Card
       testID="home-unrated"
-      leads={leads}
-      icon={leads ? 'ChevronRight' : 'Check'}
-      note={leads ? copy.rateNow : copy.nothingToRate}
+      style={leads ? styles.lead : styles.half}
       onPress={() => router.navigate('/review')}
     >
-      <Count count={count} unit={copy.unrated} leads={leads} />
-    </Tile>
+      <Row spread>
+        <Count count={count} unit={copy.unrated} leads={leads} />
+        <Icon
+          name={leads ? 'ChevronRight' : 'Check'}
+          color={leads ? 'onAccent' : 'accent'}
+          size={24}
+        />
+      </Row>
+      <Text variant={leads ? 'body' : 'caption'} color={leads ? 'onAccent' : 'textMuted'}>
+        {leads ? copy.rateNow : copy.nothingToRate}
+      </Text>
+    </Card>
   );
 }
 
+/** It holds the one word, so that it can be pressed by voice under that name. */
 export function PauseTile({ leads }: { leads?: boolean }): ReactElement {
+  const styles = useStyles();
+  const color = leads ? 'onAccent' : 'accent';
   return (
-    <Tile
-      aria-label={copy.pause}
-      leads={leads}
-      icon="Pause"
-      note={copy.pauseNote}
+    <Card
+      style={[leads ? styles.lead : styles.tinted, styles.centred]}
       onPress={() => router.navigate('/pause')}
     >
-      <Text variant={leads ? 'figure' : 'title'} color={leads ? 'onAccent' : 'accent'}>
-        {copy.pause}
-      </Text>
-    </Tile>
+      <Row>
+        <Icon name="Pause" color={color} size={24} />
+        <Text variant={leads ? 'figure' : 'title'} color={color}>
+          {copy.pause}
+        </Text>
+      </Row>
+    </Card>
   );
 }
 
@@ -103,6 +90,9 @@ export function StreakTile(): ReactElement {
 
 const useStyles = themed((colors) => ({
   half: { flex: 1, gap: 2 },
+  tinted: { flex: 1, backgroundColor: colors.accentTint },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  /** The one thing to do now: full width, in the colour of the main action. */
   lead: { gap: 2, padding: 20, backgroundColor: colors.accent, borderColor: colors.accent },
   count: { flexShrink: 1, alignItems: 'baseline', rowGap: 0 },
 }));
