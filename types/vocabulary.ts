@@ -71,4 +71,3 @@ export const ACCOUNT_TYPES = ['checking', 'credit', 'savings'] as const;
 export type AccountType = (typeof ACCOUNT_TYPES)[number];
 
 export const ACCOUNT_STATUSES = ['active', 'needs_reauth', 'unlinked'] as const;
-export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];

@@ -14,7 +14,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Flame from 'lucide-react-native/icons/flame';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
@@ -34,7 +33,6 @@ import Store from 'lucide-react-native/icons/store';
 import Target from 'lucide-react-native/icons/target';
 import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
-import Trash from 'lucide-react-native/icons/trash';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -60,7 +58,6 @@ const ICONS = {
   CloudOff,
   ExternalLink,
   FileUp,
-  Flame,
   GraduationCap,
   Heart,
   House,
@@ -80,7 +77,6 @@ const ICONS = {
   Target,
   ThumbsDown,
   ThumbsUp,
-  Trash,
   TrendingDown,
   TrendingUp,
   Undo2,

@@ -29,7 +29,6 @@ export const common = {
   failed: 'That did not work. Try again in a moment.',
   tabs: { home: 'Home', insights: 'Insights', learn: 'Learn', goals: 'Goals' },
   unlock: (left: number): string => `${counted(left, 'more rating')} to unlock`,
-  readLesson: (title: string): string => `Lesson: ${title}`,
   discard: {
     title: 'Discard your changes?',
     body: 'What you typed will not be saved.',
