@@ -2,6 +2,8 @@ import { READING_LISTS, type ReadingRow, type Readings } from '@/rules/merchants
 import { CATEGORIES } from '@/types/vocabulary';
 import { parseStored, userPrefix, type KeyValueStore } from './storage/keyValue';
 
+const PAYEES_KEY = 'payees';
+
 function keyOf(userId: string, list: string): string {
   return `${userPrefix(userId)}readings/${list}`;
 }
@@ -28,13 +30,23 @@ export async function loadReadings(
   >;
 }
 
+/** The mark of the payees that the kept readings were made from. */
+export function loadPayeesRead(storage: KeyValueStore, userId: string): Promise<string | null> {
+  return storage.getItem(keyOf(userId, PAYEES_KEY));
+}
+
 /** A key for each list, so that a typed purchase does not rewrite what was read of the bank's. */
 export function saveReadings(
   storage: KeyValueStore,
   userId: string,
   lists: Partial<Readings>,
+  payeesRead: string,
 ): Promise<void> {
-  return storage.multiSet(
-    Object.entries(lists).map(([list, rows]) => [keyOf(userId, list), JSON.stringify(rows)]),
-  );
+  return storage.multiSet([
+    ...Object.entries(lists).map(([list, rows]): [string, string] => [
+      keyOf(userId, list),
+      JSON.stringify(rows),
+    ]),
+    [keyOf(userId, PAYEES_KEY), payeesRead],
+  ]);
 }

@@ -1,9 +1,9 @@
-import type { Readings } from '@/rules/merchants/readings';
+import { markOfAll, type Readings } from '@/rules/merchants/readings';
 import type { MerchantStudy } from '@/rules/merchants/study';
 import type { Purchase } from '@/rules/records';
 import { differingFields } from '@/rules/records/entity';
 import type { Device } from '@/services/device';
-import { loadReadings, saveReadings } from '@/services/merchantReadings';
+import { loadPayeesRead, loadReadings, saveReadings } from '@/services/merchantReadings';
 import type { Tables } from '@/services/storage/state';
 import { merchantsRead } from './merchantReadings';
 import { loadMerchantRule } from './merchantRule';
@@ -35,6 +35,10 @@ function needsReading(tables: Tables, before: Tables): boolean {
   );
 }
 
+function markOfPayees({ purchase, merchant }: Tables): string {
+  return markOfAll([...purchase.flat(), ...merchant.flat().flatMap(({ spellings }) => spellings)]);
+}
+
 /**
  * Runs the text rule in the background, and keeps what it read on the device, so that a launch shows
  * the right names and figures without it. Gives the way to stop.
@@ -50,15 +54,14 @@ export async function keepMerchantsRead(
   let turn = Promise.resolve();
   let isStopped = false;
 
-  async function publish(readings: Readings): Promise<void> {
+  async function publish(readings: Readings, payeesRead: string): Promise<void> {
     if (differingFields(store.getState().readings ?? {}, readings).length > 0) {
       store.dispatch(merchantsRead(readings));
     }
     const stale = differingFields(kept ?? {}, readings) as (keyof Readings)[];
-    if (stale.length === 0) return;
     const lists = Object.fromEntries(stale.map((list) => [list, readings[list]]));
     // With no room on the device, the next launch works them out again.
-    kept = await saveReadings(storage, userId, lists).then(
+    kept = await saveReadings(storage, userId, lists, payeesRead).then(
       () => readings,
       () => undefined,
     );
@@ -67,7 +70,8 @@ export async function keepMerchantsRead(
   async function readAll(textsPerStep: number): Promise<void> {
     const rule = await loadMerchantRule().catch(() => undefined);
     if (!rule) return;
-    const { purchase, merchant } = store.getState().saved.tables;
+    const held = store.getState().saved.tables;
+    const { purchase, merchant } = held;
     const study = new rule.MerchantStudy(lastStudy);
     let read = study.add(merchant.flat().flatMap(({ spellings }) => spellings));
     for (const part of purchase) {
@@ -78,7 +82,7 @@ export async function keepMerchantsRead(
       await new Promise((resolve) => setTimeout(resolve));
     }
     lastStudy = study;
-    if (!isStopped) await publish(study.finish());
+    if (!isStopped) await publish(study.finish(), markOfPayees(held));
   }
 
   function readIn(delay: number): void {
@@ -86,13 +90,18 @@ export async function keepMerchantsRead(
     timer = setTimeout(() => (turn = turn.then(() => readAll(TEXTS_PER_STEP))), delay);
   }
 
+  async function readIfBehind(): Promise<void> {
+    const payeesRead = kept && (await loadPayeesRead(storage, userId).catch(() => undefined));
+    if (payeesRead !== markOfPayees(store.getState().saved.tables)) await readAll(TEXTS_PER_STEP);
+  }
+
   /** Loading the rule takes several frames, which a card under a finger cannot spare. */
   function checkWhenQuiet(): void {
     clearTimeout(timer);
-    timer = setTimeout(
-      () => (store.getState().visit ? checkWhenQuiet() : readIn(0)),
-      AFTER_LAUNCH_MS,
-    );
+    timer = setTimeout(() => {
+      if (store.getState().visit) checkWhenQuiet();
+      else turn = turn.then(readIfBehind);
+    }, AFTER_LAUNCH_MS);
   }
 
   let { tables } = store.getState().saved;

@@ -159,6 +159,24 @@ it('reads what an earlier release named without rewriting it, and knows it at th
   expect(studied).not.toHaveBeenCalled();
 });
 
+it('runs the rule after a launch only if a merchant was left unread', async () => {
+  const phone = await world.signedIn();
+  const studied = jest.spyOn(MerchantStudy.prototype, 'add');
+  async function studiesAfterLaunch() {
+    await phone.restart();
+    studied.mockClear();
+    jest.advanceTimersByTime(10_000);
+    await settle();
+    return studied.mock.calls.length > 0;
+  }
+  phone.network = 'offline';
+  phone.dispatch(addPurchase(COFFEE));
+  await letRuleRun();
+  expect(await studiesAfterLaunch()).toBe(false);
+  phone.dispatch(addPurchase({ ...COFFEE, merchant: 'AMZN Mktp' }));
+  expect([await studiesAfterLaunch(), await studiesAfterLaunch()]).toEqual([true, false]);
+});
+
 it('reads nothing again for a rating', async () => {
   const phone = await world.signedIn();
   await importFile(phone, rows(1, 'LIDL', 'WREN WORKS'));

@@ -29,3 +29,11 @@ export function payeeMark(payee: Payee): string {
   const name = storedName(payee);
   return `${hash(name)}.${hash(`${payee.bankText ?? ''}\n${name}`)}`;
 }
+
+/** Equal for the same set of payees, in whatever order and however often each comes. */
+export function markOfAll(payees: readonly Payee[]): string {
+  const texts = new Set(payees.map((payee) => `${storedName(payee)}\n${payee.bankText ?? ''}`));
+  let sum = 0;
+  for (const text of texts) sum += parseInt(hash(text), 36);
+  return String(sum);
+}
