@@ -26,7 +26,8 @@ export type AmountReading = Money | AmountProblem;
 export const AMOUNT_PROBLEMS = {
   missing: 'Enter an amount.',
   notPositive: 'The amount must be more than 0.',
-  tooLarge: `The amount can be at most ${LIMITS.amount.toLocaleString('en-US')}.`,
+  // A function, since the first number to be formatted makes the engine load its locale data.
+  tooLarge: (): string => `The amount can be at most ${LIMITS.amount.toLocaleString('en-US')}.`,
   notANumber: 'Use digits only, with a point or comma for decimals.',
   separators: 'The separators are in unexpected places. Try it like 1234.56.',
   decimals: (currency: string): string =>
@@ -42,8 +43,7 @@ export const AMOUNT_PROBLEMS = {
 
 const LONGEST_TEXT = 60;
 /** The point of "Rs.500" belongs to its mark, and that of "$.50" to its number. */
-const MARKED_NUMBER =
-  /^(\D*?) *((?:(?<![\p{L}\p{M}/])[.,])?\d[\d.,' ]*?) *([^\d.,' ]\D*)?$/u;
+const MARKED_NUMBER = /^(\D*?) *((?:(?<![\p{L}\p{M}/])[.,])?\d[\d.,' ]*?) *([^\d.,' ]\D*)?$/u;
 /** Groups of three, or India's groups of two before the last three, with one kind of separator. */
 const GROUPED = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
@@ -137,10 +137,12 @@ export function readAmount(text: string, selected: string, habits: AmountHabits)
   const asPrinted = Number(digits.replace(/\D/g, ''));
   const isPrinted =
     (before || after) && plainly(habits.print({ amountMinor: asPrinted, currency })) === plain;
-  const read = isPrinted ? asPrinted : readNumber(digits, currency, text.includes('٫') ? '.' : habits.decimalMark);
+  const read = isPrinted
+    ? asPrinted
+    : readNumber(digits, currency, text.includes('٫') ? '.' : habits.decimalMark);
   if (read === 0) return { currency, problem: AMOUNT_PROBLEMS.notPositive };
   if (typeof read === 'string') return { currency, problem: read };
-  if (read > largestAmountMinor(currency)) return { currency, problem: AMOUNT_PROBLEMS.tooLarge };
+  if (read > largestAmountMinor(currency)) return { currency, problem: AMOUNT_PROBLEMS.tooLarge() };
   return { currency, amountMinor: read };
 }
 

@@ -123,8 +123,8 @@ describe('a wrong amount', () => {
     ['USD', '5-', AMOUNT_PROBLEMS.notPositive],
     ['USD', '0', AMOUNT_PROBLEMS.notPositive],
     ['USD', '$0.00', AMOUNT_PROBLEMS.notPositive],
-    ['USD', '1000000.01', AMOUNT_PROBLEMS.tooLarge],
-    ['USD', '$1,000,000.01', AMOUNT_PROBLEMS.tooLarge],
+    ['USD', '1000000.01', AMOUNT_PROBLEMS.tooLarge()],
+    ['USD', '$1,000,000.01', AMOUNT_PROBLEMS.tooLarge()],
     ['USD', '9'.repeat(61), AMOUNT_PROBLEMS.tooLong],
     ['USD', '50¢', AMOUNT_PROBLEMS.unknownMark('¢')],
     ['JPY', '5万円', AMOUNT_PROBLEMS.unknownMark('万円')],
@@ -188,9 +188,9 @@ it('takes a mark off when another currency is chosen', () => {
 it('finds a currency by code, name or sign', () => {
   expect(Object.keys(CURRENCY_NAMES)).toEqual(CURRENCIES);
   expect(findCurrencies('peso')).toEqual(['MXN', 'ARS', 'CLP', 'COP', 'CUP', 'DOP', 'PHP', 'UYU']);
-  expect(['zł', 'eur', '€', 'swiss', 'new zea', 'krona', 'RON'].map((q) => findCurrencies(q)[0])).toEqual(
-    ['PLN', 'EUR', 'EUR', 'CHF', 'NZD', 'SEK', 'RON'],
-  );
+  expect(
+    ['zł', 'eur', '€', 'swiss', 'new zea', 'krona', 'RON'].map((q) => findCurrencies(q)[0]),
+  ).toEqual(['PLN', 'EUR', 'EUR', 'CHF', 'NZD', 'SEK', 'RON']);
   expect(findCurrencies('doubloon')).toEqual([]);
 });
 
@@ -214,7 +214,11 @@ it('suggests a region’s currency', () => {
 });
 
 it('suggests a currency for a language with no region', () => {
-  expect(['de', 'ja', 'pl', 'en', 'de-CH'].map((tag) => inLocale(tag).deviceCurrency())).toEqual(
-    ['EUR', 'JPY', 'PLN', 'USD', 'CHF'],
-  );
+  expect(['de', 'ja', 'pl', 'en', 'de-CH'].map((tag) => inLocale(tag).deviceCurrency())).toEqual([
+    'EUR',
+    'JPY',
+    'PLN',
+    'USD',
+    'CHF',
+  ]);
 });
