@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { expect, shops, test } from './harness';
+import { expect, shops, test, type App } from './harness';
 
 /** How the card that holds this part is drawn. */
 const poseOf = (part: Locator) =>
@@ -102,24 +102,50 @@ test('mouse, buttons and keys rate, and Undo goes back through the visit', async
   await expect(app.text('Swipe left')).toBeHidden();
 });
 
+/** Drags through each offset after its wait, on a stopped clock, and lifts after a rest. */
+async function timedDrag(app: App, moves: { x: number; afterMs: number }[], restMs = 0) {
+  await app.drag();
+  for (const { x, afterMs } of moves) {
+    await app.page.clock.runFor(afterMs);
+    await app.touch('touchMove', 190 + x);
+  }
+  await app.page.clock.runFor(restMs);
+  await app.touch('touchEnd');
+  await app.page.clock.runFor(600);
+}
+
+const steadily = (...offsets: number[]) => offsets.map((x) => ({ x, afterMs: 10 }));
+
 test('a short flick rates, and the same distance with a rest does not', async ({ app, page }) => {
   await page.clock.install();
   await app.start('/review', shops(2));
   await app.expectTop(1);
   await app.stopClock();
-  for (const restMs of [300, 0]) {
-    await app.drag();
-    for (const x of [20, 40, 60, 80]) {
-      await page.clock.runFor(10);
-      await app.touch('touchMove', 190 + x);
-    }
-    await page.clock.runFor(restMs);
-    await app.touch('touchEnd');
-    await page.clock.runFor(600);
-  }
+  for (const restMs of [300, 0]) await timedDrag(app, steadily(20, 40, 60, 80), restMs);
   await page.clock.resume();
   await expect.poll(app.ratings).toEqual({ 'Shop 1': 'worth_it', 'Shop 2': 'unrated' });
 });
+
+for (const [rating, side] of Object.entries({ worth_it: 1, regret: -1 })) {
+  test(`a swipe that slows to a stop rates, and one thrown back does not: ${rating}`, async ({
+    app,
+    page,
+  }) => {
+    await page.clock.install();
+    await app.start('/review', shops(2));
+    await app.expectTop(1);
+    await app.stopClock();
+    await timedDrag(app, steadily(...[60, 140, 180, 160, 135, 110].map((x) => x * side)));
+    await app.expectTop(1);
+    await timedDrag(app, [
+      { x: 25 * side, afterMs: 60 },
+      { x: 80 * side, afterMs: 8 },
+      { x: 125 * side, afterMs: 32 },
+    ]);
+    await page.clock.resume();
+    await expect.poll(app.ratings).toEqual({ 'Shop 1': rating, 'Shop 2': 'unrated' });
+  });
+}
 
 test('the card follows the finger and tilts, its verdict fades in and the next card rises', async ({
   app,

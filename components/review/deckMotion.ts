@@ -104,9 +104,12 @@ function commits(
   'worklet';
   const distance = Math.abs(x);
   const outward = speed * Math.sign(x);
-  if (distance < Math.abs(y) || outward < -FLICK_SPEED) return false;
+  const hasTurned = farthest - distance > RETURN_SLOP;
+  // The speed is fitted to a curve, which points backwards for a finger that only slowed sharply.
+  const wasThrownBack = hasTurned && outward < -FLICK_SPEED;
+  if (distance < Math.abs(y) || wasThrownBack) return false;
   if (distance >= COMMIT_DISTANCE) return true;
-  const wasBroughtBack = farthestBack > FLICK_DISTANCE || farthest - distance > RETURN_SLOP;
+  const wasBroughtBack = hasTurned || farthestBack > FLICK_DISTANCE;
   return distance >= FLICK_DISTANCE && outward >= FLICK_SPEED && !wasBroughtBack;
 }
 
