@@ -1,4 +1,4 @@
-import { addToList } from './pairUp';
+import { addToList } from '../lists';
 import { amountPerRow } from './repeats';
 import type { Identified } from './twins';
 import type { BankRow, Holdings, Origin } from './types';

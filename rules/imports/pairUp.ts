@@ -1,3 +1,5 @@
+import { addToList } from '../lists';
+
 /** Things that are alike for pairing. They are paired by count, so that their number costs nothing. */
 export interface Group {
   size: number;
@@ -8,12 +10,6 @@ export interface Candidate<Seeker, Place> {
   seeker: Seeker;
   place: Place;
   rank: number;
-}
-
-export function addToList<Key, Entry>(lists: Map<Key, Entry[]>, key: Key, entry: Entry): void {
-  const list = lists.get(key);
-  if (list) list.push(entry);
-  else lists.set(key, [entry]);
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { Day } from '@/types/values';
 import { daysBetween } from '../days';
-import { addToList } from './pairUp';
+import { addToList } from '../lists';
 import type { Identified } from './twins';
 import type { BankRow, Holdings, Origin, Outcome } from './types';
 

@@ -1,8 +1,8 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { addToList } from '../lists';
 import type { DataByKind } from '../records';
 import { fingerprint, packFingerprints, removedWith, unpackFingerprints } from './fingerprints';
-import { addToList } from './pairUp';
 import type { BankRow, ImportPlan, Origin } from './types';
 
 /** 64 bits: enough for one user's purchases, and short enough to store 20,000 on a device. */

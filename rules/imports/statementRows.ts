@@ -1,7 +1,7 @@
 import type { DaySpan } from '../days';
+import { addToList } from '../lists';
 import { totalsOf, type Totals } from '../money';
 import type { RowKind, StatementRow } from '../statements/types';
-import { addToList } from './pairUp';
 import type { BankRow, ImportPlan } from './types';
 
 /** What becomes of a file's row. A kind stands for being left out as that. */

@@ -1,6 +1,6 @@
+import { addToList } from '../lists';
 import type { Purchase, PurchaseData } from '../records';
 import { pairByDate } from './pairByDate';
-import { addToList } from './pairUp';
 import { amountPerRow, counting } from './repeats';
 
 // A typed purchase and its bank row are twins. Both stay stored, and are paired on reading: so it

@@ -1,5 +1,6 @@
 import { CADENCES, type Cadence } from '@/types/vocabulary';
 import { dayNumber } from '../days';
+import { addToList } from '../lists';
 import type { ShownPurchase } from '../merchants/shown';
 import { fitsCadence, GAP_DAYS, isNextCharge } from './cadence';
 import { isHalfToTwice, isWithinTenPercent, unitPrice } from './prices';
@@ -25,11 +26,7 @@ const byDay = (a: Charge, b: Charge): number => a.day - b.day;
 
 function equalAmounts(charges: Charge[]): Charge[][] {
   const groups = new Map<number, Charge[]>();
-  for (const charge of charges) {
-    const group = groups.get(charge.amount);
-    if (group) group.push(charge);
-    else groups.set(charge.amount, [charge]);
-  }
+  for (const charge of charges) addToList(groups, charge.amount, charge);
   return [...groups.values()].filter((group) => group.length >= 3);
 }
 

@@ -1,6 +1,6 @@
 import type { DaySpan } from '@/rules/days';
-import { addToList } from '@/rules/imports/pairUp';
 import { spanOf } from '@/rules/imports/statementRows';
+import { addToList } from '@/rules/lists';
 import type { Purchase } from '@/rules/records';
 import type { Instant } from '@/types/values';
 import { findEntity } from '../tables';
