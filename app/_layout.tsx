@@ -15,11 +15,13 @@ import { Navigator } from '@/components/shell/Navigator';
 import { SignInScreen } from '@/components/signIn/SignInScreen';
 import { startCrashReports } from '@/services/crashReports';
 import type { SignedOutReason } from '@/store/sessionKeeper';
+import { keepListsDrawing } from '@/utils/platform/lists';
 
 export { Recovery as ErrorBoundary } from '@/components/shell/Trouble';
 
 startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
 void preventAutoHideAsync();
+keepListsDrawing();
 
 const PRELOAD = [deckCode, barsCode, engineCode];
 

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { daysAgo, expect, shops, test, type App } from './harness';
 
 const cap = {
@@ -171,23 +172,33 @@ test('the list totals each day and the results, without refunds', async ({ app, 
   await expect(app.id('purchases-total')).toHaveText('1 purchase$1,299.00');
 });
 
+const rowOf = (page: Page, shop: number) => page.getByText(`Shop ${shop}`, { exact: true });
+
+const scrollTo = (page: Page, shop: number) =>
+  expect(async () => {
+    await page.mouse.move(190, 500);
+    await page.mouse.wheel(0, 400);
+    await expect(rowOf(page, shop)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+
 test('a new search starts at the top, and coming back keeps the place', async ({ app, page }) => {
   await app.start('/purchases', shops(60));
-  const row = (shop: number) => page.getByText(`Shop ${shop}`, { exact: true });
-  const scrollTo = (shop: number) =>
-    expect(async () => {
-      await page.mouse.move(190, 500);
-      await page.mouse.wheel(0, 400);
-      await expect(row(shop)).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [0] });
-  await expect(row(1)).toBeVisible();
-  await scrollTo(30);
+  await expect(rowOf(page, 1)).toBeVisible();
+  await scrollTo(page, 30);
   await app.press('Add a purchase');
   await app.press('Close');
-  await expect(row(30)).toBeInViewport();
+  await expect(rowOf(page, 30)).toBeInViewport();
   await page.getByLabel('Search purchases').fill('shop');
-  await expect(row(1)).toBeInViewport();
-  await scrollTo(60);
+  await expect(rowOf(page, 1)).toBeInViewport();
+  await scrollTo(page, 60);
+});
+
+test('the list scrolls to its end in a browser that is never idle', async ({ app, page }) => {
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await app.start('/purchases', shops(60));
+  // Below the screen, and so drawn only after the first rows.
+  await expect(rowOf(page, 15)).toBeAttached();
+  await scrollTo(page, 60);
 });
 
 for (const [locale, currency, spent, target] of [
